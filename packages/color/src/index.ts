@@ -1,0 +1,3 @@
+export * from "./contrast";
+export * from "./oklch";
+export * from "./palette";

@@ -1,0 +1,3 @@
+import * as z from "zod";
+
+export const idSchema = z.string().min(1).max(128);

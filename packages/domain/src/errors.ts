@@ -1,0 +1,38 @@
+/** A failure that the user can act on. The app has a translated message for each code. */
+export type ErrorCode =
+  | "ambiguousNumber"
+  | "categoryRequired"
+  | "dateRequired"
+  | "duplicateOption"
+  | "fieldTypeLocked"
+  | "fileTooLarge"
+  | "invalidNumber"
+  | "invalidThreshold"
+  | "milestoneFieldRequired"
+  | "nameRequired"
+  | "nameTooLong"
+  | "notAnImage"
+  | "notFound"
+  | "photoLibraryDenied"
+  | "photoMissing"
+  | "profileCategoryMismatch"
+  | "setFieldRequired"
+  | "storageFull"
+  | "textTooLong"
+  | "tooManyOptions"
+  | "unreadableFile";
+
+export type ErrorDetails = Record<string, string | number>;
+
+/** `message` is for programmers. Users see the text of `code`, interpolated with `details`. */
+export class CodedError<Code extends string = string> extends Error {
+  constructor(
+    readonly code: Code,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+  }
+}
+
+export class DomainError extends CodedError<ErrorCode> {}

@@ -1,0 +1,80 @@
+import type { SkCanvas, SkImage, SkPaint, SkRect, SkSize } from "@shopify/react-native-skia";
+import { FilterMode, ImageFormat, MipmapMode, type SkiaApi } from "./skia";
+
+/** Registers a Skia object for disposal, and returns it. */
+export type TrackResource = <Resource extends { dispose(): void }>(resource: Resource) => Resource;
+
+/** Disposes every tracked object when `callback` ends, without waiting for the garbage collector. */
+export function runWithResources<Result>(
+  callback: (trackResource: TrackResource) => Result,
+): Result {
+  const resources: { dispose(): void }[] = [];
+  try {
+    return callback((resource) => {
+      resources.push(resource);
+      return resource;
+    });
+  } finally {
+    for (const resource of resources.reverse()) resource.dispose();
+  }
+}
+
+/** The caller disposes the image. */
+export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+  const image = runWithResources((trackResource) =>
+    skia.Image.MakeImageFromEncoded(trackResource(skia.Data.fromBytes(bytes))),
+  );
+  if (!image) throw new Error(`bytes (length ${bytes.length}) is not a JPEG, PNG or WebP image`);
+  return image;
+}
+
+/** Runs `draw` on a transparent raster surface. The caller disposes the image. */
+export function renderImage(
+  skia: SkiaApi,
+  { width, height }: SkSize,
+  draw: (canvas: SkCanvas, trackResource: TrackResource) => void,
+): SkImage {
+  return runWithResources((trackResource) => {
+    const surface = skia.Surface.Make(width, height);
+    if (!surface) throw new Error(`no surface for width ${width} and height ${height}`);
+    draw(trackResource(surface).getCanvas(), trackResource);
+    return surface.makeImageSnapshot();
+  });
+}
+
+/** The output holds no EXIF or XMP. */
+export function encodePng(image: SkImage): Uint8Array {
+  return image.encodeToBytes(ImageFormat.PNG);
+}
+
+/** Returns the pixels of `bytes` as a PNG without metadata. */
+export function reencodeAsPng(skia: SkiaApi, bytes: Uint8Array): Uint8Array {
+  return runWithResources((trackResource) => encodePng(trackResource(decodeImage(skia, bytes))));
+}
+
+/** Centers `image` in `frame`: `cover` crops it to fill the frame, and `contain` shows all of it. */
+export function drawFittedImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  frame: SkRect,
+  fit: "cover" | "contain",
+  paint?: SkPaint,
+): void {
+  const scales = [frame.width / image.width(), frame.height / image.height()];
+  const scale = fit === "cover" ? Math.max(...scales) : Math.min(...scales);
+  const width = Math.min(frame.width, image.width() * scale);
+  const height = Math.min(frame.height, image.height() * scale);
+  const source = {
+    x: (image.width() - width / scale) / 2,
+    y: (image.height() - height / scale) / 2,
+    width: width / scale,
+    height: height / scale,
+  };
+  const target = {
+    x: frame.x + (frame.width - width) / 2,
+    y: frame.y + (frame.height - height) / 2,
+    width,
+    height,
+  };
+  canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear, paint);
+}

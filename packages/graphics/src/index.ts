@@ -1,0 +1,2 @@
+export * from "./bitmap";
+export type { SkiaApi } from "./skia";
