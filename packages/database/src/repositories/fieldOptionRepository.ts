@@ -1,0 +1,56 @@
+import { type FieldOption, fieldOptionSchema, normalizeSearchText } from "@oftmet/domain";
+import { selectJsonItems, selectRow, type SqlExecutor } from "../connection";
+import { createRepository } from "./createRepository";
+
+export interface SetProgress {
+  filledCount: number;
+  optionCount: number;
+}
+
+const repository = createRepository<FieldOption>({
+  tableName: "field_options",
+  schema: fieldOptionSchema,
+  derivedColumns: {
+    searchText: ({ labelEn, labelZh }) => normalizeSearchText(`${labelEn}\n${labelZh}`),
+  },
+});
+
+/** The current options of the set field of the categoryId parameter. */
+const FROM_SET_OPTIONS = `FROM field_defs field JOIN field_options option ON option.fieldId = field.id
+  WHERE field.categoryId = ? AND field.isSetField
+    AND field.deletedAt IS NULL AND option.deletedAt IS NULL`;
+
+export const fieldOptionRepository = {
+  ...repository,
+
+  /** Includes removed options, whose labels still appear on sightings. */
+  listByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
+    return selectJsonItems(
+      executor,
+      `SELECT json_object('id', id, 'fieldId', fieldId, 'labelEn', labelEn, 'labelZh', labelZh,
+         'sort', sort, 'deletedAt', deletedAt) AS item
+       FROM field_options WHERE fieldId = ? ORDER BY sort`,
+      [fieldId],
+    );
+  },
+
+  /** Counts the options of the set field of `categoryId`. Removed options are in neither count. */
+  async getSetProgress(executor: SqlExecutor, categoryId: string): Promise<SetProgress> {
+    const progress = await selectRow<SetProgress>(
+      executor,
+      `SELECT sum(option.sightingCount > 0) AS filledCount, count(*) AS optionCount
+       ${FROM_SET_OPTIONS} HAVING optionCount > 0`,
+      [categoryId],
+    );
+    return progress ?? { filledCount: 0, optionCount: 0 };
+  },
+
+  /** Lists the set options of `categoryId` that no sighting has. */
+  listUnfilledIds(executor: SqlExecutor, categoryId: string): Promise<string[]> {
+    return selectJsonItems(
+      executor,
+      `SELECT json_quote(option.id) AS item ${FROM_SET_OPTIONS} AND option.sightingCount = 0`,
+      [categoryId],
+    );
+  },
+};

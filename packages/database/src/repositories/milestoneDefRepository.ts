@@ -1,0 +1,21 @@
+import { type MilestoneDef, milestoneDefSchema } from "@oftmet/domain";
+import type { SqlExecutor } from "../connection";
+import { createRepository } from "./createRepository";
+
+const repository = createRepository<MilestoneDef>({
+  tableName: "milestone_defs",
+  schema: milestoneDefSchema,
+});
+
+export const milestoneDefRepository = {
+  ...repository,
+
+  /** Orders by threshold, with `fieldTrue` milestones directly after the first meeting. */
+  listByCategory(executor: SqlExecutor, categoryId: string): Promise<MilestoneDef[]> {
+    return repository.list(
+      executor,
+      "WHERE categoryId = ? ORDER BY coalesce(threshold, 1), threshold IS NULL, rowid",
+      [categoryId],
+    );
+  },
+};

@@ -1,0 +1,79 @@
+import {
+  type LocalDateTime,
+  type MilestoneDef,
+  type MilestoneUnlock,
+  milestoneUnlockSchema,
+} from "@oftmet/domain";
+import type { SqlExecutor } from "../connection";
+import { createRepository } from "./createRepository";
+
+type DueUnlock = Pick<MilestoneUnlock, "profileId" | "sightingId" | "unlockedAt">;
+
+interface UnlockEvaluation {
+  milestone: MilestoneDef;
+  /** Null evaluates every profile of the milestone's category. */
+  profileId: string | null;
+  createId: () => string;
+}
+
+const repository = createRepository<MilestoneUnlock>({
+  tableName: "milestone_unlocks",
+  schema: milestoneUnlockSchema,
+});
+
+/** Selects the id of the sighting of `profile` that satisfies the trigger parameter ?3. */
+const QUALIFYING_SIGHTING_SQL = {
+  meetCount: `SELECT id FROM sightings WHERE profileId = profile.id AND profile.meetCount >= ?3
+    ORDER BY takenAt, id LIMIT 1 OFFSET ?3 - 1`,
+  fieldTrue: `SELECT sightingId FROM sighting_values INDEXED BY true_values_by_profile
+    WHERE profileId = profile.id AND fieldId = ?3 AND value = 1 ORDER BY takenAt, sightingId LIMIT 1`,
+};
+
+export const milestoneUnlockRepository = {
+  ...repository,
+
+  listByProfile(executor: SqlExecutor, profileId: string): Promise<MilestoneUnlock[]> {
+    return repository.list(executor, "WHERE profileId = ? ORDER BY unlockedAt, rowid", [profileId]);
+  },
+
+  /** Inserts and returns the unlocks of `milestone` that are earned but not yet stored. */
+  async insertDue(
+    executor: SqlExecutor,
+    { milestone, profileId, createId }: UnlockEvaluation,
+  ): Promise<MilestoneUnlock[]> {
+    const dueUnlocks = await executor.selectRows<DueUnlock>(
+      `SELECT profile.id AS profileId, sighting.id AS sightingId, sighting.takenAt AS unlockedAt
+       FROM profiles profile
+       CROSS JOIN sightings sighting
+         ON sighting.id = (${QUALIFYING_SIGHTING_SQL[milestone.triggerType]})
+       WHERE ${profileId === null ? "profile.categoryId" : "profile.id"} = ?1 AND NOT EXISTS (
+         SELECT 1 FROM milestone_unlocks WHERE profileId = profile.id AND milestoneId = ?2)`,
+      [
+        profileId ?? milestone.categoryId,
+        milestone.id,
+        milestone.triggerType === "meetCount" ? milestone.threshold : milestone.fieldId,
+      ],
+    );
+    const { id: milestoneId, nameEn, nameZh } = milestone;
+    const unlocks = dueUnlocks.map((dueUnlock) => ({
+      ...dueUnlock,
+      id: createId(),
+      milestoneId,
+      nameEn,
+      nameZh,
+    }));
+    await repository.insertMany(executor, unlocks);
+    return unlocks;
+  },
+
+  updateUnlockedAt(
+    executor: SqlExecutor,
+    sightingId: string,
+    unlockedAt: LocalDateTime,
+  ): Promise<void> {
+    return executor.runStatement(
+      "UPDATE milestone_unlocks SET unlockedAt = ? WHERE sightingId = ?",
+      [unlockedAt, sightingId],
+    );
+  },
+};

@@ -1,0 +1,14 @@
+import { type Photo, photoSchema } from "@oftmet/domain";
+import type { SqlExecutor } from "../connection";
+import { createRepository } from "./createRepository";
+
+const repository = createRepository<Photo>({ tableName: "photos", schema: photoSchema });
+
+export const photoRepository = {
+  ...repository,
+
+  async findBySighting(executor: SqlExecutor, sightingId: string): Promise<Photo | null> {
+    const [photo] = await repository.list(executor, "WHERE sightingId = ?", [sightingId]);
+    return photo ?? null;
+  },
+};

@@ -1,0 +1,50 @@
+import {
+  type Coordinates,
+  getBoundingBox,
+  getDistanceMeters,
+  normalizeSearchText,
+  type Place,
+  PLACE_MERGE_RADIUS_METERS,
+  placeSchema,
+} from "@oftmet/domain";
+import type { SqlExecutor } from "../connection";
+import { buildBoundingBoxCondition } from "../sqlFragments";
+import { createRepository } from "./createRepository";
+
+const repository = createRepository<Place>({
+  tableName: "places",
+  schema: placeSchema,
+  booleanColumns: ["userRenamed", "isGeocoded"],
+  derivedColumns: { searchText: ({ name }) => normalizeSearchText(name) },
+});
+
+export const placeRepository = {
+  ...repository,
+
+  /** Returns the places within `radiusMeters` of `center`, nearest first. */
+  async listWithinRadius(
+    executor: SqlExecutor,
+    center: Coordinates,
+    radiusMeters: number,
+  ): Promise<Place[]> {
+    const condition = buildBoundingBoxCondition(getBoundingBox(center, radiusMeters));
+    const candidates = await repository.list(
+      executor,
+      `WHERE ${condition.sql}`,
+      condition.parameters,
+    );
+    return candidates
+      .filter((place) => getDistanceMeters(center, place) <= radiusMeters)
+      .sort((a, b) => getDistanceMeters(center, a) - getDistanceMeters(center, b));
+  },
+
+  /** Returns the place that a sighting at `coordinates` joins, if any. */
+  async findMergeTarget(executor: SqlExecutor, coordinates: Coordinates): Promise<Place | null> {
+    const [nearestPlace] = await placeRepository.listWithinRadius(
+      executor,
+      coordinates,
+      PLACE_MERGE_RADIUS_METERS,
+    );
+    return nearestPlace ?? null;
+  },
+};

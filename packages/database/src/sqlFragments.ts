@@ -1,0 +1,52 @@
+import { type BoundingBox, normalizeSearchText } from "@oftmet/domain";
+import type { SqlValue } from "./connection";
+
+export interface SqlCondition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** A `PhotoPreview` as JSON, from a table aliased `photo`. */
+export const PHOTO_PREVIEW_JSON = `json_object('id', photo.id, 'sightingId', photo.sightingId,
+  'thumbnailUri', photo.thumbnailUri, 'stickerUri', photo.stickerUri)`;
+
+const PHOTO_SIGHTING_INDEXES = {
+  categoryId: "photo_sightings_by_category",
+  profileId: "photo_sightings_by_profile",
+  placeId: "photo_sightings_by_place",
+};
+
+/** Selects the `PhotoPreview` with the greatest `takenAt` among sightings where `column = idSql`. */
+export function buildLatestPhotoJson(
+  column: keyof typeof PHOTO_SIGHTING_INDEXES,
+  idSql: string,
+): string {
+  return `json((SELECT ${PHOTO_PREVIEW_JSON}
+    FROM sightings latest INDEXED BY ${PHOTO_SIGHTING_INDEXES[column]}
+    CROSS JOIN photos photo ON photo.sightingId = latest.id
+    WHERE latest.${column} = ${idSql} AND latest.hasPhoto
+    ORDER BY latest.takenAt DESC, latest.id DESC LIMIT 1))`;
+}
+
+/** The cover of a table aliased `profile`: the pinned photo while it is the profile's, else the latest. */
+export const PROFILE_COVER_JSON = `json(coalesce(
+  (SELECT ${PHOTO_PREVIEW_JSON} FROM photos photo JOIN sightings pinned ON pinned.id = photo.sightingId
+   WHERE NOT profile.coverFollowsLatest AND photo.id = profile.coverPhotoId
+     AND pinned.profileId = profile.id),
+  ${buildLatestPhotoJson("profileId", "profile.id")}))`;
+
+/** Matches rows whose `lat` and `lng` columns lie in the box. */
+export function buildBoundingBoxCondition({ south, north, west, east }: BoundingBox): SqlCondition {
+  return {
+    sql: `lat BETWEEN ? AND ? AND (lng >= ? ${west <= east ? "AND" : "OR"} lng <= ?)`,
+    parameters: [south, north, west, east],
+  };
+}
+
+/** Matches rows whose normalized `column` contains `text`, with `%` and `_` taken literally. */
+export function buildContainsCondition(column: string, text: string): SqlCondition {
+  const escapedText = normalizeSearchText(text)
+    .trim()
+    .replace(/[\\%_]/g, "\\$&");
+  return { sql: `${column} LIKE ? ESCAPE '\\'`, parameters: [`%${escapedText}%`] };
+}
