@@ -1,0 +1,2 @@
+// TODO: export the use cases of this directory.
+export type BackupUseCaseName = never;

@@ -1,0 +1,2 @@
+export * from "./getCategoryDefinition";
+export * from "./listCategories";

@@ -1,0 +1,3 @@
+export type { BoxSlot } from "@oftmet/database/queries/collection";
+export * from "./getBoxCompletion";
+export * from "./listCategoryOverviews";

@@ -1,0 +1,13 @@
+export {
+  type Page,
+  type PageCursor,
+  type SqlConnection,
+  TABLE_NAMES,
+  type TableChange,
+  type TableName,
+} from "@oftmet/database";
+export type { UseCases } from "./bindUseCases";
+export type * from "./definitions";
+export { resolveDocumentUri } from "./files/mediaFiles";
+export * from "./openJournal";
+export type * from "./ports";

@@ -1,0 +1,18 @@
+import { profileRepository, sightingRepository } from "@oftmet/database";
+import type { UseCaseContext } from "../context";
+
+export interface ProfileDeletion {
+  profileId: string;
+  /** When false, the sightings stay in the category without a profile. */
+  includesSightings: boolean;
+}
+
+export function deleteProfile(
+  { database }: UseCaseContext,
+  { profileId, includesSightings }: ProfileDeletion,
+): Promise<void> {
+  return database.runTransaction(async (executor) => {
+    if (includesSightings) await sightingRepository.deleteByProfile(executor, profileId);
+    await profileRepository.deleteByIds(executor, [profileId]);
+  });
+}

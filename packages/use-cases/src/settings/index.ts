@@ -1,0 +1,4 @@
+export * from "./getPreferences";
+export * from "./getThemeSettings";
+export * from "./updatePreferences";
+export * from "./updateThemeSettings";

@@ -1,0 +1,109 @@
+import {
+  categoryRepository,
+  fieldDefRepository,
+  negativeRepository,
+  photoRepository,
+  sightingRepository,
+} from "@oftmet/database";
+import {
+  CUTOUT_PRIORITY,
+  DomainError,
+  type LocalDateTime,
+  type Negative,
+  parseCoordinates,
+  parseText,
+  type Photo,
+  type Sighting,
+  type SightingDraft,
+} from "@oftmet/domain";
+import { type Achievement, trackAchievements } from "../achievements/trackAchievements";
+import type { UseCaseContext } from "../context";
+import { resolvePlaceId } from "../places/resolvePlace";
+import { resolveProfile } from "../profiles/resolveProfile";
+import { resolveFieldValues } from "./resolveFieldValues";
+
+export interface SightingCreationRequest {
+  negativeIds: string[];
+  /** Overrides each negative's stored draft. `values` overrides per field. */
+  draft: Pick<SightingDraft, "categoryId" | "profile"> & Partial<SightingDraft>;
+  /** The time of those negatives that have none. */
+  fallbackTakenAt?: LocalDateTime;
+}
+
+export interface SightingCreationResult {
+  sightingIds: string[];
+  profileId: string | null;
+  achievements: Achievement[];
+}
+
+function buildPhoto(id: string, negative: Negative, isBatch: boolean): Photo {
+  return {
+    id,
+    sightingId: negative.id,
+    fileUri: negative.photoUri,
+    thumbnailUri: negative.thumbnailUri,
+    stickerUri: null,
+    cutoutUri: null,
+    cutoutState: "pending",
+    cutoutPriority: isBatch ? CUTOUT_PRIORITY.batch : CUTOUT_PRIORITY.interactive,
+    contentHash: negative.contentHash,
+    lat: negative.lat,
+    lng: negative.lng,
+    exifTakenAt: negative.source === "import" ? negative.takenAt : null,
+  };
+}
+
+/** Replaces each negative with a sighting of the same id, in one transaction. */
+export function createSightingsFromNegatives(
+  context: UseCaseContext,
+  { negativeIds, draft: overrides, fallbackTakenAt }: SightingCreationRequest,
+): Promise<SightingCreationResult> {
+  return context.database.runTransaction(async (executor) => {
+    if (overrides.categoryId === null)
+      throw new DomainError("categoryRequired", "draft.categoryId is null");
+    const category = await categoryRepository.getById(executor, overrides.categoryId);
+    const fields = await fieldDefRepository.listByCategory(executor, category.id);
+    const profile = await resolveProfile(context, executor, category, overrides.profile);
+    const profileId = profile?.id ?? null;
+    const createdAt = context.clock.getNow().toISOString();
+
+    const sightings: Sighting[] = [];
+    const photos: Photo[] = [];
+    for (const negativeId of negativeIds) {
+      const negative = await negativeRepository.getById(executor, negativeId);
+      const draft = { ...negative.draft, ...overrides };
+      const takenAt = draft.takenAt ?? negative.takenAt ?? fallbackTakenAt;
+      if (!takenAt)
+        throw new DomainError("dateRequired", `negativeId "${negativeId}" has no takenAt`);
+      const origin = { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+      const isPlaceUserSet = draft.location.point.kind !== "original";
+
+      sightings.push({
+        id: negativeId,
+        categoryId: category.id,
+        profileId,
+        placeId: await resolvePlaceId(context, executor, draft.location, origin),
+        isPlaceUserSet,
+        accuracyMeters: isPlaceUserSet ? null : negative.accuracyMeters,
+        takenAt,
+        utcOffset: negative.utcOffset,
+        note: parseText(draft.note),
+        values: await resolveFieldValues(executor, fields, {
+          ...negative.draft.values,
+          ...draft.values,
+        }),
+        createdAt,
+        updatedAt: createdAt,
+      });
+      photos.push(buildPhoto(context.createId(), negative, negativeIds.length > 1));
+    }
+
+    const scope = { category, profiles: profile ? [profile] : [] };
+    const achievements = await trackAchievements(context, executor, scope, async () => {
+      await sightingRepository.insertMany(executor, sightings);
+      await photoRepository.insertMany(executor, photos);
+      await negativeRepository.deleteByIds(executor, negativeIds);
+    });
+    return { sightingIds: negativeIds, profileId, achievements };
+  });
+}
