@@ -1,0 +1,10 @@
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { App } from "./src/App";
+import { createNativeServices } from "./src/native/createNativeServices";
+
+void preventAutoHideAsync();
+
+const services = createNativeServices();
+
+registerRootComponent(() => <App services={services} />);

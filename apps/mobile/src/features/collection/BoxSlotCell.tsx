@@ -1,0 +1,93 @@
+import type { Category } from "@oftmet/domain";
+import type { BoxSlot } from "@oftmet/use-cases";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useFormatter } from "../../i18n/useFormatter";
+import { AppText } from "../../ui/AppText";
+import { DottedTile } from "../../ui/DottedTile";
+import { PressTarget } from "../../ui/PressTarget";
+import { StickerImage } from "../../ui/StickerImage";
+import { createThemedStyles, useTheme } from "../../ui/theme";
+import { GRID_CELL_PADDING, RADIUS } from "../../ui/tokens";
+import { getCategoryAppearance } from "../categories/categoryAppearance";
+
+interface BoxSlotCellProps {
+  category: Category;
+  slot: BoxSlot;
+  index: number;
+  onPress: () => void;
+}
+
+export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { palette, getTileColors } = useTheme();
+  const label = useFormatter().formatOption(slot);
+  const { CategoryIcon, hue } = getCategoryAppearance(category);
+  const isFilled = slot.sightingCount > 0;
+  const ordinal = (
+    <AppText
+      variant="footnote"
+      color="secondaryText"
+      maxFontSizeMultiplier={1.3}
+      style={styles.ordinal}
+    >
+      {String(index + 1).padStart(2, "0")}
+    </AppText>
+  );
+
+  return (
+    <PressTarget
+      label={
+        isFilled
+          ? t("common.labelAndValue", {
+              label,
+              value: t("common.sightingCount", { count: slot.sightingCount }),
+            })
+          : t("collection.emptySlot", { label })
+      }
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {isFilled ? (
+        <DottedTile hue={hue} style={styles.slot}>
+          {ordinal}
+          {slot.cover ? (
+            <StickerImage photo={slot.cover} style={styles.sticker} />
+          ) : (
+            <CategoryIcon size={52} weight="duotone" color={getTileColors(hue).foreground} />
+          )}
+        </DottedTile>
+      ) : (
+        <View style={[styles.slot, styles.emptySlot]}>
+          {ordinal}
+          <CategoryIcon size={40} weight="fill" color={palette.border} />
+        </View>
+      )}
+      <AppText
+        variant={isFilled ? "smallName" : "note"}
+        color={isFilled ? "text" : "secondaryText"}
+        numberOfLines={label.includes(" ") ? 2 : 1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        isCentered
+      >
+        {label}
+      </AppText>
+    </PressTarget>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  cell: { gap: 4, padding: GRID_CELL_PADDING },
+  slot: { aspectRatio: 1, alignItems: "center", justifyContent: "center" },
+  emptySlot: {
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: palette.border,
+    borderRadius: RADIUS.card,
+  },
+  ordinal: { position: "absolute", top: 4, left: 8 },
+  sticker: { width: "86%", height: "86%", marginTop: 8 },
+}));

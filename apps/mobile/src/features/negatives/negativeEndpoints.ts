@@ -1,0 +1,51 @@
+import type { Negative } from "@oftmet/domain";
+import type {
+  CameraShot,
+  DraftUpdate,
+  ImportRequest,
+  ImportResult,
+  SightingCreationRequest,
+  SightingCreationResult,
+} from "@oftmet/use-cases";
+import { api, createQueryFn } from "../../store/api";
+import { getTableTags } from "../../store/tags";
+
+export const {
+  useCreateNegativeFromCameraMutation,
+  useCreateSightingsFromNegativesMutation,
+  useDeleteNegativesMutation,
+  useGetNegativeQuery,
+  useImportPhotosMutation,
+  useListNegativesQuery,
+  useUpdateNegativeDraftMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    getNegative: build.query<Negative, string>({
+      queryFn: createQueryFn(({ useCases }, negativeId) => useCases.getNegative(negativeId)),
+      providesTags: (_negative, _error, id) => [{ type: "negatives", id }],
+      // The form reads the draft once, so it must never start from a cached one.
+      keepUnusedDataFor: 0,
+    }),
+    listNegatives: build.query<Negative[], void>({
+      queryFn: createQueryFn(({ useCases }) => useCases.listNegatives()),
+      providesTags: getTableTags("negatives"),
+    }),
+    createNegativeFromCamera: build.mutation<string, CameraShot>({
+      queryFn: createQueryFn(({ useCases }, shot) => useCases.createNegativeFromCamera(shot)),
+    }),
+    importPhotos: build.mutation<ImportResult, ImportRequest>({
+      queryFn: createQueryFn(({ useCases }, request) => useCases.importPhotos(request)),
+    }),
+    updateNegativeDraft: build.mutation<void, DraftUpdate>({
+      queryFn: createQueryFn(({ useCases }, update) => useCases.updateNegativeDraft(update)),
+    }),
+    deleteNegatives: build.mutation<void, string[]>({
+      queryFn: createQueryFn(({ useCases }, negativeIds) => useCases.deleteNegatives(negativeIds)),
+    }),
+    createSightingsFromNegatives: build.mutation<SightingCreationResult, SightingCreationRequest>({
+      queryFn: createQueryFn(({ useCases }, request) =>
+        useCases.createSightingsFromNegatives(request),
+      ),
+    }),
+  }),
+});

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// TODO: build this component.
+export function GeocodingScheduler(): ReactNode {
+  return null;
+}

@@ -1,0 +1,82 @@
+import type { MilestoneStatus } from "@oftmet/use-cases";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useFormatter } from "../../i18n/useFormatter";
+import { AppText } from "../../ui/AppText";
+import { Seal } from "../../ui/Seal";
+import { createThemedStyles, useTheme } from "../../ui/theme";
+import { RADIUS } from "../../ui/tokens";
+import { getMilestoneIcon } from "./getMilestoneIcon";
+
+const SEAL_SIZE = 52;
+
+export function MilestoneGrid({
+  milestones,
+  meetCount,
+}: {
+  milestones: MilestoneStatus[];
+  meetCount: number;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  const { formatDate, formatName } = useFormatter();
+  const width = useWindowDimensions().fontScale > 1.3 ? "50%" : "25%";
+
+  function formatStatus({ unlockedAt, definition }: MilestoneStatus): string {
+    if (unlockedAt) return formatDate(unlockedAt);
+    const threshold = definition?.threshold;
+    return threshold
+      ? t("profiles.milestoneProgress", { meetCount, threshold })
+      : t("profiles.milestoneLocked");
+  }
+
+  return (
+    <View style={styles.grid}>
+      {milestones.map((milestone) => {
+        const MilestoneIcon = getMilestoneIcon(milestone.definition);
+        const label = formatName(milestone);
+        const value = formatStatus(milestone);
+        return (
+          <View
+            key={milestone.id}
+            accessible
+            aria-label={t("common.labelAndValue", { label, value })}
+            style={[styles.cell, { width }]}
+          >
+            {milestone.unlockedAt ? (
+              <Seal icon={MilestoneIcon} size={SEAL_SIZE} />
+            ) : (
+              <View style={styles.lockedSeal}>
+                <MilestoneIcon size={24} color={palette.secondaryText} />
+              </View>
+            )}
+            <AppText variant="badge" isCentered numberOfLines={3} style={styles.name}>
+              {label}
+            </AppText>
+            <AppText variant="footnote" color="secondaryText" isCentered>
+              {value}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
+  cell: { alignItems: "center", paddingHorizontal: 2 },
+  lockedSeal: {
+    width: SEAL_SIZE,
+    height: SEAL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: palette.border,
+    borderRadius: RADIUS.round,
+  },
+  name: { marginTop: 4 },
+}));

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// TODO: build this screen.
+export function AcknowledgementsScreen(): ReactNode {
+  return null;
+}

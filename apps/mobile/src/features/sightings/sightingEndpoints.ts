@@ -1,0 +1,42 @@
+import type { Page, SightingDetail, SightingFilter, SightingSummary } from "@oftmet/use-cases";
+import { api, createQueryFn } from "../../store/api";
+import { getPagedItems, type PageParam, PAGING_OPTIONS } from "../../store/paging";
+import { getRowTags, getTableTags, type Tag } from "../../store/tags";
+
+/** Photos and places are tagged per id, so a background job reloads only the lists that show its row. */
+export function getSightingTags(sightings: SightingSummary[] = []): Tag[] {
+  return [
+    ...getTableTags(
+      "sightings",
+      "categories",
+      "field_defs",
+      "field_options",
+      "profiles",
+      "milestone_unlocks",
+    ),
+    ...getRowTags(
+      "photos",
+      sightings.map(({ photo }) => photo),
+    ),
+    ...getRowTags(
+      "places",
+      sightings.map(({ place }) => place),
+    ),
+  ];
+}
+
+export const { useGetSightingDetailQuery, useListSightingsInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    listSightings: build.infiniteQuery<Page<SightingSummary>, SightingFilter, PageParam>({
+      infiniteQueryOptions: PAGING_OPTIONS,
+      queryFn: createQueryFn(({ useCases }, { queryArg, pageParam }) =>
+        useCases.listSightings(queryArg, pageParam.cursor),
+      ),
+      providesTags: (data) => getSightingTags(getPagedItems(data)),
+    }),
+    getSightingDetail: build.query<SightingDetail, string>({
+      queryFn: createQueryFn(({ useCases }, sightingId) => useCases.getSightingDetail(sightingId)),
+      providesTags: (detail) => getSightingTags(detail && [detail.summary]),
+    }),
+  }),
+});

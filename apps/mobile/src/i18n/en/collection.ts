@@ -1,0 +1,16 @@
+export const collection = {
+  emptyTitle: "No encounters yet",
+  emptyMessage: "Who did you pass on your way today?",
+  newCategory: "New category",
+  profileCount_one: "{{count, number}} friend",
+  profileCount_other: "{{count, number}} friends",
+  noProfiles: "No one yet",
+  setProgress: "{{filledCount, number}} of {{optionCount, number}}",
+  collectedCount: "{{filledCount, number}} of {{optionCount, number}} collected",
+  percent: "{{percent}}%",
+  emptySlot: "{{label}}, not collected yet",
+  noOptionsTitle: "Nothing to collect yet",
+  noOptionsMessage: "List the kinds you hope to find, and each gets a slot in this box.",
+  addOptions: "Add options",
+  unfilledHeading: "Not in a slot",
+};

@@ -1,0 +1,4 @@
+export const sightings = {
+  emptyTitle: "Nothing here now",
+  emptyMessage: "These encounters have been moved or deleted.",
+};

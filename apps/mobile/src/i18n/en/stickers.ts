@@ -1,0 +1,3 @@
+export const stickers = {
+  title: "Sticker",
+};

@@ -1,0 +1,9 @@
+import { createContext } from "react";
+import { useRequiredContext } from "../services/useRequiredContext";
+import type { Formatter } from "./createFormatter";
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+export function useFormatter(): Formatter {
+  return useRequiredContext(FormatterContext, "LanguageProvider");
+}

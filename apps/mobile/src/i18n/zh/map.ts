@@ -1,0 +1,6 @@
+import type { en } from "../en";
+import type { Translation } from "../Translation";
+
+export const map: Translation<typeof en.map> = {
+  locateMe: "定位到我",
+};

@@ -1,0 +1,62 @@
+import type { FileStore } from "@oftmet/use-cases";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+
+function prepareTargetFile(uri: string): File {
+  const file = new File(uri);
+  if (!file.parentDirectory.exists) file.parentDirectory.create({ intermediates: true });
+  return file;
+}
+
+function listFileUris(directory: Directory): string[] {
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .flatMap((entry) => (entry instanceof Directory ? listFileUris(entry) : [entry.uri]));
+}
+
+export const fileStore: FileStore = {
+  documentDirectoryUri: Paths.document.uri,
+  cacheDirectoryUri: Paths.cache.uri,
+
+  readBytes: async (uri) => new File(uri).bytes(),
+  writeBytes: async (uri, bytes) => prepareTargetFile(uri).write(bytes),
+  copyFile: async (sourceUri, targetUri) =>
+    new File(sourceUri).copy(prepareTargetFile(targetUri), { overwrite: true }),
+  moveFile: async (sourceUri, targetUri) =>
+    new File(sourceUri).move(prepareTargetFile(targetUri), { overwrite: true }),
+  listFiles: async (directoryUri) => listFileUris(new Directory(directoryUri)),
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  async getFileSize(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
+  },
+
+  async openForReading(uri) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      byteCount: file.size,
+      async readBytes(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: async () => handle.close(),
+    };
+  },
+
+  async openForWriting(uri) {
+    const file = prepareTargetFile(uri);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return {
+      appendBytes: async (bytes) => handle.writeBytes(bytes),
+      close: async () => handle.close(),
+    };
+  },
+};

@@ -1,0 +1,13 @@
+import type { RefObject } from "react";
+import type { View } from "react-native";
+
+/** Both calls resolve the same way whether the user shares or cancels. */
+export interface ShareSheet {
+  shareFile(uri: string, mimeType: "application/zip" | "image/jpeg" | "image/png"): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface ViewCapture {
+  /** Resolves to the URI of a PNG file in the cache directory. */
+  captureView(viewRef: RefObject<View | null>): Promise<string>;
+}

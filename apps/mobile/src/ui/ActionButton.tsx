@@ -1,0 +1,81 @@
+import { applyOpacity } from "@oftmet/color";
+import type { Icon } from "phosphor-react-native";
+import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import { AppText } from "./AppText";
+import { type PressHandler, PressTarget } from "./PressTarget";
+import { createThemedStyles, useTheme } from "./theme";
+import { RADIUS } from "./tokens";
+import { useToast } from "./useToast";
+
+export interface ActionButtonProps {
+  label: string;
+  onPress: PressHandler;
+  variant?: "primary" | "secondary" | "danger";
+  icon?: Icon;
+  /** What is missing. When set, the button fades and a press shows this text instead of acting. */
+  blockedReason?: string | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LABEL_COLORS = {
+  primary: "textOnAccent",
+  secondary: "accentText",
+  danger: "dangerText",
+} as const;
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = "primary",
+  icon: ButtonIcon,
+  blockedReason,
+  style,
+}: ActionButtonProps): ReactNode {
+  const styles = useStyles();
+  const { palette } = useTheme();
+  const showToast = useToast();
+  const color = LABEL_COLORS[variant];
+
+  return (
+    <PressTarget
+      label={label}
+      accessibilityHint={blockedReason ?? undefined}
+      onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
+      style={[styles.button, styles[variant], Boolean(blockedReason) && styles.blocked, style]}
+    >
+      {ButtonIcon && (
+        <ButtonIcon
+          size={20}
+          color={palette[color]}
+          weight={variant === "primary" ? "fill" : "regular"}
+        />
+      )}
+      <AppText variant="button" color={color} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </PressTarget>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  button: {
+    minHeight: 50,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: RADIUS.control,
+  },
+  primary: { backgroundColor: palette.accent },
+  secondary: { backgroundColor: palette.highlight },
+  danger: {
+    backgroundColor: palette.card,
+    borderWidth: 1,
+    borderColor: applyOpacity(palette.dangerText, 0.4),
+  },
+  blocked: { opacity: 0.5 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+import { useTheme } from "./theme";
+import { CHINESE_SERIF_FAMILY, TEXT_VARIANTS } from "./tokens";
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: "text" | "secondaryText" | "accentText" | "dangerText" | "textOnAccent";
+  isCentered?: boolean;
+}
+
+const HAN_PATTERN = /[\u3400-\u9fff]/;
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  isCentered,
+  style,
+  children,
+  ...props
+}: AppTextProps): ReactNode {
+  const { palette } = useTheme();
+  const variantStyle = TEXT_VARIANTS[variant];
+  const usesChineseSerif =
+    variantStyle.fontFamily === TEXT_VARIANTS.title.fontFamily &&
+    typeof children === "string" &&
+    HAN_PATTERN.test(children);
+
+  return (
+    <Text
+      {...props}
+      style={[
+        variantStyle,
+        { color: palette[color] },
+        usesChineseSerif && { fontFamily: CHINESE_SERIF_FAMILY },
+        isCentered && { textAlign: "center" },
+        style,
+      ]}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { AppText } from "./AppText";
+import { BottomSheet } from "./BottomSheet";
+import { TextButton } from "./TextButton";
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  actions: ActionButtonProps[];
+  onClose: () => void;
+}
+
+/** Asks a question, with one button per action and Cancel. */
+export function ConfirmSheet({ title, message, actions, onClose }: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {actions.map((action) => (
+            <ActionButton key={action.label} {...action} />
+          ))}
+          <TextButton label={t("common.cancel")} onPress={onClose} />
+        </>
+      }
+    >
+      <AppText variant="detail" color="secondaryText">
+        {message}
+      </AppText>
+    </BottomSheet>
+  );
+}

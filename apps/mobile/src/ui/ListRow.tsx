@@ -1,0 +1,65 @@
+import type { Icon } from "phosphor-react-native";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "./AppText";
+import { type PressHandler, PressTarget } from "./PressTarget";
+import { rowStyles } from "./rowStyles";
+import { useTheme } from "./theme";
+
+interface ListRowProps {
+  label: string;
+  onPress: PressHandler;
+  icon?: Icon;
+  /** Custom content before the label. */
+  leading?: ReactNode;
+  description?: string;
+  value?: string;
+  isDestructive?: boolean;
+}
+
+/** A row that opens a screen or a sheet. */
+export function ListRow({
+  label,
+  onPress,
+  icon: RowIcon,
+  leading,
+  description,
+  value,
+  isDestructive,
+}: ListRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  return (
+    <PressTarget
+      label={value ? t("common.labelAndValue", { label, value }) : label}
+      accessibilityHint={description}
+      onPress={onPress}
+      style={rowStyles.row}
+    >
+      {RowIcon && (
+        <RowIcon
+          size={22}
+          weight="duotone"
+          color={isDestructive ? palette.dangerText : palette.accentText}
+        />
+      )}
+      {leading}
+      <View style={rowStyles.label}>
+        <AppText color={isDestructive ? "dangerText" : "text"}>{label}</AppText>
+        {description ? (
+          <AppText variant="caption" color="secondaryText">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText variant="detail" color="secondaryText" numberOfLines={2} style={rowStyles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      <CaretRightIcon size={16} color={palette.secondaryText} />
+    </PressTarget>
+  );
+}

@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import { WindIcon } from "phosphor-react-native/src/icons/Wind";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormatter } from "../i18n/useFormatter";
+import { ActionButton } from "./ActionButton";
+import { EmptyListView } from "./EmptyListView";
+import { LoadingSkeleton } from "./LoadingSkeleton";
+import { ScreenScrollView } from "./ScreenScrollView";
+
+interface QueryViewProps<Data> {
+  query: { data?: Data; error?: { code?: string }; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the body of a `Screen` from `query`, or its loading, failed or deleted state. */
+export function QueryView<Data>({
+  query: { data, error, refetch },
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const { formatError } = useFormatter();
+  // A screen that deleted its own row keeps its content during the closing transition.
+  const isFocused = useIsFocused();
+
+  if (data !== undefined && !(error && isFocused)) return children(data);
+
+  return (
+    <ScreenScrollView>
+      {!error && <LoadingSkeleton />}
+      {error?.code === "notFound" && (
+        <EmptyListView
+          icon={WindIcon}
+          title={t("common.notFoundTitle")}
+          message={formatError(error)}
+        />
+      )}
+      {error && error.code !== "notFound" && (
+        <EmptyListView
+          icon={WarningCircleIcon}
+          title={t("common.loadErrorTitle")}
+          message={formatError(error)}
+        >
+          <ActionButton label={t("common.retry")} onPress={refetch} />
+        </EmptyListView>
+      )}
+    </ScreenScrollView>
+  );
+}

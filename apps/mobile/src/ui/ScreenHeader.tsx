@@ -1,0 +1,85 @@
+import { applyOpacity } from "@oftmet/color";
+import { BlurView } from "expo-blur";
+import type { ReactNode, RefObject } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "./AppText";
+import { createThemedStyles, useTheme } from "./theme";
+import { MIN_TARGET_SIZE, SCREEN_PADDING } from "./tokens";
+
+interface ScreenHeaderProps {
+  title: string;
+  /** With a leading button the title is centered; without one it is large and shrinks on scroll. */
+  leadingButton: ReactNode;
+  actions: ReactNode;
+  scrollOffset: SharedValue<number>;
+  blurTarget: RefObject<View | null>;
+}
+
+export const HEADER_ROW_HEIGHT = 56;
+
+export function ScreenHeader({
+  title,
+  leadingButton,
+  actions,
+  scrollOffset,
+  blurTarget,
+}: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const largeTitleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(scrollOffset.get(), [0, 64], [1, 0.75], "clamp") }],
+  }));
+  const titleText = (
+    <AppText
+      role="heading"
+      variant={leadingButton ? "title" : "display"}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+    >
+      {title}
+    </AppText>
+  );
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <BlurView
+        tint={scheme}
+        intensity={60}
+        blurMethod="dimezisBlurViewSdk31Plus"
+        blurTarget={blurTarget}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.tint]} />
+      {leadingButton ? (
+        <View style={styles.row}>
+          <View style={styles.side}>{leadingButton}</View>
+          <View style={styles.centeredTitle}>{titleText}</View>
+          <View style={[styles.side, styles.trailingSide]}>{actions}</View>
+        </View>
+      ) : (
+        <View style={styles.row}>
+          <Animated.View style={[styles.largeTitle, largeTitleStyle]}>{titleText}</Animated.View>
+          {actions}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  header: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
+  tint: { backgroundColor: applyOpacity(palette.bar, 0.9) },
+  row: {
+    height: HEADER_ROW_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 6,
+  },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 2 * MIN_TARGET_SIZE, flexDirection: "row" },
+  trailingSide: { justifyContent: "flex-end" },
+  centeredTitle: { flexShrink: 1 },
+  largeTitle: { flex: 1, marginLeft: SCREEN_PADDING - 6, transformOrigin: "left center" },
+}));

@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "./AppText";
+
+/** The virtualized list of a `BottomSheet` with `hasList`, usually below a `FilterInput`. */
+export function SheetList<Item extends { id: string }>(props: FlashListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FlashList
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        props.data && (
+          <AppText variant="detail" color="secondaryText" isCentered style={styles.emptyText}>
+            {t("common.noMatches")}
+          </AppText>
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ emptyText: { paddingVertical: 32 } });
