@@ -1,0 +1,45 @@
+import { DomainError } from "@oftmet/domain";
+import type { Ports } from "@oftmet/use-cases";
+import { createFakeCutout } from "./FakeCutout";
+import { type FakeEnvironment, waitForever } from "./fakeEnvironment";
+import { createFakeGeocoder } from "./FakeGeocoder";
+
+type RealPorts = Pick<
+  Ports,
+  "clock" | "hashBytes" | "imageEncoder" | "openSqlConnection" | "reportError"
+>;
+
+/** Completes `realPorts` with fakes that follow `environment.settings`. */
+export function createFakePorts(environment: FakeEnvironment, realPorts: RealPorts): Ports {
+  const { fileStore, outputs, settings } = environment;
+  return {
+    ...realPorts,
+    fileStore,
+    createId: () => crypto.randomUUID(),
+    cutout: createFakeCutout(environment),
+    geocoder: createFakeGeocoder(environment),
+    getLocaleTag: () => settings.localeTag,
+
+    async openSqlConnection() {
+      if (settings.database === "unavailable")
+        throw new Error('settings.database is "unavailable"');
+      return realPorts.openSqlConnection();
+    },
+
+    locationProvider: {
+      async getCurrentPosition() {
+        const isPermitted = ["granted", "approximate"].includes(settings.locationPermission);
+        if (!isPermitted || settings.locationService === "off") return null;
+        return settings.locationService === "hang" ? waitForever() : settings.position;
+      },
+    },
+
+    photoLibrary: {
+      async saveImage(uri) {
+        if (settings.photoLibraryPermission === "denied")
+          throw new DomainError("photoLibraryDenied", 'photoLibraryPermission is "denied"');
+        outputs.savedImages.push(await fileStore.readBytes(uri));
+      },
+    },
+  };
+}

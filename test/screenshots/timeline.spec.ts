@@ -1,0 +1,14 @@
+import { test, VARIANTS } from "../browser/preview";
+
+for (const variant of Object.values(VARIANTS)) {
+  test(`timeline, ${variant.name}`, async ({ openPreview }) => {
+    const { t, pressByRole, saveScreenshot, selectText } = await openPreview({
+      variant,
+      journal: "sample",
+    });
+    await pressByRole("tab", t("common.tabs.Timeline"));
+    await saveScreenshot("timeline");
+    await pressByRole("radio", selectText("Person", "人"));
+    await saveScreenshot("timeline-empty");
+  });
+}

@@ -1,0 +1,36 @@
+import "react-native-gesture-handler/jestSetup";
+import { cleanup } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { setUpTests } from "react-native-reanimated";
+import { disposeTestResources } from "./testJournal";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+setUpTests();
+
+const appStateListeners = new Set();
+AppState.addEventListener = (_type, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+AppState.emitChange = (status) => {
+  for (const listener of appStateListeners) listener(status);
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+});
+
+afterEach(async () => {
+  cleanup();
+  await jest.advanceTimersByTimeAsync(0);
+  jest.clearAllTimers();
+  await disposeTestResources();
+});
