@@ -24,6 +24,7 @@ export function createFakeDevice(
     permissions: createFakePermissions(environment),
     photoPicker: createFakePhotoPicker(environment),
     viewCapture,
+    applySystemAppearance: noop,
     hideSplashScreen: noop,
     openSystemSettings: async () => void outputs.openedUrls.push("app-settings:"),
     openUrl: async (url) => void outputs.openedUrls.push(url),

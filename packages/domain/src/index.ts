@@ -1,3 +1,4 @@
+export * from "./categoryRules";
 export * from "./draft";
 export * from "./entities/category";
 export * from "./entities/negative";

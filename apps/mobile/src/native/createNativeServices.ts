@@ -2,6 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { openSettings, openURL } from "expo-linking";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance } from "react-native";
 import type { Services } from "../services/Services";
 import { backupDevice } from "./backupDevice";
 import { CameraPreview } from "./CameraPreview";
@@ -42,6 +44,10 @@ export function createNativeServices(): Services {
       DateTimePicker,
       MapView: getMapView(),
       appInfo: getAppInfo(),
+      applySystemAppearance(scheme, backgroundColor) {
+        Appearance.setColorScheme(scheme);
+        void setBackgroundColorAsync(backgroundColor);
+      },
       backupDevice,
       hideSplashScreen: SplashScreen.hide,
       openSystemSettings: openSettings,

@@ -1,3 +1,4 @@
+import type { ColorScheme } from "@oftmet/color";
 import type { LocalDateTime } from "@oftmet/domain";
 import type { Ports } from "@oftmet/use-cases";
 import type { ComponentType } from "react";
@@ -28,6 +29,8 @@ export interface DeviceServices {
   photoPicker: PhotoPicker;
   shareSheet: ShareSheet;
   viewCapture: ViewCapture;
+  /** Makes system controls and the root view follow the active track. */
+  applySystemAppearance: (scheme: ColorScheme, backgroundColor: string) => void;
   hideSplashScreen: () => void;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;

@@ -1,0 +1,2 @@
+// TODO: export the rules of the categories editor.
+export type CategoryRuleName = never;
