@@ -1,2 +1,2 @@
-// TODO: export the use cases of this directory.
-export type SharingUseCaseName = never;
+export * from "./readMediaFile";
+export * from "./writeSharedImage";
