@@ -1,3 +1,4 @@
+export * from "./getJournalTotals";
 export * from "./getPreferences";
 export * from "./getThemeSettings";
 export * from "./updatePreferences";

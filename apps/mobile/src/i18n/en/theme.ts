@@ -1,3 +1,4 @@
 export const theme = {
   title: "Theme",
+  slotNames: { A: "Day {{slotNumber}}", B: "Night {{slotNumber}}" },
 };
