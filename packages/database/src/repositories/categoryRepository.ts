@@ -1,6 +1,7 @@
 import { type Category, categorySchema } from "@oftmet/domain";
 import type { SqlExecutor } from "../connection";
 import { createRepository } from "./createRepository";
+import { createSortOperations } from "./createSortOperations";
 
 const repository = createRepository<Category>({
   tableName: "categories",
@@ -10,6 +11,7 @@ const repository = createRepository<Category>({
 
 export const categoryRepository = {
   ...repository,
+  ...createSortOperations<object>("categories", () => ({ sql: "TRUE", parameters: [] })),
 
   listInOrder(executor: SqlExecutor): Promise<Category[]> {
     return repository.list(executor, "ORDER BY sort, id");

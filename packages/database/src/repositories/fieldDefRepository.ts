@@ -1,6 +1,7 @@
-import { type FieldDef, fieldDefSchema } from "@oftmet/domain";
+import { DomainError, type FieldDef, fieldDefSchema } from "@oftmet/domain";
 import type { SqlExecutor } from "../connection";
 import { createRepository } from "./createRepository";
+import { createSortOperations } from "./createSortOperations";
 
 const repository = createRepository<FieldDef>({
   tableName: "field_defs",
@@ -10,6 +11,26 @@ const repository = createRepository<FieldDef>({
 
 export const fieldDefRepository = {
   ...repository,
+  ...createSortOperations<{ categoryId: string }>("field_defs", ({ categoryId }) => ({
+    sql: "categoryId = ? AND deletedAt IS NULL",
+    parameters: [categoryId],
+  })),
+
+  /** Throws `notFound` for a deleted field too. */
+  async getCurrentById(executor: SqlExecutor, fieldId: string): Promise<FieldDef> {
+    const field = await repository.getById(executor, fieldId);
+    if (field.deletedAt !== null)
+      throw new DomainError("notFound", `fieldId "${fieldId}" is deleted`);
+    return field;
+  },
+
+  /** Makes `field` the only set field of its category. */
+  assignSetField(executor: SqlExecutor, { id, categoryId }: FieldDef): Promise<void> {
+    return executor.runStatement(
+      "UPDATE field_defs SET isSetField = (id = ?1) WHERE categoryId = ?2 AND isSetField != (id = ?1)",
+      [id, categoryId],
+    );
+  },
 
   /** Excludes deleted fields. */
   listByCategory(executor: SqlExecutor, categoryId: string): Promise<FieldDef[]> {

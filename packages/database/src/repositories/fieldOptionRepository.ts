@@ -1,6 +1,7 @@
 import { type FieldOption, fieldOptionSchema, normalizeSearchText } from "@oftmet/domain";
 import { selectJsonItems, selectRow, type SqlExecutor } from "../connection";
 import { createRepository } from "./createRepository";
+import { createSortOperations } from "./createSortOperations";
 
 export interface SetProgress {
   filledCount: number;
@@ -22,6 +23,10 @@ const FROM_SET_OPTIONS = `FROM field_defs field JOIN field_options option ON opt
 
 export const fieldOptionRepository = {
   ...repository,
+  ...createSortOperations<{ fieldId: string }>("field_options", ({ fieldId }) => ({
+    sql: "fieldId = ? AND deletedAt IS NULL",
+    parameters: [fieldId],
+  })),
 
   /** Includes removed options, whose labels still appear on sightings. */
   listByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
@@ -31,6 +36,20 @@ export const fieldOptionRepository = {
          'sort', sort, 'deletedAt', deletedAt) AS item
        FROM field_options WHERE fieldId = ? ORDER BY sort`,
       [fieldId],
+    );
+  },
+
+  /** Excludes removed options. */
+  async listCurrentByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
+    const options = await fieldOptionRepository.listByField(executor, fieldId);
+    return options.filter(({ deletedAt }) => deletedAt === null);
+  },
+
+  markDeleted(executor: SqlExecutor, optionIds: string[], deletedAt: string): Promise<void> {
+    return executor.runStatement(
+      `UPDATE field_options SET deletedAt = ?
+       WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL`,
+      [deletedAt, JSON.stringify(optionIds)],
     );
   },
 

@@ -18,4 +18,12 @@ export const milestoneDefRepository = {
       [categoryId],
     );
   },
+
+  listByField(executor: SqlExecutor, fieldId: string): Promise<MilestoneDef[]> {
+    return repository.list(executor, "WHERE fieldId = ?", [fieldId]);
+  },
+
+  deleteByField(executor: SqlExecutor, fieldId: string): Promise<void> {
+    return executor.runStatement("DELETE FROM milestone_defs WHERE fieldId = ?", [fieldId]);
+  },
 };

@@ -1,2 +1,4 @@
-// TODO: export the rules of the categories editor.
-export type CategoryRuleName = never;
+export * from "./moveDirection";
+export * from "./optionLabels";
+export * from "./parseOptionList";
+export * from "./parseThreshold";

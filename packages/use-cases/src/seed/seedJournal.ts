@@ -7,11 +7,11 @@ import {
   type SqlExecutor,
 } from "@oftmet/database";
 import { type BilingualName, createDefaultThemeSettings, type Language } from "@oftmet/domain";
+import { buildDefaultMilestones } from "./buildDefaultMilestones";
 import {
   BUILT_IN_CATEGORIES,
   type CategorySeed,
   type FieldSeed,
-  MEET_COUNT_MILESTONES,
   type NamePair,
 } from "./builtInCategories";
 
@@ -71,13 +71,10 @@ async function seedCategory(
   if (mode === "box") return;
   await milestoneDefRepository.insertMany(
     executor,
-    MEET_COUNT_MILESTONES.map((milestone) => ({
-      ...createIdentity(milestone.name, categoryId),
+    buildDefaultMilestones(
       categoryId,
-      triggerType: "meetCount",
-      threshold: milestone.threshold,
-      fieldId: null,
-    })),
+      (milestoneName) => createIdentity(milestoneName, categoryId).id,
+    ),
   );
 }
 

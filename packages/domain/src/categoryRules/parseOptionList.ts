@@ -1,0 +1,63 @@
+import { MAX_OPTION_COUNT } from "../entities/category";
+import { type BilingualLabel, MAX_NAME_LENGTH } from "../text";
+import { getLabelKeys } from "./optionLabels";
+import { parseOptionLine } from "./parseOptionLine";
+
+export interface OptionListEntry extends BilingualLabel {
+  lineNumber: number;
+  /** True when an existing option or an earlier line reads the same in either language. */
+  isDuplicate: boolean;
+}
+
+export interface OptionListError {
+  code: "labelTooLong" | "tooManyLines" | "tooManyOptions";
+  lineNumber: number;
+  limit: number;
+}
+
+/** `entries` is empty when `error` is set. */
+export interface OptionList {
+  entries: OptionListEntry[];
+  error: OptionListError | null;
+}
+
+// These two bound the parsing time. Blank lines, duplicates and ignored columns count towards them.
+const MAX_LINE_COUNT = 10_000;
+const MAX_LINE_LENGTH = 2000;
+
+function rejectList(code: OptionListError["code"], lineNumber: number, limit: number): OptionList {
+  return { entries: [], error: { code, lineNumber, limit } };
+}
+
+function isLabelTooLong({ labelEn, labelZh }: BilingualLabel): boolean {
+  return [labelEn, labelZh].some((text) => Array.from(text).length > MAX_NAME_LENGTH);
+}
+
+/** Parses pasted `text` with one option per line, and stops at the first line past a limit. */
+export function parseOptionList(text: string, existingOptions: BilingualLabel[]): OptionList {
+  const lines = text.split(/\r\n|[\r\n\u2028\u2029]/, MAX_LINE_COUNT + 1);
+  const knownKeys = new Set(existingOptions.flatMap(getLabelKeys));
+  const entries: OptionListEntry[] = [];
+  let optionCount = existingOptions.length;
+
+  for (const [index, line] of lines.entries()) {
+    const lineNumber = index + 1;
+    if (lineNumber > MAX_LINE_COUNT) return rejectList("tooManyLines", lineNumber, MAX_LINE_COUNT);
+    if (line.length > MAX_LINE_LENGTH)
+      return rejectList("labelTooLong", lineNumber, MAX_NAME_LENGTH);
+    const label = parseOptionLine(line);
+    if (!label) continue;
+    if (isLabelTooLong(label)) return rejectList("labelTooLong", lineNumber, MAX_NAME_LENGTH);
+
+    const keys = getLabelKeys(label);
+    const isDuplicate = keys.some((key) => knownKeys.has(key));
+    entries.push({ ...label, lineNumber, isDuplicate });
+    if (isDuplicate) continue;
+
+    for (const key of keys) knownKeys.add(key);
+    optionCount++;
+    if (optionCount > MAX_OPTION_COUNT)
+      return rejectList("tooManyOptions", lineNumber, MAX_OPTION_COUNT);
+  }
+  return { entries, error: null };
+}

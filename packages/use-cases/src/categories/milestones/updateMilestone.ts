@@ -1,0 +1,20 @@
+import { milestoneDefRepository, milestoneUnlockRepository } from "@oftmet/database";
+import { renameUnlocks } from "@oftmet/database/queries/definitionReferences";
+import type { UseCaseContext } from "../../context";
+import { type MilestoneInput, parseMilestoneInput } from "./parseMilestoneInput";
+
+export type MilestoneUpdate = MilestoneInput & { milestoneId: string };
+
+/** Applies the trigger to existing profiles. Earned unlocks keep their dates and take the new name. */
+export function updateMilestone(
+  { database, createId }: UseCaseContext,
+  request: MilestoneUpdate,
+): Promise<void> {
+  return database.runTransaction(async (executor) => {
+    const { id, categoryId } = await milestoneDefRepository.getById(executor, request.milestoneId);
+    const milestone = { ...(await parseMilestoneInput(executor, categoryId, request)), id };
+    await milestoneDefRepository.update(executor, milestone);
+    await renameUnlocks(executor, milestone);
+    await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });
+  });
+}
