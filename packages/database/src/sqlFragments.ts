@@ -10,6 +10,10 @@ export interface SqlCondition {
 export const PHOTO_PREVIEW_JSON = `json_object('id', photo.id, 'sightingId', photo.sightingId,
   'thumbnailUri', photo.thumbnailUri, 'stickerUri', photo.stickerUri)`;
 
+/** The id, names and icon of a table aliased `category`. */
+export const CATEGORY_REFERENCE_JSON = `json_object('id', category.id, 'nameEn', category.nameEn,
+  'nameZh', category.nameZh, 'icon', category.icon)`;
+
 const PHOTO_SIGHTING_INDEXES = {
   categoryId: "photo_sightings_by_category",
   profileId: "photo_sightings_by_profile",

@@ -8,6 +8,9 @@ export type LocalDateTime = string;
 /** A calendar date such as `2024-04-10`. */
 export type LocalDate = string;
 
+/** A calendar month such as `2024-04`. */
+export type LocalMonth = string;
+
 /** A UTC instant such as `2024-04-10T21:25:35.000Z`. */
 export const timestampSchema = z.iso.datetime();
 
@@ -44,4 +47,25 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (
     (parseAsUtcDate(endDate).getTime() - parseAsUtcDate(startDate).getTime()) / MILLISECONDS_PER_DAY
   );
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  const result = parseAsUtcDate(date);
+  result.setUTCDate(result.getUTCDate() + dayCount);
+  return getLocalDate(formatUtcFields(result));
+}
+
+export function getLocalMonth(date: LocalDate): LocalMonth {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: LocalMonth, monthCount: number): LocalMonth {
+  const result = parseAsUtcDate(`${month}-01`);
+  result.setUTCMonth(result.getUTCMonth() + monthCount);
+  return getLocalMonth(formatUtcFields(result));
+}
+
+export function listMonthDates(month: LocalMonth): LocalDate[] {
+  const dayCount = countDaysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+  return Array.from({ length: dayCount }, (_, index) => addDays(`${month}-01`, index));
 }

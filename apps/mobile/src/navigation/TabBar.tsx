@@ -13,6 +13,7 @@ import { PressTarget } from "../ui/PressTarget";
 import { RAISED_TAB_OVERHANG } from "../ui/Screen";
 import { createThemedStyles, useTheme } from "../ui/theme";
 import { RADIUS } from "../ui/tokens";
+import { useToastClearance } from "../ui/useToastClearance";
 import type { TabParamList } from "./routes";
 
 const TAB_HEIGHT = 54;
@@ -26,6 +27,7 @@ const TAB_ICONS: Record<keyof TabParamList, Icon> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  useToastClearance();
   const styles = useStyles();
   const { t } = useTranslation();
   const { palette } = useTheme();

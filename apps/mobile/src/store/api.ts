@@ -27,7 +27,8 @@ export const api = createApi({
   tagTypes: [...TABLE_NAMES, "permissions"],
   // A query that is pending during a commit waits on the mutex, so it already reads the new rows.
   invalidationBehavior: "immediately",
-  keepUnusedDataFor: 10,
+  // A cached list could reopen on a later page, and a query takes milliseconds.
+  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
 

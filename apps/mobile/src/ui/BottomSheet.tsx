@@ -11,6 +11,7 @@ import { Overlay } from "./Overlay";
 import { PressTarget } from "./PressTarget";
 import { createThemedStyles } from "./theme";
 import { FIXED_COLORS, RADIUS, SCREEN_PADDING } from "./tokens";
+import { useToastClearance } from "./useToastClearance";
 
 interface BottomSheetProps {
   title: string;
@@ -32,6 +33,7 @@ export function BottomSheet({
   footer,
   children,
 }: BottomSheetProps): ReactNode {
+  useToastClearance();
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -4,11 +4,13 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useScreenLayout } from "./Screen";
 import { createThemedStyles } from "./theme";
 import { SCREEN_PADDING } from "./tokens";
+import { useToastClearance } from "./useToastClearance";
 
 const VERTICAL_PADDING = 12;
 
 /** The bar for a screen's main action. It stays above the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  useToastClearance();
   const styles = useStyles();
   const paddingBottom = Math.max(useScreenLayout().bottomInset, VERTICAL_PADDING);
   return (

@@ -5,15 +5,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastView } from "./ToastView";
 import { SCREEN_PADDING } from "./tokens";
 import { type Toast, ToastContext } from "./useToast";
+import { BottomBarCountContext } from "./useToastClearance";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6000;
 /** Clears the tab bar's raised button and a `ScreenFooter`. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_BAR_CLEARANCE = 88;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [bottomBarCount, setBottomBarCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -28,11 +30,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <BottomBarCountContext value={setBottomBarCount}>{children}</BottomBarCountContext>
       <KeyboardStickyView
         pointerEvents="box-none"
         offset={{ opened: insets.bottom }}
-        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        style={[
+          styles.container,
+          { bottom: insets.bottom + (bottomBarCount > 0 ? BOTTOM_BAR_CLEARANCE : 12) },
+        ]}
       >
         {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
       </KeyboardStickyView>

@@ -60,7 +60,7 @@ CREATE TABLE places (
   lastTakenAt TEXT -- derived
 ) STRICT;
 CREATE INDEX places_by_position ON places (lat, lng, sightingCount, lastTakenAt);
-CREATE INDEX places_by_time ON places (lastTakenAt, id);
+CREATE INDEX places_by_time ON places (lastTakenAt, id, searchText);
 CREATE INDEX places_to_geocode ON places (lastTakenAt) WHERE NOT isGeocoded;
 
 CREATE TABLE profiles (
@@ -97,7 +97,7 @@ CREATE TABLE sightings (
   "values" TEXT NOT NULL,
   note TEXT NOT NULL
 ) STRICT;
-CREATE INDEX sightings_by_time ON sightings (takenAt, id);
+CREATE INDEX sightings_by_time ON sightings (takenAt, id, searchText);
 CREATE INDEX sightings_by_creation ON sightings (createdAt);
 CREATE INDEX sightings_by_category ON sightings (categoryId, takenAt, id);
 CREATE INDEX sightings_by_profile ON sightings (profileId, takenAt, id, placeId, categoryId);

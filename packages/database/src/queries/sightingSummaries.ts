@@ -10,7 +10,12 @@ import type {
 } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
 import { type Page, type PageCursor, selectPage } from "../paging";
-import { PHOTO_PREVIEW_JSON, type SqlCondition } from "../sqlFragments";
+import {
+  buildContainsCondition,
+  CATEGORY_REFERENCE_JSON,
+  PHOTO_PREVIEW_JSON,
+  type SqlCondition,
+} from "../sqlFragments";
 
 /** What a list row shows of a sighting. */
 export interface SightingSummary {
@@ -39,6 +44,9 @@ export interface SightingFilter {
   /** A removed option does not count. */
   hasSetOption?: false;
   hasPhoto?: true;
+  sightingIds?: string[];
+  /** Matches the note and the visible text fields. */
+  searchText?: string;
   /** Inclusive. */
   takenFrom?: LocalDate;
   /** Exclusive. */
@@ -53,8 +61,7 @@ export const SIGHTING_SUMMARY_JSON = `json((
     'id', sighting.id,
     'takenAt', sighting.takenAt,
     'noteExcerpt', substr(sighting.note, 1, 200),
-    'category', json_object('id', category.id, 'nameEn', category.nameEn,
-      'nameZh', category.nameZh, 'icon', category.icon),
+    'category', ${CATEGORY_REFERENCE_JSON},
     'profile', json((SELECT json_object('id', id, 'name', name) FROM profiles
       WHERE id = sighting.profileId AND category.mode = 'bond')),
     'setOption', json((
@@ -83,6 +90,10 @@ export function buildSightingCondition(filter: Omit<SightingFilter, "option">): 
     [`${filter.profileId || filter.placeId ? "+" : ""}sighting.categoryId = ?`, filter.categoryId],
     ["sighting.profileId = ?", filter.profileId ?? undefined],
     ["sighting.placeId = ?", filter.placeId],
+    [
+      "sighting.id IN (SELECT value FROM json_each(?))",
+      filter.sightingIds && JSON.stringify(filter.sightingIds),
+    ],
     ["sighting.takenAt >= ?", filter.takenFrom],
     ["sighting.takenAt < ?", filter.takenBefore],
   ];
@@ -94,6 +105,14 @@ export function buildSightingCondition(filter: Omit<SightingFilter, "option">): 
     if (parameter === undefined) continue;
     condition.sql += ` AND ${sql}`;
     condition.parameters.push(parameter);
+  }
+  if (filter.searchText !== undefined) {
+    const noteCondition = buildContainsCondition("sighting.searchText", filter.searchText);
+    const valueCondition = buildContainsCondition("entry.value", filter.searchText);
+    condition.sql += ` AND (${noteCondition.sql} OR +sighting.id IN (
+      SELECT sightingId FROM field_defs field CROSS JOIN sighting_values entry ON entry.fieldId = field.id
+      WHERE field.type = 'text' AND field.deletedAt IS NULL AND ${valueCondition.sql}))`;
+    condition.parameters.push(...noteCondition.parameters, ...valueCondition.parameters);
   }
   return condition;
 }
@@ -141,21 +160,4 @@ export function selectSightingSummaries(
      ORDER BY requested.key`,
     [JSON.stringify(sightingIds)],
   );
-}
-
-/** Counts the sightings that match `filter` on each of `dates`. */
-export async function countSightingsByDate(
-  executor: SqlExecutor,
-  filter: Omit<SightingFilter, "option">,
-  dates: LocalDate[],
-): Promise<Record<LocalDate, number>> {
-  const condition = buildSightingCondition(filter);
-  const entries = await selectJsonItems<[LocalDate, number]>(
-    executor,
-    `SELECT json_array(day.value, (SELECT count(*) FROM sightings sighting WHERE ${condition.sql}
-       AND sighting.takenAt BETWEEN day.value AND day.value || 'T23:59:59')) AS item
-     FROM json_each(?) day`,
-    [...condition.parameters, JSON.stringify(dates)],
-  );
-  return Object.fromEntries(entries);
 }

@@ -1,2 +1,7 @@
-// TODO: export the use cases of this directory.
-export type SearchUseCaseName = never;
+export type {
+  OptionMatch,
+  PlaceMatch,
+  ProfileMatch,
+  SightingMatch,
+} from "@oftmet/database/queries/search";
+export * from "./searchJournal";

@@ -1,15 +1,17 @@
 import type { Page, PageCursor } from "@oftmet/database";
+import { selectDaySummaries } from "@oftmet/database/queries/calendar";
 import {
-  countSightingsByDate,
   selectSightingPage,
   type SightingSummary,
 } from "@oftmet/database/queries/sightingSummaries";
-import { getLocalDate } from "@oftmet/domain";
-import { uniq } from "es-toolkit";
+import { addDays, getLocalDate, type LocalDate } from "@oftmet/domain";
+import { keyBy, uniq } from "es-toolkit";
 import type { UseCaseContext } from "../context";
 
 export interface TimelineFilter {
   categoryId?: string;
+  /** The newest day to list. */
+  endDate?: LocalDate;
 }
 
 export interface TimelineSighting extends SightingSummary {
@@ -19,16 +21,20 @@ export interface TimelineSighting extends SightingSummary {
 
 export function listTimelineSightings(
   { database }: UseCaseContext,
-  filter: TimelineFilter,
+  { categoryId, endDate }: TimelineFilter,
   cursor: PageCursor | null = null,
 ): Promise<Page<TimelineSighting>> {
   return database.runQuery(async (executor) => {
-    const page = await selectSightingPage(executor, filter, cursor);
+    const takenBefore = endDate && addDays(endDate, 1);
+    const page = await selectSightingPage(executor, { categoryId, takenBefore }, cursor);
     const dates = uniq(page.items.map(({ takenAt }) => getLocalDate(takenAt)));
-    const countsByDate = await countSightingsByDate(executor, filter, dates);
+    const daysByDate = keyBy(
+      await selectDaySummaries(executor, dates, categoryId),
+      ({ date }) => date,
+    );
     const items = page.items.map((item) => ({
       ...item,
-      daySightingCount: countsByDate[getLocalDate(item.takenAt)] ?? 0,
+      daySightingCount: daysByDate[getLocalDate(item.takenAt)]?.sightingCount ?? 0,
     }));
     return { ...page, items };
   });

@@ -11,6 +11,7 @@ import { Screen } from "../../ui/Screen";
 import { ScreenScrollView } from "../../ui/ScreenScrollView";
 import { GRID_CELL_PADDING } from "../../ui/tokens";
 import { BackupReminder } from "../backup/BackupReminder";
+import { AnniversaryCard } from "../timeline/AnniversaryCard";
 import { CategoryTile } from "./CategoryTile";
 import { useListCategoryOverviewsQuery } from "./collectionEndpoints";
 import { FirstCaptureCard } from "./FirstCaptureCard";
@@ -20,6 +21,7 @@ function CategoryGrid({ overviews }: { overviews: CategoryOverview[] }): ReactNo
   return (
     <ScreenScrollView>
       {isJournalEmpty && <FirstCaptureCard />}
+      <AnniversaryCard />
       <BackupReminder />
       <View style={styles.grid}>
         {overviews.map((overview) => (

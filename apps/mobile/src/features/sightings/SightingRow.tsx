@@ -7,6 +7,7 @@ import { useStackNavigation } from "../../navigation/routes";
 import { AppText } from "../../ui/AppText";
 import { PressTarget } from "../../ui/PressTarget";
 import { formatSightingTitle } from "./formatSightingTitle";
+import { SightingBadge } from "./SightingBadge";
 import { Thumbnail } from "./Thumbnail";
 
 interface SightingRowProps {
@@ -39,9 +40,12 @@ export function SightingRow({ sighting, omittedDetail }: SightingRowProps): Reac
     >
       <Thumbnail photo={photo} category={category} size={72} />
       <View style={styles.body}>
-        <AppText variant="name" numberOfLines={1}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="name" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          <SightingBadge sighting={sighting} />
+        </View>
         {subtitle ? (
           <AppText variant="caption" color="secondaryText" numberOfLines={1}>
             {subtitle}
@@ -60,4 +64,6 @@ export function SightingRow({ sighting, omittedDetail }: SightingRowProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 6 },
   body: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 8 },
+  title: { flexShrink: 1 },
 });

@@ -1,13 +1,20 @@
-import { getLocalDate } from "@oftmet/domain";
-import type { TimelineSighting } from "@oftmet/use-cases";
+import { getLocalDate, type LocalDate } from "@oftmet/domain";
+import type { TimelineFilter, TimelineSighting } from "@oftmet/use-cases";
+import { useScrollToTop } from "@react-navigation/native";
+import type { FlashListRef } from "@shopify/flash-list";
+import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
-import { type ReactNode, useState } from "react";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
+import type { TabScreenProps } from "../../navigation/routes";
 import { getPagedItems, getPagingProps } from "../../store/paging";
+import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
 import { EmptyListView } from "../../ui/EmptyListView";
+import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
@@ -16,6 +23,7 @@ import { CaptureButton } from "../capture/CaptureButton";
 import { CategoryChips } from "../categories/CategoryChips";
 import { useListCategoriesQuery } from "../categories/categoryEndpoints";
 import { SightingRow } from "../sightings/SightingRow";
+import { CalendarSheet } from "./CalendarSheet";
 import { useListTimelineSightingsInfiniteQuery } from "./timelineEndpoints";
 
 /** A sighting, below a day heading when `previous` is from another day. */
@@ -43,10 +51,19 @@ function TimelineRow({
   );
 }
 
-function EmptyTimeline({ categoryId }: { categoryId: string | null }): ReactNode {
+function EmptyTimeline({ filter: { categoryId, endDate } }: { filter: TimelineFilter }): ReactNode {
   const { t } = useTranslation();
   const { formatName } = useFormatter();
   const category = useListCategoriesQuery().data?.find(({ id }) => id === categoryId);
+
+  if (endDate)
+    return (
+      <EmptyListView
+        icon={CalendarBlankIcon}
+        title={t("timeline.tooEarlyTitle")}
+        message={t("timeline.tooEarlyMessage")}
+      />
+    );
   return (
     <EmptyListView
       icon={ClockIcon}
@@ -62,31 +79,89 @@ function EmptyTimeline({ categoryId }: { categoryId: string | null }): ReactNode
   );
 }
 
-export function TimelineScreen(): ReactNode {
+export function TimelineScreen({ navigation }: TabScreenProps<"Timeline">): ReactNode {
   const { t } = useTranslation();
-  const [categoryId, setCategoryId] = useState<string | null>(null);
-  const query = useListTimelineSightingsInfiniteQuery({ categoryId: categoryId ?? undefined });
+  const { today } = useFormatter();
+  const listRef = useRef<FlashListRef<TimelineSighting>>(null);
+  const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
+  const [endDate, setEndDate] = useState<LocalDate>();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  // The lookup drops the filter when its category is deleted.
+  const categoryId = useListCategoriesQuery().data?.find(({ id }) => id === selectedCategoryId)?.id;
+  const filter = { categoryId, endDate };
+  const query = useListTimelineSightingsInfiniteQuery(filter);
   const sightings = getPagedItems(query.data);
+
+  useScrollToTop(listRef);
+
+  function jumpToDate(date: LocalDate): void {
+    setEndDate(date === today ? undefined : date);
+    setIsCalendarOpen(false);
+    listRef.current?.scrollToTop();
+  }
+
   return (
-    <Screen title={t("common.tabs.Timeline")}>
+    <Screen
+      title={t("common.tabs.Timeline")}
+      actions={
+        <>
+          <IconButton
+            icon={MagnifyingGlassIcon}
+            label={t("common.search")}
+            onPress={() => navigation.navigate("Search")}
+          />
+          <IconButton
+            icon={CalendarBlankIcon}
+            label={t("timeline.calendar")}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        </>
+      }
+    >
       <QueryView query={query}>
         {() => (
           <ScreenList
             {...getPagingProps(query)}
+            ref={listRef}
             data={sightings}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (
               <TimelineRow sighting={item} previous={sightings[index - 1]} />
             )}
             ListHeaderComponent={
-              <CategoryChips includesAll selectedId={categoryId} onSelect={setCategoryId} />
+              <View style={styles.header}>
+                <CategoryChips
+                  includesAll
+                  selectedId={categoryId ?? null}
+                  onSelect={setSelectedCategoryId}
+                />
+                {endDate !== undefined && (
+                  <ActionButton
+                    variant="secondary"
+                    icon={ClockIcon}
+                    label={t("timeline.backToToday")}
+                    onPress={() => jumpToDate(today)}
+                  />
+                )}
+              </View>
             }
-            ListEmptyComponent={<EmptyTimeline categoryId={categoryId} />}
+            ListEmptyComponent={<EmptyTimeline filter={filter} />}
           />
         )}
       </QueryView>
+      {isCalendarOpen && (
+        <CalendarSheet
+          initialDate={endDate ?? today}
+          categoryId={categoryId}
+          onSelect={jumpToDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ dayHeading: { marginTop: 12, marginBottom: 4 } });
+const styles = StyleSheet.create({
+  header: { gap: 8 },
+  dayHeading: { marginTop: 12, marginBottom: 4 },
+});

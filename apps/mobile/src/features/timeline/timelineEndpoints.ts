@@ -1,9 +1,22 @@
-import type { Page, TimelineFilter, TimelineSighting } from "@oftmet/use-cases";
+import type { LocalDate } from "@oftmet/domain";
+import type {
+  AnniversarySighting,
+  CalendarFilter,
+  DaySummary,
+  Page,
+  TimelineFilter,
+  TimelineSighting,
+} from "@oftmet/use-cases";
 import { api, createQueryFn } from "../../store/api";
 import { getPagedItems, type PageParam, PAGING_OPTIONS } from "../../store/paging";
+import { getTableTags } from "../../store/tags";
 import { getSightingTags } from "../sightings/sightingEndpoints";
 
-export const { useListTimelineSightingsInfiniteQuery } = api.injectEndpoints({
+export const {
+  useListAnniversarySightingsQuery,
+  useListCalendarDaysQuery,
+  useListTimelineSightingsInfiniteQuery,
+} = api.injectEndpoints({
   endpoints: (build) => ({
     listTimelineSightings: build.infiniteQuery<Page<TimelineSighting>, TimelineFilter, PageParam>({
       infiniteQueryOptions: PAGING_OPTIONS,
@@ -11,6 +24,14 @@ export const { useListTimelineSightingsInfiniteQuery } = api.injectEndpoints({
         useCases.listTimelineSightings(queryArg, pageParam.cursor),
       ),
       providesTags: (data) => getSightingTags(getPagedItems(data)),
+    }),
+    listCalendarDays: build.query<DaySummary[], CalendarFilter>({
+      queryFn: createQueryFn(({ useCases }, filter) => useCases.listCalendarDays(filter)),
+      providesTags: getTableTags("sightings"),
+    }),
+    listAnniversarySightings: build.query<AnniversarySighting[], LocalDate>({
+      queryFn: createQueryFn(({ useCases }, today) => useCases.listAnniversarySightings(today)),
+      providesTags: (sightings) => getSightingTags(sightings?.slice(0, 1)),
     }),
   }),
 });
