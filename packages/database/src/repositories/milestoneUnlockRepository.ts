@@ -36,6 +36,10 @@ export const milestoneUnlockRepository = {
     return repository.list(executor, "WHERE profileId = ? ORDER BY unlockedAt, rowid", [profileId]);
   },
 
+  deleteByProfile(executor: SqlExecutor, profileId: string): Promise<void> {
+    return executor.runStatement("DELETE FROM milestone_unlocks WHERE profileId = ?", [profileId]);
+  },
+
   /** Inserts and returns the unlocks of `milestone` that are earned but not yet stored. */
   async insertDue(
     executor: SqlExecutor,

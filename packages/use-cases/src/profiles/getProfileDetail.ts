@@ -8,46 +8,15 @@ import {
   type ProfileSummary,
   selectProfileSummary,
 } from "@oftmet/database/queries/profileSummaries";
-import type {
-  BilingualName,
-  Category,
-  LocalDateTime,
-  MilestoneDef,
-  MilestoneUnlock,
-} from "@oftmet/domain";
+import type { Category } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
-
-export interface MilestoneStatus extends BilingualName {
-  id: string;
-  /** Null when the milestone was deleted after it unlocked. */
-  definition: MilestoneDef | null;
-  /** Null while the milestone is locked. */
-  unlockedAt: LocalDateTime | null;
-}
+import { buildMilestoneStatuses, type MilestoneStatus } from "./buildMilestoneStatuses";
 
 export interface ProfileDetail extends ProfileSummary {
   category: Category;
   coverFollowsLatest: boolean;
   /** Unlocked milestones in time order, then locked ones. */
   milestones: MilestoneStatus[];
-}
-
-function buildMilestoneStatuses(
-  definitions: MilestoneDef[],
-  unlocks: MilestoneUnlock[],
-): MilestoneStatus[] {
-  const unlockedStatuses = unlocks.map((unlock) => {
-    const definition = definitions.find(({ id }) => id === unlock.milestoneId) ?? null;
-    const { id, nameEn, nameZh, unlockedAt } = unlock;
-    return { id, nameEn, nameZh, definition, unlockedAt };
-  });
-  const lockedStatuses = definitions
-    .filter(({ id }) => !unlocks.some((unlock) => unlock.milestoneId === id))
-    .map((definition) => {
-      const { id, nameEn, nameZh } = definition;
-      return { id, nameEn, nameZh, definition, unlockedAt: null };
-    });
-  return [...unlockedStatuses, ...lockedStatuses];
 }
 
 export function getProfileDetail(

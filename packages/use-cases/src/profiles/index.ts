@@ -1,6 +1,16 @@
+export type { ProfileMerge } from "@oftmet/database/queries/profileMerge";
 export type { ProfileFilter, ProfileSummary } from "@oftmet/database/queries/profileSummaries";
+export type { MilestoneStatus } from "./buildMilestoneStatuses";
+export * from "./createRepeatSighting";
 export * from "./deleteProfile";
+export type { SuggestionLocation } from "./findNearbyPlaceIds";
 export * from "./getProfileDetail";
+export * from "./getProfileStatistics";
 export * from "./listProfiles";
+export * from "./mergeProfiles";
+export * from "./previewProfileMerge";
 export * from "./renameProfile";
+export * from "./suggestCategory";
+export * from "./suggestProfiles";
+export * from "./undoRepeatSighting";
 export * from "./updateProfileCover";

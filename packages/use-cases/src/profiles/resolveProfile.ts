@@ -19,6 +19,20 @@ async function createDefaultName(executor: SqlExecutor, category: Category): Pro
   return `${prefix} ${ordinal}`;
 }
 
+/** Throws `profileCategoryMismatch` when the profile is not in `categoryId`. */
+export async function getProfileInCategory(
+  executor: SqlExecutor,
+  profileId: string,
+  categoryId: string,
+): Promise<Profile> {
+  const profile = await profileRepository.getById(executor, profileId);
+  if (profile.categoryId === categoryId) return profile;
+  throw new DomainError(
+    "profileCategoryMismatch",
+    `profileId "${profileId}" belongs to categoryId "${profile.categoryId}", expected "${categoryId}"`,
+  );
+}
+
 /** Returns the profile that `choice` names, inserting it if it is new. A box category has none. */
 export async function resolveProfile(
   { clock, createId }: UseCaseContext,
@@ -27,15 +41,8 @@ export async function resolveProfile(
   choice: ProfileChoice,
 ): Promise<Profile | null> {
   if (category.mode === "box" || choice.kind === "none") return null;
-
-  if (choice.kind === "existing") {
-    const profile = await profileRepository.getById(executor, choice.profileId);
-    if (profile.categoryId === category.id) return profile;
-    throw new DomainError(
-      "profileCategoryMismatch",
-      `profileId "${profile.id}" belongs to categoryId "${profile.categoryId}", expected "${category.id}"`,
-    );
-  }
+  if (choice.kind === "existing")
+    return getProfileInCategory(executor, choice.profileId, category.id);
 
   const profile: Profile = {
     id: createId(),
