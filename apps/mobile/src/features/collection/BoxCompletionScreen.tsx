@@ -27,7 +27,7 @@ function isSlot(item: BoxSlot | SightingSummary): item is BoxSlot {
 /** The slots, followed by the sightings that fill none. */
 function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
   const { t } = useTranslation();
-  const { formatOption } = useFormatter();
+  const { formatDate, formatOption } = useFormatter();
   const navigation = useStackNavigation();
   const { category, slots } = completion;
   const fieldId = completion.setFieldId ?? "";
@@ -37,13 +37,17 @@ function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
   });
 
   function openSlot(slot: BoxSlot): void {
-    if (slot.sightingCount === 0) {
+    if (slot.firstSeenAt === null) {
       navigation.navigate("Camera", {
         draft: { categoryId: category.id, values: { [fieldId]: slot.optionId } },
       });
     } else {
       navigation.navigate("SightingList", {
         title: formatOption(slot),
+        subtitle: t("common.detailPair", {
+          first: t("collection.firstSeen", { date: formatDate(slot.firstSeenAt) }),
+          second: t("common.sightingCount", { count: slot.sightingCount }),
+        }),
         filter: { option: { fieldId, id: slot.optionId } },
       });
     }

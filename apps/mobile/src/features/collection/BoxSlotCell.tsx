@@ -23,7 +23,9 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
   const styles = useStyles();
   const { t } = useTranslation();
   const { palette, getTileColors } = useTheme();
-  const label = useFormatter().formatOption(slot);
+  const { formatDate, formatOption } = useFormatter();
+  const label = formatOption(slot);
+  const firstSeenDate = slot.firstSeenAt === null ? null : formatDate(slot.firstSeenAt);
   const { CategoryIcon, hue } = getCategoryAppearance(category);
   const isFilled = slot.sightingCount > 0;
   const ordinal = (
@@ -47,6 +49,9 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
             })
           : t("collection.emptySlot", { label })
       }
+      accessibilityHint={
+        firstSeenDate === null ? undefined : t("collection.firstSeen", { date: firstSeenDate })
+      }
       onPress={onPress}
       style={styles.cell}
     >
@@ -58,6 +63,11 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
           ) : (
             <CategoryIcon size={52} weight="duotone" color={getTileColors(hue).foreground} />
           )}
+          <View style={styles.countBadge}>
+            <AppText variant="badge" maxFontSizeMultiplier={1.3}>
+              {t("collection.slotCount", { sightingCount: slot.sightingCount })}
+            </AppText>
+          </View>
         </DottedTile>
       ) : (
         <View style={[styles.slot, styles.emptySlot]}>
@@ -75,13 +85,18 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
       >
         {label}
       </AppText>
+      {firstSeenDate !== null && (
+        <AppText variant="footnote" color="secondaryText" maxFontSizeMultiplier={1.3} isCentered>
+          {firstSeenDate}
+        </AppText>
+      )}
     </PressTarget>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  cell: { gap: 4, padding: GRID_CELL_PADDING },
-  slot: { aspectRatio: 1, alignItems: "center", justifyContent: "center" },
+  cell: { padding: GRID_CELL_PADDING },
+  slot: { aspectRatio: 1, alignItems: "center", justifyContent: "center", marginBottom: 4 },
   emptySlot: {
     borderWidth: 2,
     borderStyle: "dashed",
@@ -89,5 +104,14 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.card,
   },
   ordinal: { position: "absolute", top: 4, left: 8 },
+  countBadge: {
+    position: "absolute",
+    right: 5,
+    bottom: 5,
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.card,
+  },
   sticker: { width: "86%", height: "86%", marginTop: 8 },
 }));

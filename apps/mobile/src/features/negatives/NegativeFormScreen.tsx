@@ -1,4 +1,4 @@
-import type { Negative } from "@oftmet/domain";
+import { type Negative, parseCoordinates } from "@oftmet/domain";
 import { FilmStripIcon } from "phosphor-react-native/src/icons/FilmStrip";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +17,7 @@ import { FIXED_COLORS, RADIUS, SHADOWS } from "../../ui/tokens";
 import { useToast } from "../../ui/useToast";
 import { LocationCard } from "../places/LocationCard";
 import { ProfilePicker } from "../profiles/ProfilePicker";
+import { useDraftSuggestions } from "../profiles/useDraftSuggestions";
 import { SightingForm } from "../sightings/form/SightingForm";
 import { useDraftValidation } from "../sightings/form/useDraftValidation";
 import { useAchievementToast } from "../sightings/useAchievementToast";
@@ -40,7 +41,12 @@ function NegativeForm({
   const showAchievements = useAchievementToast();
   const [createSightings] = useCreateSightingsFromNegativesMutation();
   const [deleteNegatives] = useDeleteNegativesMutation();
-  const [draft, updateDraft] = useAutosavedDraft(negative);
+  const [storedDraft, updateStoredDraft] = useAutosavedDraft(negative);
+  const { draft, updateDraft, suggestionLocation, freezeSuggestions } = useDraftSuggestions(
+    storedDraft,
+    updateStoredDraft,
+    parseCoordinates(negative),
+  );
   const { definition, blockedReason } = useDraftValidation(draft, {
     originalTakenAt: negative.takenAt,
     requiresProfile: true,
@@ -62,6 +68,7 @@ function NegativeForm({
   }
 
   function keepNegative(): void {
+    updateStoredDraft({ categoryId: draft.categoryId });
     showToast({ kind: "success", message: t("negatives.kept") });
     leaveScreen();
   }
@@ -73,7 +80,7 @@ function NegativeForm({
 
   return (
     <>
-      <View style={styles.body}>
+      <View onTouchStart={freezeSuggestions} style={styles.body}>
         <ScreenScrollView>
           <MediaImage path={negative.photoUri} style={styles.photo} />
           <SightingForm
@@ -85,6 +92,7 @@ function NegativeForm({
             {definition?.category.mode === "bond" && (
               <ProfilePicker
                 category={definition.category}
+                location={suggestionLocation}
                 value={draft.profile}
                 onChange={(profile) => updateDraft({ profile })}
               />

@@ -6,10 +6,8 @@ import { useStackNavigation } from "../../navigation/routes";
 import type { ActionButtonProps } from "../../ui/ActionButton";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { ListRow } from "../../ui/ListRow";
+import { closeProfileScreens } from "./closeProfileScreens";
 import { useDeleteProfileMutation } from "./profileEndpoints";
-
-/** Profile settings and the bond card below it. */
-const PROFILE_SCREEN_COUNT = 2;
 
 export function ProfileDeletionRow({ profile }: { profile: ProfileSummary }): ReactNode {
   const { t } = useTranslation();
@@ -19,9 +17,9 @@ export function ProfileDeletionRow({ profile }: { profile: ProfileSummary }): Re
   const hasSightings = profile.meetCount > 0;
 
   async function confirmDeletion(includesSightings: boolean): Promise<void> {
-    setIsConfirming(false);
     const { error } = await deleteProfile({ profileId: profile.id, includesSightings });
-    if (!error) navigation.pop(PROFILE_SCREEN_COUNT);
+    setIsConfirming(false);
+    if (!error) closeProfileScreens(navigation, { profileIds: [profile.id], includesSightings });
   }
 
   const actions: ActionButtonProps[] = hasSightings

@@ -1,14 +1,11 @@
 import type { ProfileDetail } from "@oftmet/use-cases";
-import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
-import { PathIcon } from "phosphor-react-native/src/icons/Path";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
+import type { StackScreenProps } from "../../navigation/routes";
 import { getPagedItems, getPagingProps } from "../../store/paging";
-import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
 import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
@@ -18,40 +15,25 @@ import { SectionHeading } from "../../ui/SectionHeading";
 import { useListSightingsInfiniteQuery } from "../sightings/sightingEndpoints";
 import { SightingRow } from "../sightings/SightingRow";
 import { MilestoneGrid } from "./MilestoneGrid";
+import { ProfileActions } from "./ProfileActions";
 import { useGetProfileDetailQuery } from "./profileEndpoints";
 import { ProfileHeroCard } from "./ProfileHeroCard";
+import { ProfileStatisticsSection } from "./ProfileStatisticsSection";
 
 function ProfileOverview({ profile }: { profile: ProfileDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { id: profileId, categoryId, milestones, meetCount } = profile;
+  const { id: profileId, milestones, meetCount } = profile;
   return (
     <View style={styles.overview}>
       <ProfileHeroCard profile={profile} />
-      <View style={styles.actions}>
-        <ActionButton
-          icon={CameraIcon}
-          label={t("profiles.metAgain")}
-          onPress={() =>
-            navigation.navigate("Camera", {
-              draft: { categoryId, profile: { kind: "existing", profileId } },
-            })
-          }
-          style={styles.mainAction}
-        />
-        <ActionButton
-          variant="secondary"
-          icon={PathIcon}
-          label={t("profiles.trail")}
-          onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { profileId } })}
-        />
-      </View>
+      <ProfileActions profile={profile} />
       {milestones.length > 0 && (
         <View style={styles.section}>
           <SectionHeading title={t("profiles.milestones")} />
           <MilestoneGrid milestones={milestones} meetCount={meetCount} />
         </View>
       )}
+      <ProfileStatisticsSection profileId={profileId} />
       <SectionHeading title={t("profiles.sightings")} />
       {meetCount === 0 && (
         <AppText variant="detail" color="secondaryText">
@@ -110,7 +92,5 @@ export function ProfileDetailScreen({
 
 const styles = StyleSheet.create({
   overview: { gap: 16, marginBottom: 2 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  mainAction: { flexGrow: 1 },
   section: { gap: 8 },
 });

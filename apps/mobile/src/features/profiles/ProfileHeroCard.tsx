@@ -10,15 +10,34 @@ import { RADIUS } from "../../ui/tokens";
 import { LevelBadge } from "./LevelBadge";
 import { ProfileCover } from "./ProfileCover";
 
-export function ProfileHeroCard({ profile }: { profile: ProfileDetail }): ReactNode {
+interface ProfileHeroCardProps {
+  profile: Pick<ProfileDetail, "id" | "name" | "meetCount" | "cover" | "category">;
+  coverAspectRatio?: number;
+}
+
+/** A longer name is set in a smaller size. */
+const MAX_DISPLAY_NAME_LENGTH = 20;
+
+export function ProfileHeroCard({
+  profile,
+  coverAspectRatio = 1.5,
+}: ProfileHeroCardProps): ReactNode {
   const { t } = useTranslation();
   const { level, ratio, remainingMeetCount } = getLevelProgress(profile.meetCount);
   return (
     <Card style={styles.card}>
-      <ProfileCover profile={profile} category={profile.category} style={styles.cover} />
+      <ProfileCover
+        profile={profile}
+        category={profile.category}
+        style={{ aspectRatio: coverAspectRatio }}
+      />
       <View style={styles.body}>
         <View style={styles.row}>
-          <AppText role="heading" variant="display" numberOfLines={3} style={styles.name}>
+          <AppText
+            role="heading"
+            variant={profile.name.length > MAX_DISPLAY_NAME_LENGTH ? "title" : "display"}
+            style={styles.name}
+          >
             {profile.name}
           </AppText>
           <LevelBadge level={level} isLarge />
@@ -39,7 +58,6 @@ export function ProfileHeroCard({ profile }: { profile: ProfileDetail }): ReactN
 
 const styles = StyleSheet.create({
   card: { padding: 8, borderRadius: RADIUS.hero },
-  cover: { aspectRatio: 1.5 },
   body: { gap: 7, padding: 10 },
   row: {
     flexDirection: "row",

@@ -1,91 +1,79 @@
-import type { Category } from "@oftmet/domain";
-import { QuestionIcon } from "phosphor-react-native/src/icons/Question";
-import type { ReactNode } from "react";
+import { useIsFocused, usePreventRemove } from "@react-navigation/native";
+import { xor } from "es-toolkit";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
-import { getPagedItems, getPagingProps } from "../../store/paging";
-import { Card } from "../../ui/Card";
-import { EmptyListView } from "../../ui/EmptyListView";
-import { ListRow } from "../../ui/ListRow";
+import type { StackScreenProps } from "../../navigation/routes";
+import { useGetPreferencesQuery } from "../../store/settingsEndpoints";
+import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
-import { ScreenList } from "../../ui/ScreenList";
-import { GRID_CELL_PADDING } from "../../ui/tokens";
-import { CaptureButton } from "../capture/CaptureButton";
-import { getCategoryAppearance } from "../categories/categoryAppearance";
 import { useGetCategoryDefinitionQuery } from "../categories/categoryEndpoints";
-import { useListSightingsInfiniteQuery } from "../sightings/sightingEndpoints";
-import { ProfileCard } from "./ProfileCard";
-import { useListProfilesInfiniteQuery } from "./profileEndpoints";
-
-/** Renders nothing while every sighting of `categoryId` has a profile. */
-function UnassignedSightingsRow({ categoryId }: { categoryId: string }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const filter = { categoryId, profileId: null };
-  const { data } = useListSightingsInfiniteQuery(filter);
-  const title = t("common.notAssigned");
-
-  if (getPagedItems(data).length === 0) return null;
-  return (
-    <Card style={styles.unassignedCard}>
-      <ListRow
-        icon={QuestionIcon}
-        label={title}
-        onPress={() => navigation.navigate("SightingList", { title, filter })}
-      />
-    </Card>
-  );
-}
-
-function ProfileGrid({ category }: { category: Category }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const query = useListProfilesInfiniteQuery({ categoryId: category.id, sortOrder: "lastMet" });
-  const { CategoryIcon, hue } = getCategoryAppearance(category);
-  return (
-    <QueryView query={query}>
-      {(data) => (
-        <ScreenList
-          {...getPagingProps(query)}
-          data={getPagedItems(data)}
-          numColumns={2}
-          cellPadding={GRID_CELL_PADDING}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <ProfileCard
-              profile={item}
-              category={category}
-              onPress={() => navigation.navigate("ProfileDetail", { profileId: item.id })}
-            />
-          )}
-          ListHeaderComponent={<UnassignedSightingsRow categoryId={category.id} />}
-          ListEmptyComponent={
-            <EmptyListView
-              icon={CategoryIcon}
-              hue={hue}
-              title={t("profiles.emptyTitle")}
-              message={t("profiles.emptyMessage")}
-            >
-              <CaptureButton categoryId={category.id} />
-            </EmptyListView>
-          }
-        />
-      )}
-    </QueryView>
-  );
-}
+import { useListCategoryOverviewsQuery } from "../collection/collectionEndpoints";
+import { ProfileGrid } from "./ProfileGrid";
+import { ProfileSortButton } from "./ProfileSortButton";
+import { RepeatSightingFooter } from "./RepeatSightingFooter";
 
 export function ProfileListScreen({ route }: StackScreenProps<"ProfileList">): ReactNode {
+  const { t } = useTranslation();
   const { formatName } = useFormatter();
-  const query = useGetCategoryDefinitionQuery(route.params.categoryId);
+  const { categoryId } = route.params;
+  const definitionQuery = useGetCategoryDefinitionQuery(categoryId);
+  const preferencesQuery = useGetPreferencesQuery();
+  const { data: overviews } = useListCategoryOverviewsQuery();
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const isSelecting = selectedIds !== null;
+  const hasProfiles = overviews?.some(
+    ({ id, profileCount }) => id === categoryId && profileCount > 0,
+  );
+  const categoryName = definitionQuery.data ? formatName(definitionQuery.data.category) : "";
+
+  // The header's cross and Android's back button end the selection instead of closing the screen.
+  usePreventRemove(useIsFocused() && isSelecting, () => setSelectedIds(null));
+
   return (
-    <Screen title={query.data ? formatName(query.data.category) : ""}>
-      <QueryView query={query}>{({ category }) => <ProfileGrid category={category} />}</QueryView>
+    <Screen
+      title={isSelecting ? t("profiles.repeat.selectionTitle") : categoryName}
+      dismissIcon={isSelecting ? "close" : "back"}
+      actions={
+        hasProfiles &&
+        !isSelecting && (
+          <>
+            <IconButton
+              icon={CheckCircleIcon}
+              label={t("profiles.repeat.select")}
+              onPress={() => setSelectedIds([])}
+            />
+            <ProfileSortButton />
+          </>
+        )
+      }
+    >
+      <QueryView query={definitionQuery}>
+        {(definition) => (
+          <>
+            <QueryView query={preferencesQuery}>
+              {({ profileSortOrder }) => (
+                <ProfileGrid
+                  key={profileSortOrder}
+                  category={definition.category}
+                  sortOrder={profileSortOrder}
+                  selectedIds={selectedIds}
+                  onToggle={(profileId) => setSelectedIds((ids) => xor(ids ?? [], [profileId]))}
+                />
+              )}
+            </QueryView>
+            {isSelecting && (
+              <RepeatSightingFooter
+                definition={definition}
+                profileIds={selectedIds}
+                onSaved={() => setSelectedIds(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ unassignedCard: { margin: GRID_CELL_PADDING } });

@@ -1,12 +1,13 @@
 import { type Category, parseOptionalName, type ProfileChoice } from "@oftmet/domain";
+import type { ProfileSummary, SuggestionLocation } from "@oftmet/use-cases";
 import { skipToken } from "@reduxjs/toolkit/query";
+import { compact, uniqBy } from "es-toolkit";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useValidator } from "../../i18n/useValidator";
-import { getPagedItems } from "../../store/paging";
 import { AppText } from "../../ui/AppText";
 import { HorizontalScrollRow } from "../../ui/HorizontalScrollRow";
 import { LabeledInput } from "../../ui/LabeledInput";
@@ -14,7 +15,7 @@ import { PressTarget } from "../../ui/PressTarget";
 import { createThemedStyles, useTheme } from "../../ui/theme";
 import { RADIUS } from "../../ui/tokens";
 import { Thumbnail } from "../sightings/Thumbnail";
-import { useGetProfileDetailQuery, useListProfilesInfiniteQuery } from "./profileEndpoints";
+import { useGetProfileDetailQuery, useSuggestProfilesQuery } from "./profileEndpoints";
 import { ProfileSheet } from "./ProfileSheet";
 
 interface AvatarButtonProps {
@@ -27,12 +28,13 @@ interface AvatarButtonProps {
 
 interface ProfilePickerProps {
   category: Category;
+  /** Without it, the profiles are ordered by recency alone. */
+  location?: SuggestionLocation;
   value: ProfileChoice;
   onChange: (value: ProfileChoice) => void;
 }
 
 const AVATAR_SIZE = 54;
-const MAX_AVATAR_COUNT = 8;
 
 function AvatarButton({ label, isChecked, onPress, children }: AvatarButtonProps): ReactNode {
   const styles = useStyles();
@@ -60,32 +62,42 @@ function AvatarButton({ label, isChecked, onPress, children }: AvatarButtonProps
 }
 
 /** A row of covers to choose an existing profile or a new one. It never chooses by itself. */
-export function ProfilePicker({ category, value, onChange }: ProfilePickerProps): ReactNode {
+export function ProfilePicker({
+  category,
+  location,
+  value,
+  onChange,
+}: ProfilePickerProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { palette } = useTheme();
   const getErrorMessage = useValidator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedId = value.kind === "existing" ? value.profileId : null;
+  // A profile that was not chosen from this row goes first, where it is visible without scrolling.
+  const [leadingId, setLeadingId] = useState(selectedId);
+  const { data: suggestions } = useSuggestProfilesQuery({ categoryId: category.id, location });
+  const { currentData: leadingProfile } = useGetProfileDetailQuery(leadingId ?? skipToken);
   const { currentData: selectedProfile } = useGetProfileDetailQuery(selectedId ?? skipToken);
-  const allProfiles = getPagedItems(
-    useListProfilesInfiniteQuery({ categoryId: category.id, sortOrder: "lastMet" }).currentData,
-  );
-  const suggestions = allProfiles.slice(0, MAX_AVATAR_COUNT);
-  const profiles =
-    selectedProfile && !suggestions.some(({ id }) => id === selectedId)
-      ? [selectedProfile, ...suggestions]
-      : suggestions;
+  const profiles = uniqBy(
+    compact([leadingProfile, ...(suggestions?.profiles ?? []), selectedProfile]),
+    ({ id }) => id,
+  ).filter(({ categoryId }) => categoryId === category.id);
 
-  function selectProfile({ id }: { id: string }): void {
+  function selectFromSheet({ id }: ProfileSummary): void {
     onChange({ kind: "existing", profileId: id });
+    setLeadingId(id);
     setIsSheetOpen(false);
   }
 
   return (
     <View style={styles.container}>
       <AppText variant="caption" color="secondaryText">
-        {t("sightingForm.profilePrompt")}
+        {t(
+          suggestions?.hasNearbyProfiles
+            ? "sightingForm.nearbyProfilePrompt"
+            : "sightingForm.profilePrompt",
+        )}
       </AppText>
       <HorizontalScrollRow key={profiles[0]?.id}>
         <AvatarButton
@@ -100,12 +112,12 @@ export function ProfilePicker({ category, value, onChange }: ProfilePickerProps)
             key={profile.id}
             label={profile.name}
             isChecked={profile.id === selectedId}
-            onPress={() => selectProfile(profile)}
+            onPress={() => onChange({ kind: "existing", profileId: profile.id })}
           >
             <Thumbnail photo={profile.cover} category={category} size={AVATAR_SIZE} isRound />
           </AvatarButton>
         ))}
-        {allProfiles.length > MAX_AVATAR_COUNT && (
+        {suggestions?.hasMoreProfiles && (
           <AvatarButton label={t("sightingForm.allProfiles")} onPress={() => setIsSheetOpen(true)}>
             <MagnifyingGlassIcon size={24} color={palette.accentText} />
           </AvatarButton>
@@ -126,7 +138,7 @@ export function ProfilePicker({ category, value, onChange }: ProfilePickerProps)
           title={t("sightingForm.profilePrompt")}
           category={category}
           selectedId={selectedId}
-          onSelect={selectProfile}
+          onSelect={selectFromSheet}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

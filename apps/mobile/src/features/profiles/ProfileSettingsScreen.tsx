@@ -1,9 +1,10 @@
 import type { ProfileDetail, SightingSummary } from "@oftmet/use-cases";
+import { ArrowsMergeIcon } from "phosphor-react-native/src/icons/ArrowsMerge";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import type { StackScreenProps } from "../../navigation/routes";
+import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { RowGroup } from "../../ui/Card";
 import { CheckIndicator } from "../../ui/CheckIndicator";
@@ -87,6 +88,7 @@ function CoverChoice({
 
 function ProfileSettingsList({ profile }: { profile: ProfileDetail }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const [updateCover] = useUpdateProfileCoverMutation();
   const { id: profileId, coverFollowsLatest } = profile;
   const photosQuery = useListSightingsInfiniteQuery(
@@ -116,6 +118,11 @@ function ProfileSettingsList({ profile }: { profile: ProfileDetail }): ReactNode
             />
           </RowGroup>
           <RowGroup>
+            <ListRow
+              icon={ArrowsMergeIcon}
+              label={t("profiles.merge.open")}
+              onPress={() => navigation.navigate("ProfileMerge", { profileId })}
+            />
             <ProfileDeletionRow profile={profile} />
           </RowGroup>
           {choices.length > 0 && <SectionHeading title={t("profiles.cover")} />}

@@ -1,19 +1,19 @@
 import type { Category } from "@oftmet/domain";
 import type { ProfileSummary } from "@oftmet/use-cases";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { BottomSheet } from "../../ui/BottomSheet";
-import { ChoiceRow } from "../../ui/ChoiceRow";
 import { FilterInput } from "../../ui/FilterInput";
 import { SheetList } from "../../ui/SheetList";
-import { Thumbnail } from "../sightings/Thumbnail";
+import { ProfileChoiceRow } from "./ProfileChoiceRow";
 import { useListProfilesInfiniteQuery } from "./profileEndpoints";
 
 interface ProfileSheetProps {
   title: string;
   category: Pick<Category, "id" | "icon">;
   selectedId: string | null;
+  /** A profile to omit from the list. */
+  excludedId?: string;
   onSelect: (profile: ProfileSummary) => unknown;
   onClose: () => void;
   footer?: ReactNode;
@@ -24,11 +24,11 @@ export function ProfileSheet({
   title,
   category,
   selectedId,
+  excludedId,
   onSelect,
   onClose,
   footer,
 }: ProfileSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const query = useListProfilesInfiniteQuery({
     categoryId: category.id,
@@ -40,13 +40,11 @@ export function ProfileSheet({
       <FilterInput onChangeText={setSearchText} />
       <SheetList
         {...getPagingProps(query)}
-        data={query.data && getPagedItems(query.data)}
+        data={query.data && getPagedItems(query.data).filter(({ id }) => id !== excludedId)}
         renderItem={({ item }) => (
-          <ChoiceRow
-            role="radio"
-            label={item.name}
-            description={t("profiles.meetCount", { count: item.meetCount })}
-            leading={<Thumbnail photo={item.cover} category={category} size={44} isRound />}
+          <ProfileChoiceRow
+            profile={item}
+            category={category}
             isChecked={item.id === selectedId}
             onPress={() => onSelect(item)}
           />

@@ -1,16 +1,25 @@
 import type {
+  Achievement,
   CoverUpdate,
   Page,
   ProfileDeletion,
   ProfileDetail,
   ProfileFilter,
+  ProfileMerge,
+  ProfileMergePreview,
+  ProfileStatistics,
+  ProfileSuggestionRequest,
+  ProfileSuggestions,
   ProfileSummary,
+  RepeatSightingRequest,
+  RepeatSightingResult,
+  SuggestionLocation,
 } from "@oftmet/use-cases";
 import { api, createQueryFn } from "../../store/api";
 import { getPagedItems, type PageParam, PAGING_OPTIONS } from "../../store/paging";
 import { getRowTags, getTableTags, type Tag } from "../../store/tags";
 
-export function getProfileTags(profiles: ProfileSummary[] = []): Tag[] {
+export function getProfileTags(profiles: Pick<ProfileSummary, "cover">[] = []): Tag[] {
   return [
     ...getTableTags("profiles", "sightings"),
     ...getRowTags(
@@ -20,11 +29,25 @@ export function getProfileTags(profiles: ProfileSummary[] = []): Tag[] {
   ];
 }
 
+function getProfileDetailTags(profile: Pick<ProfileSummary, "cover"> | undefined): Tag[] {
+  return [
+    ...getProfileTags(profile && [profile]),
+    ...getTableTags("categories", "milestone_defs", "milestone_unlocks"),
+  ];
+}
+
 export const {
+  useCreateRepeatSightingMutation,
   useDeleteProfileMutation,
   useGetProfileDetailQuery,
+  useGetProfileStatisticsQuery,
   useListProfilesInfiniteQuery,
+  useMergeProfilesMutation,
+  usePreviewProfileMergeQuery,
   useRenameProfileMutation,
+  useSuggestCategoryQuery,
+  useSuggestProfilesQuery,
+  useUndoRepeatSightingMutation,
   useUpdateProfileCoverMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -37,10 +60,40 @@ export const {
     }),
     getProfileDetail: build.query<ProfileDetail, string>({
       queryFn: createQueryFn(({ useCases }, profileId) => useCases.getProfileDetail(profileId)),
-      providesTags: (profile) => [
-        ...getProfileTags(profile && [profile]),
-        ...getTableTags("categories", "milestone_defs", "milestone_unlocks"),
+      providesTags: getProfileDetailTags,
+    }),
+    getProfileStatistics: build.query<ProfileStatistics | null, string>({
+      queryFn: createQueryFn(({ useCases }, profileId) => useCases.getProfileStatistics(profileId)),
+      providesTags: (statistics) => [
+        ...getTableTags("sightings"),
+        ...getRowTags("places", [statistics?.favoritePlace]),
       ],
+    }),
+    // Suggestions have no "sightings" tag, so a background write cannot change an open form.
+    suggestCategory: build.query<string | null, SuggestionLocation>({
+      queryFn: createQueryFn(({ useCases }, location) => useCases.suggestCategory(location)),
+      providesTags: getTableTags("categories"),
+      keepUnusedDataFor: 0,
+    }),
+    suggestProfiles: build.query<ProfileSuggestions, ProfileSuggestionRequest>({
+      queryFn: createQueryFn(({ useCases }, request) => useCases.suggestProfiles(request)),
+      providesTags: getTableTags("profiles"),
+      keepUnusedDataFor: 0,
+    }),
+    previewProfileMerge: build.query<ProfileMergePreview, ProfileMerge>({
+      queryFn: createQueryFn(({ useCases }, merge) => useCases.previewProfileMerge(merge)),
+      providesTags: getProfileDetailTags,
+    }),
+    mergeProfiles: build.mutation<Achievement[], ProfileMerge>({
+      queryFn: createQueryFn(({ useCases }, merge) => useCases.mergeProfiles(merge)),
+    }),
+    createRepeatSighting: build.mutation<RepeatSightingResult, RepeatSightingRequest>({
+      queryFn: createQueryFn(({ useCases }, request) => useCases.createRepeatSighting(request)),
+    }),
+    undoRepeatSighting: build.mutation<void, string[]>({
+      queryFn: createQueryFn(({ useCases }, sightingIds) =>
+        useCases.undoRepeatSighting(sightingIds),
+      ),
     }),
     renameProfile: build.mutation<void, { profileId: string; name: string }>({
       queryFn: createQueryFn(({ useCases }, request) => useCases.renameProfile(request)),

@@ -9,6 +9,8 @@ export const collection = {
   collectedCount: "{{filledCount, number}} of {{optionCount, number}} collected",
   percent: "{{percent}}%",
   emptySlot: "{{label}}, not collected yet",
+  firstSeen: "First seen {{date}}",
+  slotCount: "×{{sightingCount, number}}",
   noOptionsTitle: "Nothing to collect yet",
   noOptionsMessage: "List the kinds you hope to find, and each gets a slot in this box.",
   addOptions: "Add options",

@@ -1,6 +1,7 @@
 export const sightingForm = {
   category: "Category",
   profilePrompt: "Who is it?",
+  nearbyProfilePrompt: "Who is it? Seen near here first",
   newProfile: "New profile",
   newProfileShort: "New",
   allProfiles: "Everyone",

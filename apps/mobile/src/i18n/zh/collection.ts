@@ -11,6 +11,8 @@ export const collection: Translation<typeof en.collection> = {
   collectedCount: "已收集 {{filledCount, number}} / {{optionCount, number}}",
   percent: "{{percent}}%",
   emptySlot: "{{label}}，尚未收集",
+  firstSeen: "初见于 {{date}}",
+  slotCount: "×{{sightingCount, number}}",
   noOptionsTitle: "还没有可收集的条目",
   noOptionsMessage: "列出你想遇见的种类，每一种都会在盒子里有个位置。",
   addOptions: "添加选项",
