@@ -1,4 +1,14 @@
-import type { Cutout } from "@oftmet/use-cases";
+import { Skia } from "@shopify/react-native-skia";
+import { removeBackground } from "@six33/react-native-bg-removal";
+import { randomUUID } from "expo-crypto";
+import { createCutout } from "./createCutout";
+import { createSubjectExtractor } from "./createSubjectExtractor";
+import { fileStore } from "./fileStore";
 
-// TODO: call the on-device segmentation and draw the border.
-export const cutout: Cutout = { run: () => Promise.reject(new Error("cutout is not implemented")) };
+/** Segments on the device, with Vision on iOS 17 or later and ML Kit on Android. */
+export const cutout = createCutout({
+  createId: randomUUID,
+  extractSubject: createSubjectExtractor(fileStore, removeBackground),
+  fileStore,
+  skia: Skia,
+});

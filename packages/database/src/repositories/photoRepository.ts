@@ -11,4 +11,13 @@ export const photoRepository = {
     const [photo] = await repository.list(executor, "WHERE sightingId = ?", [sightingId]);
     return photo ?? null;
   },
+
+  /** Returns the pending photo with the highest `cutoutPriority`, and among equals the newest row. */
+  async findNextPendingCutout(executor: SqlExecutor): Promise<Photo | null> {
+    const [photo] = await repository.list(
+      executor,
+      "WHERE cutoutState = 'pending' ORDER BY cutoutPriority DESC, rowid DESC LIMIT 1",
+    );
+    return photo ?? null;
+  },
 };

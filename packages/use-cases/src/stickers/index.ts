@@ -1,2 +1,2 @@
-// TODO: export the use cases of this directory.
-export type StickersUseCaseName = never;
+export * from "./retryCutout";
+export * from "./saveManualCutout";

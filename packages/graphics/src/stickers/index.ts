@@ -1,0 +1,1 @@
+export { renderSticker, type StickerImages } from "./renderSticker";
