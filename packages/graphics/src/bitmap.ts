@@ -8,23 +8,32 @@ export type TrackResource = <Resource extends { dispose(): void }>(resource: Res
 export function runWithResources<Result>(
   callback: (trackResource: TrackResource) => Result,
 ): Result {
-  const resources: { dispose(): void }[] = [];
+  const resources: { dispose?(): void }[] = [];
   try {
     return callback((resource) => {
       resources.push(resource);
       return resource;
     });
   } finally {
-    for (const resource of resources.reverse()) resource.dispose();
+    // The native MaskFilter and ParagraphBuilder lack the `dispose` that their types declare.
+    for (const resource of resources.reverse()) resource.dispose?.();
   }
 }
 
+/** The bytes of an image file, or their base64 text. */
+type EncodedImage = Uint8Array | string;
+
+/** Returns null unless `source` is a JPEG, PNG or WebP image. The caller disposes the image. */
+export function tryDecodeImage(skia: SkiaApi, source: EncodedImage): SkImage | null {
+  const data =
+    typeof source === "string" ? skia.Data.fromBase64(source) : skia.Data.fromBytes(source);
+  return runWithResources((trackResource) => skia.Image.MakeImageFromEncoded(trackResource(data)));
+}
+
 /** The caller disposes the image. */
-export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
-  const image = runWithResources((trackResource) =>
-    skia.Image.MakeImageFromEncoded(trackResource(skia.Data.fromBytes(bytes))),
-  );
-  if (!image) throw new Error(`bytes (length ${bytes.length}) is not a JPEG, PNG or WebP image`);
+export function decodeImage(skia: SkiaApi, source: EncodedImage): SkImage {
+  const image = tryDecodeImage(skia, source);
+  if (!image) throw new Error(`source (length ${source.length}) is not a JPEG, PNG or WebP image`);
   return image;
 }
 
@@ -42,14 +51,27 @@ export function renderImage(
   });
 }
 
+/**
+ * Returns a raster copy of `image`, which the caller disposes. Unlike `drawFittedImage`, it keeps
+ * its mipmaps on native Skia, so it stays smooth at a `scale` below one half.
+ */
+export function scaleImage(skia: SkiaApi, image: SkImage, scale: number): SkImage {
+  const width = Math.max(1, Math.round(image.width() * scale));
+  const height = Math.max(1, Math.round(image.height() * scale));
+  return renderImage(skia, { width, height }, (canvas) => {
+    canvas.scale(width / image.width(), height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  });
+}
+
 /** The output holds no EXIF or XMP. */
 export function encodePng(image: SkImage): Uint8Array {
   return image.encodeToBytes(ImageFormat.PNG);
 }
 
-/** Returns the pixels of `bytes` as a PNG without metadata. */
-export function reencodeAsPng(skia: SkiaApi, bytes: Uint8Array): Uint8Array {
-  return runWithResources((trackResource) => encodePng(trackResource(decodeImage(skia, bytes))));
+/** Returns the pixels of `source` as a PNG without metadata. */
+export function reencodeAsPng(skia: SkiaApi, source: EncodedImage): Uint8Array {
+  return runWithResources((trackResource) => encodePng(trackResource(decodeImage(skia, source))));
 }
 
 /** Centers `image` in `frame`: `cover` crops it to fill the frame, and `contain` shows all of it. */
@@ -58,7 +80,8 @@ export function drawFittedImage(
   image: SkImage,
   frame: SkRect,
   fit: "cover" | "contain",
-  paint?: SkPaint,
+  // The native canvas accepts null for no paint, and throws on undefined.
+  paint: SkPaint | null = null,
 ): void {
   const scales = [frame.width / image.width(), frame.height / image.height()];
   const scale = fit === "cover" ? Math.max(...scales) : Math.min(...scales);
