@@ -11,5 +11,6 @@ export const shareSheet: ShareSheet = {
 };
 
 export const viewCapture: ViewCapture = {
-  captureView: (viewRef) => captureRef(viewRef, { format: "png" }),
+  // A file result would be outside the cache directory: in iOS's tmp, or Android's external cache.
+  captureView: (viewRef) => captureRef(viewRef, { format: "png", result: "base64" }),
 };

@@ -8,6 +8,6 @@ export interface ShareSheet {
 }
 
 export interface ViewCapture {
-  /** Resolves to the URI of a PNG file in the cache directory. */
+  /** Resolves to the base64 text of an image file, which can hold metadata. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
 }

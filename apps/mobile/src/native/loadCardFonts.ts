@@ -1,0 +1,26 @@
+import { Caveat_700Bold } from "@expo-google-fonts/caveat/700Bold";
+import { IBMPlexMono_400Regular } from "@expo-google-fonts/ibm-plex-mono/400Regular";
+import { IBMPlexMono_600SemiBold } from "@expo-google-fonts/ibm-plex-mono/600SemiBold";
+import { Inter_900Black_Italic } from "@expo-google-fonts/inter/900Black_Italic";
+import { VT323_400Regular } from "@expo-google-fonts/vt323/400Regular";
+import { type CardFonts, createCardFonts } from "@oftmet/graphics/cards";
+import { loadData, Skia } from "@shopify/react-native-skia";
+import { INTERFACE_FONTS } from "../ui/fonts";
+
+const FONT_ASSETS = {
+  ...INTERFACE_FONTS,
+  Caveat_700Bold,
+  IBMPlexMono_400Regular,
+  IBMPlexMono_600SemiBold,
+  Inter_900Black_Italic,
+  VT323_400Regular,
+};
+
+let cardFonts: CardFonts | undefined;
+
+export async function loadCardFonts(): Promise<CardFonts> {
+  cardFonts ??= await createCardFonts(Skia, (fontName) =>
+    loadData(FONT_ASSETS[fontName], (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
+  );
+  return cardFonts;
+}

@@ -1,0 +1,1 @@
+export { type CardFontName, type CardFonts, createCardFonts } from "./cardFonts";
