@@ -7,7 +7,7 @@ export type ColorScheme = "light" | "dark";
 export interface Palette {
   accent: string;
   textOnAccent: string;
-  /** The accent, with its lightness adjusted to 4.5:1 on every surface. */
+  /** The accent, with its lightness adjusted to 4.5:1 on every surface and tile. */
   accentText: string;
   background: string;
   bar: string;
@@ -36,6 +36,8 @@ const SCHEME_CONSTANTS = {
     textOnAccent: "#ffffff",
     textDirection: "darker",
     tile: { background: { l: 0.93, c: 0.045 }, foreground: { l: 0.46, c: 0.1 } },
+    // A gray that is darker than the tile background of every hue.
+    worstCaseTile: "#e4e4e4",
   },
   dark: {
     base: "#141312",
@@ -48,6 +50,8 @@ const SCHEME_CONSTANTS = {
     textOnAccent: "#14110f",
     textDirection: "lighter",
     tile: { background: { l: 0.3, c: 0.04 }, foreground: { l: 0.84, c: 0.09 } },
+    // A gray that is lighter than the tile background of every hue.
+    worstCaseTile: "#313131",
   },
 } as const;
 
@@ -60,8 +64,9 @@ export function derivePalette(slot: Oklch, scheme: ColorScheme): Palette {
     highlight: mixColors(constants.base, accent, constants.highlightTintRatio),
     card: mixColors(constants.card, accent, constants.cardTintRatio),
   };
+  const surfaceHexes = [...Object.values(surfaces), constants.worstCaseTile];
   const getReadableColor = (hex: string): string =>
-    ensureContrast(hex, Object.values(surfaces), constants.textDirection);
+    ensureContrast(hex, surfaceHexes, constants.textDirection);
 
   return {
     ...surfaces,

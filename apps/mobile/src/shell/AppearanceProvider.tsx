@@ -1,11 +1,22 @@
 import { getActiveSlot, type ThemeSettings } from "@oftmet/domain";
-import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect } from "react";
 import { LanguageProvider } from "../i18n/LanguageProvider";
-import { ThemeProvider, TRACK_SCHEMES } from "../ui/theme";
+import { useDevice } from "../services/DeviceContext";
+import { ThemeProvider, useTheme } from "../ui/theme";
+import { ThemedStatusBar } from "../ui/ThemedStatusBar";
 import { ToastProvider } from "../ui/ToastProvider";
 
-/** Applies the language and the color slot of `settings` to `children` and the status bar. */
+/** Themes what the system draws: the status bar, keyboard, pickers and root view. */
+function SystemAppearance(): ReactNode {
+  const { applySystemAppearance } = useDevice();
+  const { scheme, palette } = useTheme();
+  useLayoutEffect(() => {
+    applySystemAppearance(scheme, palette.background);
+  }, [applySystemAppearance, scheme, palette.background]);
+  return <ThemedStatusBar />;
+}
+
+/** Applies the language and the color slot of `settings` to `children` and the system's views. */
 export function AppearanceProvider({
   settings,
   children,
@@ -16,7 +27,7 @@ export function AppearanceProvider({
   return (
     <LanguageProvider language={settings.language}>
       <ThemeProvider track={settings.track} slot={getActiveSlot(settings)}>
-        <StatusBar style={TRACK_SCHEMES[settings.track] === "dark" ? "light" : "dark"} />
+        <SystemAppearance />
         <ToastProvider>{children}</ToastProvider>
       </ThemeProvider>
     </LanguageProvider>

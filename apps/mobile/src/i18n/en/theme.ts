@@ -1,4 +1,22 @@
 export const theme = {
   title: "Theme",
+  tracks: { A: "Day", B: "Night" },
   slotNames: { A: "Day {{slotNumber}}", B: "Night {{slotNumber}}" },
+  preview: "Preview",
+  channels: { h: "Hue", l: "Lightness", c: "Chroma" },
+  degrees: "{{value}}°",
+  percent: "{{value}}%",
+  reset: "Reset",
+  sufficientContrast: "Contrast {{ratio}}:1, easy to read",
+  lowContrast: "Contrast {{ratio}}:1, hard to read",
+  apply: "Use this colour",
+  lowContrastTitle: "This colour is hard to read",
+  lowContrastMessages: {
+    A: "White text on it has a contrast of {{ratio}}:1, and easy reading takes {{minRatio}}:1. Lower the lightness to make buttons and badges clearer.",
+    B: "Dark text on it has a contrast of {{ratio}}:1, and easy reading takes {{minRatio}}:1. Raise the lightness to make buttons and badges clearer.",
+  },
+  applyAnyway: "Use it anyway",
+  unsavedTitle: "Keep this colour?",
+  unsavedMessage: "So far it’s only a preview. The rest of the app hasn’t changed.",
+  discard: "Discard changes",
 };
