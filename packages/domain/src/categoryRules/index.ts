@@ -1,4 +1,5 @@
+export * from "./isActiveSetField";
+export * from "./milestoneInput";
 export * from "./moveDirection";
 export * from "./optionLabels";
 export * from "./parseOptionList";
-export * from "./parseThreshold";

@@ -21,22 +21,14 @@ export function getLabelKeys({ labelEn, labelZh }: BilingualLabel): string[] {
   return [getComparisonKey(labelEn), getComparisonKey(labelZh)].filter((key) => key !== "");
 }
 
-/** Returns the first of `options` that reads the same as `label` in either language. */
-export function findDuplicateOption<Option extends BilingualLabel>(
-  options: Option[],
-  label: BilingualLabel,
-): Option | undefined {
-  const keys = getLabelKeys(label);
-  return options.find((option) => getLabelKeys(option).some((key) => keys.includes(key)));
-}
-
-/** Parses `input`, and rejects it when it duplicates one of `otherOptions`. */
+/** Parses `input`, and rejects it when one of `otherOptions` reads the same in either language. */
 export function parseUniqueLabel(
   input: BilingualLabel,
   otherOptions: BilingualLabel[],
 ): BilingualLabel {
   const label = parseBilingualLabel(input);
-  if (findDuplicateOption(otherOptions, label)) {
+  const keys = getLabelKeys(label);
+  if (otherOptions.some((option) => getLabelKeys(option).some((key) => keys.includes(key)))) {
     throw new DomainError(
       "duplicateOption",
       `labelEn "${label.labelEn}" or labelZh "${label.labelZh}" belongs to another option`,

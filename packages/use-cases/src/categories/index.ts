@@ -12,7 +12,6 @@ export * from "./getCategoryDefinition";
 export * from "./listCategories";
 export * from "./milestones/createMilestone";
 export * from "./milestones/deleteMilestone";
-export type { MilestoneInput } from "./milestones/parseMilestoneInput";
 export * from "./milestones/updateMilestone";
 export * from "./moveCategory";
 export type { MoveRequest } from "./moveRequest";

@@ -1,13 +1,12 @@
 import { categoryRepository, type SqlExecutor } from "@oftmet/database";
-import { DomainError, type FieldDef } from "@oftmet/domain";
+import { DomainError, type FieldDef, isActiveSetField } from "@oftmet/domain";
 
-/** A bond category keeps its previous set field only for a return to box mode, and can lose it. */
 export async function assertNotActiveSetField(
   executor: SqlExecutor,
   field: FieldDef,
 ): Promise<void> {
-  const { mode } = await categoryRepository.getById(executor, field.categoryId);
-  if (field.isSetField && mode === "box") {
+  const category = await categoryRepository.getById(executor, field.categoryId);
+  if (isActiveSetField(field, category)) {
     throw new DomainError(
       "setFieldRequired",
       `fieldId "${field.id}" is the set field of categoryId "${field.categoryId}"`,

@@ -1,11 +1,12 @@
 import {
   categoryRepository,
+  fieldDefRepository,
   milestoneDefRepository,
   milestoneUnlockRepository,
 } from "@oftmet/database";
 import { relinkUnlocks } from "@oftmet/database/queries/definitionReferences";
+import { type MilestoneInput, parseMilestoneInput } from "@oftmet/domain";
 import type { UseCaseContext } from "../../context";
-import { type MilestoneInput, parseMilestoneInput } from "./parseMilestoneInput";
 
 export type MilestoneCreation = MilestoneInput & { categoryId: string };
 
@@ -15,11 +16,9 @@ export function createMilestone(
   request: MilestoneCreation,
 ): Promise<string> {
   return database.runTransaction(async (executor) => {
-    const category = await categoryRepository.getById(executor, request.categoryId);
-    const milestone = {
-      ...(await parseMilestoneInput(executor, category.id, request)),
-      id: createId(),
-    };
+    const { id: categoryId } = await categoryRepository.getById(executor, request.categoryId);
+    const fields = await fieldDefRepository.listByCategory(executor, categoryId);
+    const milestone = { ...parseMilestoneInput(request, fields), id: createId(), categoryId };
     await milestoneDefRepository.insert(executor, milestone);
     await relinkUnlocks(executor, milestone);
     await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });

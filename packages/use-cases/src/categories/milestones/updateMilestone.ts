@@ -1,7 +1,11 @@
-import { milestoneDefRepository, milestoneUnlockRepository } from "@oftmet/database";
+import {
+  fieldDefRepository,
+  milestoneDefRepository,
+  milestoneUnlockRepository,
+} from "@oftmet/database";
 import { renameUnlocks } from "@oftmet/database/queries/definitionReferences";
+import { type MilestoneInput, parseMilestoneInput } from "@oftmet/domain";
 import type { UseCaseContext } from "../../context";
-import { type MilestoneInput, parseMilestoneInput } from "./parseMilestoneInput";
 
 export type MilestoneUpdate = MilestoneInput & { milestoneId: string };
 
@@ -12,7 +16,8 @@ export function updateMilestone(
 ): Promise<void> {
   return database.runTransaction(async (executor) => {
     const { id, categoryId } = await milestoneDefRepository.getById(executor, request.milestoneId);
-    const milestone = { ...(await parseMilestoneInput(executor, categoryId, request)), id };
+    const fields = await fieldDefRepository.listByCategory(executor, categoryId);
+    const milestone = { ...parseMilestoneInput(request, fields), id, categoryId };
     await milestoneDefRepository.update(executor, milestone);
     await renameUnlocks(executor, milestone);
     await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });

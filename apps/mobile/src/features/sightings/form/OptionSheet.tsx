@@ -1,10 +1,12 @@
-import { type FieldOption, normalizeSearchText } from "@oftmet/domain";
+import { type FieldOption, filterOptions } from "@oftmet/domain";
 import type { FieldWithOptions } from "@oftmet/use-cases";
 import { Picker } from "@react-native-picker/picker";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { ActionButton } from "../../../ui/ActionButton";
+import { AppText } from "../../../ui/AppText";
 import { BottomSheet } from "../../../ui/BottomSheet";
 import { Card } from "../../../ui/Card";
 import { ChoiceRow } from "../../../ui/ChoiceRow";
@@ -12,6 +14,8 @@ import { FilterInput } from "../../../ui/FilterInput";
 import { SheetList } from "../../../ui/SheetList";
 import { createThemedStyles, useTheme } from "../../../ui/theme";
 import { TEXT_VARIANTS } from "../../../ui/tokens";
+import { isLongList } from "../../categories/form/isLongList";
+import { OptionCreationSheet } from "../../categories/options/OptionCreationSheet";
 
 /** An empty `selectedId` means no option. */
 interface OptionChoiceProps {
@@ -19,8 +23,10 @@ interface OptionChoiceProps {
   onSelect: (optionId: string) => void;
 }
 
-/** A field with more options shows a filtered list instead of the system picker. */
-const MAX_PICKER_OPTION_COUNT = 20;
+interface OptionSheetProps extends OptionChoiceProps {
+  field: FieldWithOptions;
+  onClose: () => void;
+}
 
 function OptionPicker({
   label,
@@ -32,6 +38,14 @@ function OptionPicker({
   const { t } = useTranslation();
   const { palette } = useTheme();
   const { formatOption } = useFormatter();
+
+  if (options.length === 0) {
+    return (
+      <AppText variant="detail" color="secondaryText">
+        {t("categories.options.emptyTitle")}
+      </AppText>
+    );
+  }
   return (
     <Card>
       <Picker
@@ -51,67 +65,86 @@ function OptionPicker({
   );
 }
 
-function FilteredOptionList({
+function OptionList({
   options,
   selectedId,
   onSelect,
 }: OptionChoiceProps & { options: FieldOption[] }): ReactNode {
   const { formatOption } = useFormatter();
-  const [filterText, setFilterText] = useState("");
-  const searchText = normalizeSearchText(filterText).trim();
-  const matches = options.filter(({ labelEn, labelZh }) =>
-    normalizeSearchText(`${labelEn}\n${labelZh}`).includes(searchText),
-  );
   return (
-    <>
-      <FilterInput onChangeText={setFilterText} />
-      <SheetList
-        data={matches}
-        renderItem={({ item }) => (
-          <ChoiceRow
-            role="radio"
-            label={formatOption(item)}
-            isChecked={item.id === selectedId}
-            onPress={() => onSelect(item.id === selectedId ? "" : item.id)}
-          />
-        )}
-      />
-    </>
+    <SheetList
+      data={options}
+      renderItem={({ item }) => (
+        <ChoiceRow
+          role="radio"
+          label={formatOption(item)}
+          isChecked={item.id === selectedId}
+          onPress={() => onSelect(item.id === selectedId ? "" : item.id)}
+        />
+      )}
+    />
   );
 }
 
-export function OptionSheet({
-  field,
-  selectedId,
-  onSelect,
-  onClose,
-}: OptionChoiceProps & { field: FieldWithOptions; onClose: () => void }): ReactNode {
+/** Chooses or adds an option. A long list is searchable, and a short one uses the system picker. */
+export function OptionSheet({ field, selectedId, onSelect, onClose }: OptionSheetProps): ReactNode {
   const { t } = useTranslation();
   const title = useFormatter().formatName(field);
+  const [filterText, setFilterText] = useState("");
+  const [isCreating, setIsCreating] = useState(false);
   const options = field.options.filter(
     ({ id, deletedAt }) => deletedAt === null || id === selectedId,
   );
+  const isSearchable = isLongList(options);
+  const matches = filterOptions(options, filterText);
 
   function selectAndClose(optionId: string): void {
     onSelect(optionId);
     onClose();
   }
 
-  if (options.length > MAX_PICKER_OPTION_COUNT) {
-    return (
-      <BottomSheet title={title} onClose={onClose} hasList>
-        <FilteredOptionList options={options} selectedId={selectedId} onSelect={selectAndClose} />
-      </BottomSheet>
-    );
-  }
+  const footer = (
+    <>
+      <ActionButton
+        variant="secondary"
+        icon={PlusIcon}
+        label={
+          isSearchable && matches.length === 0
+            ? t("categories.options.addNamed", { label: filterText })
+            : t("categories.options.add")
+        }
+        onPress={() => setIsCreating(true)}
+      />
+      {!isSearchable && <ActionButton label={t("common.done")} onPress={onClose} />}
+    </>
+  );
+
   return (
-    <BottomSheet
-      title={title}
-      onClose={onClose}
-      footer={<ActionButton label={t("common.done")} onPress={onClose} />}
-    >
-      <OptionPicker label={title} options={options} selectedId={selectedId} onSelect={onSelect} />
-    </BottomSheet>
+    <>
+      <BottomSheet title={title} onClose={onClose} hasList={isSearchable} footer={footer}>
+        {isSearchable ? (
+          <>
+            <FilterInput onChangeText={(text) => setFilterText(text.trim())} />
+            <OptionList options={matches} selectedId={selectedId} onSelect={selectAndClose} />
+          </>
+        ) : (
+          <OptionPicker
+            label={title}
+            options={options}
+            selectedId={selectedId}
+            onSelect={onSelect}
+          />
+        )}
+      </BottomSheet>
+      {isCreating && (
+        <OptionCreationSheet
+          fieldId={field.id}
+          initialText={filterText}
+          onCreated={selectAndClose}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,0 +1,32 @@
+import type { Category } from "@oftmet/domain";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormatter } from "../../i18n/useFormatter";
+import { useStackNavigation } from "../../navigation/routes";
+import { useListCategoryOverviewsQuery } from "../collection/collectionEndpoints";
+import { useDeleteCategoryMutation } from "./categoryEndpoints";
+import { DeletionRow } from "./form/DeletionRow";
+
+/** Renders nothing until the sighting count for the confirmation has loaded. */
+export function CategoryDeletionRow({ category }: { category: Category }): ReactNode {
+  const { t } = useTranslation();
+  const { formatName } = useFormatter();
+  const navigation = useStackNavigation();
+  const [deleteCategory] = useDeleteCategoryMutation();
+  const overview = useListCategoryOverviewsQuery().data?.find(({ id }) => id === category.id);
+
+  if (!overview) return null;
+  return (
+    <DeletionRow
+      label={t("categories.delete")}
+      title={t("categories.deleteTitle", { name: formatName(category) })}
+      message={
+        overview.sightingCount === 0
+          ? t("categories.deleteEmptyMessage")
+          : t("categories.deleteMessage", { count: overview.sightingCount })
+      }
+      onConfirm={() => deleteCategory(category.id)}
+      onDeleted={() => navigation.goBack()}
+    />
+  );
+}

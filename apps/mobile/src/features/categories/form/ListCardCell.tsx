@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../../../ui/theme";
+import { RADIUS } from "../../../ui/tokens";
+
+interface ListCardCellProps {
+  index: number;
+  itemCount: number;
+  children: ReactNode;
+}
+
+/** One cell of a virtualized list that looks like a `RowGroup`. */
+export function ListCardCell({ index, itemCount, children }: ListCardCellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.cell,
+        index === 0 && styles.firstCell,
+        index === itemCount - 1 && styles.lastCell,
+      ]}
+    >
+      {index > 0 && <View style={styles.divider} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  cell: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  divider: { height: 1, marginLeft: 14, backgroundColor: palette.border },
+}));
