@@ -1,0 +1,54 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  flushUpdates,
+  pressButton,
+  pressByRole,
+  renderApp,
+  takePhoto,
+  typeText,
+} from "../support/renderApp";
+import { createTestJournal } from "../support/testJournal";
+
+async function openFormForCategory(categoryName: string) {
+  const environment = await renderApp();
+  await takePhoto();
+  await pressByRole("radio", categoryName);
+  return environment;
+}
+
+it("says what is missing when Save is pressed without a profile", async () => {
+  await openFormForCategory("Cat");
+  await pressButton("Save");
+  expect(screen.getByRole("alert")).toHaveTextContent("Choose who it is, or tap New.");
+});
+
+it("shows the error of an invalid number beside its field", async () => {
+  await openFormForCategory("Bird");
+  await typeText("How many", "a few");
+  expect(screen.getByRole("alert")).toHaveTextContent("Enter a number, such as 3 or 2.5.");
+});
+
+it("saves once when Save is pressed twice", async () => {
+  const { outputs } = await openFormForCategory("Bird");
+  const button = screen.getByRole("button", { name: "Save" });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+  expect(screen.getByRole("alert")).toHaveTextContent("Encounter saved");
+  expect(outputs.hapticCues).toEqual(["shutter", "save"]);
+});
+
+it("lists a box sighting without a set option below the box", async () => {
+  await openFormForCategory("Cloud");
+  await pressButton("Save");
+  expect(screen.getByRole("heading", { name: "Not in a slot" })).toBeOnTheScreen();
+});
+
+it("offers the library but no shutter when the camera is denied", async () => {
+  await renderApp(
+    await createTestJournal({ cameraPermission: "undetermined", promptResponse: "denied" }),
+  );
+  await pressByRole("tab", "Capture");
+  expect(screen.getByRole("button", { name: "Choose from library" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
+});
