@@ -1,2 +1,4 @@
+export * from "./getShareableSighting";
 export * from "./readMediaFile";
+export * from "./readPhotoFiles";
 export * from "./writeSharedImage";

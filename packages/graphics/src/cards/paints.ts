@@ -1,0 +1,59 @@
+import type { SkPaint, SkPoint, SkShader } from "@shopify/react-native-skia";
+import { PaintStyle, StrokeJoin, TileMode } from "../skia";
+import type { DrawContext } from "./drawContext";
+
+/** A CSS color or a gradient. */
+export type PaintSource = string | SkShader;
+
+export function createFill({ skia, trackResource }: DrawContext, source: PaintSource): SkPaint {
+  const paint = trackResource(skia.Paint());
+  if (typeof source === "string") paint.setColor(skia.Color(source));
+  else paint.setShader(source);
+  return paint;
+}
+
+export function createStroke(context: DrawContext, source: PaintSource, width: number): SkPaint {
+  const paint = createFill(context, source);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(width);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  return paint;
+}
+
+export function createLinearGradient(
+  { skia, trackResource }: DrawContext,
+  start: SkPoint,
+  end: SkPoint,
+  colors: string[],
+): SkShader {
+  const stops = colors.map((color) => skia.Color(color));
+  return trackResource(skia.Shader.MakeLinearGradient(start, end, stops, null, TileMode.Clamp));
+}
+
+export function createVerticalGradient(
+  context: DrawContext,
+  top: number,
+  bottom: number,
+  colors: string[],
+): SkShader {
+  return createLinearGradient(context, { x: 0, y: top }, { x: 0, y: bottom }, colors);
+}
+
+export function createRadialGradient(
+  { skia, trackResource }: DrawContext,
+  center: SkPoint,
+  radius: number,
+  colors: string[],
+): SkShader {
+  const stops = colors.map((color) => skia.Color(color));
+  return trackResource(skia.Shader.MakeRadialGradient(center, radius, stops, null, TileMode.Clamp));
+}
+
+export function createSweepGradient(
+  { skia, trackResource }: DrawContext,
+  { x, y }: SkPoint,
+  colors: string[],
+): SkShader {
+  const stops = colors.map((color) => skia.Color(color));
+  return trackResource(skia.Shader.MakeSweepGradient(x, y, stops, null, TileMode.Clamp));
+}
