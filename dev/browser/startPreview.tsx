@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { App } from "../../apps/mobile/src/App";
 import { hashBytes } from "../../apps/mobile/src/native/hashBytes";
 import { imageEncoder } from "../../apps/mobile/src/native/imageEncoder";
+import { loadCardFonts } from "../../apps/mobile/src/native/loadCardFonts";
 import { DATABASE_NAME, openSqlConnection } from "../../apps/mobile/src/native/openSqlConnection";
 import { viewCapture } from "../../apps/mobile/src/native/sharing";
 import type { Services } from "../../apps/mobile/src/services/Services";
@@ -59,7 +60,7 @@ export async function startPreview(): Promise<void> {
   });
   await applyLaunchRequest(environment, ports);
 
-  const services = { ports, device: createFakeDevice(environment, viewCapture) };
+  const services = { ports, device: createFakeDevice(environment, { loadCardFonts, viewCapture }) };
   window.previewControls = createPreviewControls(environment);
   registerRootComponent(() => <PreviewFrame services={services} />);
 }

@@ -1,6 +1,5 @@
 import { noop } from "es-toolkit";
 import type { DeviceServices } from "../../apps/mobile/src/services/Services";
-import type { ViewCapture } from "../../apps/mobile/src/services/sharing";
 import { FakeCameraPreview } from "./FakeCameraPreview";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import type { FakeEnvironment } from "./fakeEnvironment";
@@ -10,10 +9,11 @@ import { createFakePhotoPicker } from "./FakePhotoPicker";
 
 export function createFakeDevice(
   environment: FakeEnvironment,
-  viewCapture: ViewCapture,
+  hostServices: Pick<DeviceServices, "loadCardFonts" | "viewCapture">,
 ): DeviceServices {
   const { fileStore, outputs, settings } = environment;
   return {
+    ...hostServices,
     CameraPreview: (props) => <FakeCameraPreview {...props} environment={environment} />,
     DateTimePicker: FakeDateTimePicker,
     MapView: settings.map === "available" ? FakeMapView : null,
@@ -23,7 +23,6 @@ export function createFakeDevice(
     },
     permissions: createFakePermissions(environment),
     photoPicker: createFakePhotoPicker(environment),
-    viewCapture,
     applySystemAppearance: noop,
     hideSplashScreen: noop,
     openSystemSettings: async () => void outputs.openedUrls.push("app-settings:"),

@@ -5,6 +5,8 @@ import { App } from "../../apps/mobile/src/App";
 import type { DeviceServices } from "../../apps/mobile/src/services/Services";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice";
 import type { NodeEnvironment } from "./createNodeEnvironment";
+import { loadCardFonts } from "./loadCardFonts";
+import { createJpeg } from "./testImages";
 import { createTestJournal, type TestJournal } from "./testJournal";
 
 type Name = string | RegExp;
@@ -21,7 +23,10 @@ export async function flushUpdates() {
 
 async function mountApp(environment: NodeEnvironment, deviceOverrides?: Partial<DeviceServices>) {
   const device = createFakeDevice(environment, {
-    captureView: () => environment.writeJpeg({ width: 1080, height: 1440 }),
+    loadCardFonts,
+    viewCapture: {
+      captureView: async () => Buffer.from(createJpeg(environment.skia)).toString("base64"),
+    },
   });
   render(
     <App services={{ ports: environment.ports, device: { ...device, ...deviceOverrides } }} />,

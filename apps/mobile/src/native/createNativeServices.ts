@@ -15,6 +15,7 @@ import { getAppInfo } from "./getAppInfo";
 import { getMapView } from "./getMapView";
 import { hashBytes } from "./hashBytes";
 import { imageEncoder } from "./imageEncoder";
+import { loadCardFonts } from "./loadCardFonts";
 import { locationProvider } from "./locationProvider";
 import { openSqlConnection } from "./openSqlConnection";
 import { permissions } from "./permissions";
@@ -50,6 +51,7 @@ export function createNativeServices(): Services {
       },
       backupDevice,
       hideSplashScreen: SplashScreen.hide,
+      loadCardFonts,
       openSystemSettings: openSettings,
       async openUrl(url) {
         await openURL(url);

@@ -1,5 +1,6 @@
 import type { ColorScheme } from "@oftmet/color";
 import type { LocalDateTime } from "@oftmet/domain";
+import type { CardFonts } from "@oftmet/graphics/cards";
 import type { Ports } from "@oftmet/use-cases";
 import type { ComponentType } from "react";
 import type { AppInfo } from "./appInfo";
@@ -32,6 +33,8 @@ export interface DeviceServices {
   /** Makes system controls and the root view follow the active track. */
   applySystemAppearance: (scheme: ColorScheme, backgroundColor: string) => void;
   hideSplashScreen: () => void;
+  /** Reads the font files on the first call. */
+  loadCardFonts: () => Promise<CardFonts>;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   playHaptic: (cue: HapticCue) => void;

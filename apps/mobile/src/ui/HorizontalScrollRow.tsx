@@ -1,11 +1,18 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_PADDING } from "./tokens";
 
 /** A row that scrolls to the window's edges from inside a padded screen or sheet. */
-export function HorizontalScrollRow({ children }: { children: ReactNode }): ReactNode {
+export function HorizontalScrollRow({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

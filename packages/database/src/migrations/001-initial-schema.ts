@@ -57,10 +57,11 @@ CREATE TABLE places (
   isGeocoded INTEGER NOT NULL,
   searchText TEXT NOT NULL, -- derived
   sightingCount INTEGER NOT NULL DEFAULT 0, -- derived
-  lastTakenAt TEXT -- derived
+  lastTakenAt TEXT, -- derived
+  lastCategoryId TEXT -- derived: the category of the sighting at lastTakenAt
 ) STRICT;
-CREATE INDEX places_by_position ON places (lat, lng, sightingCount, lastTakenAt);
-CREATE INDEX places_by_time ON places (lastTakenAt, id, searchText);
+CREATE INDEX places_by_position ON places (lat, lng, sightingCount, lastCategoryId, lastTakenAt);
+CREATE INDEX places_by_time ON places (lastTakenAt, id, sightingCount, lastCategoryId, searchText);
 CREATE INDEX places_to_geocode ON places (lastTakenAt) WHERE NOT isGeocoded;
 
 CREATE TABLE profiles (
@@ -188,7 +189,8 @@ function buildCountUpdates(row: "NEW" | "OLD", delta: "+ 1" | "- 1"): string {
     lastMetAt = (SELECT max(takenAt) FROM sightings WHERE profileId = ${row}.profileId)
     WHERE id = ${row}.profileId;
   UPDATE places SET sightingCount = sightingCount ${delta},
-    lastTakenAt = (SELECT max(takenAt) FROM sightings WHERE placeId = ${row}.placeId)
+    (lastTakenAt, lastCategoryId) = (SELECT takenAt, categoryId FROM sightings
+      WHERE placeId = ${row}.placeId ORDER BY takenAt DESC LIMIT 1)
     WHERE id = ${row}.placeId;`;
 }
 
