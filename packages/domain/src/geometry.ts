@@ -16,7 +16,7 @@ export interface BoundingBox {
 }
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns null for a missing, NaN or out-of-range value, and for 0,0, which means "no fix". */
 export function parseCoordinates(value: {
@@ -25,6 +25,10 @@ export function parseCoordinates(value: {
 }): Coordinates | null {
   const { data } = coordinatesSchema.safeParse(value);
   return data && (data.lat !== 0 || data.lng !== 0) ? data : null;
+}
+
+export function isSamePoint(a: Coordinates, b: Coordinates): boolean {
+  return a.lat === b.lat && a.lng === b.lng;
 }
 
 /** Maps any longitude into the range -180 to 180. */

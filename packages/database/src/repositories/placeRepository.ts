@@ -39,12 +39,24 @@ export const placeRepository = {
   },
 
   /** Returns the place that a sighting at `coordinates` joins, if any. */
-  async findMergeTarget(executor: SqlExecutor, coordinates: Coordinates): Promise<Place | null> {
-    const [nearestPlace] = await placeRepository.listWithinRadius(
+  async findMergeTarget(
+    executor: SqlExecutor,
+    coordinates: Coordinates,
+    excludedPlaceId?: string,
+  ): Promise<Place | null> {
+    const places = await placeRepository.listWithinRadius(
       executor,
       coordinates,
       PLACE_MERGE_RADIUS_METERS,
     );
-    return nearestPlace ?? null;
+    return places.find(({ id }) => id !== excludedPlaceId) ?? null;
+  },
+
+  /** Returns the places that await a lookup, the most recently visited first. */
+  listNotGeocoded(executor: SqlExecutor): Promise<Pick<Place, "id" | "lat" | "lng">[]> {
+    return executor.selectRows(
+      `SELECT id, lat, lng FROM places INDEXED BY places_to_geocode
+       WHERE NOT isGeocoded ORDER BY lastTakenAt DESC`,
+    );
   },
 };

@@ -1,7 +1,88 @@
+import { placeRepository } from "@oftmet/database";
+import { isSamePoint, type Place } from "@oftmet/domain";
+import { delay, noop } from "es-toolkit";
 import type { UseCaseContext } from "../context";
+import { requestLookup } from "../places/requestLookup";
+import type { GeocoderResult } from "../ports";
 
-// TODO: look up the places whose isGeocoded is false.
-export async function runGeocodingJob(
-  _context: UseCaseContext,
-  _signal: AbortSignal,
-): Promise<void> {}
+type PendingPlace = Pick<Place, "id" | "lat" | "lng">;
+
+/** Lasts while the journal is open. The keys are those of `getLookupKey`. */
+interface GeocodingState {
+  /** The places that a run has taken. Later runs skip them until `retryGeocoding`. */
+  claimedKeys: Set<string>;
+  attemptCounts: Map<string, number>;
+}
+
+// iOS refuses more than about 50 lookups a minute, and the location card needs some of them.
+const LOOKUPS_PER_INTERVAL = 40;
+const PACING_INTERVAL_MS = 60_000;
+
+const statesByContext = new WeakMap<UseCaseContext, GeocodingState>();
+
+export function getGeocodingState(context: UseCaseContext): GeocodingState {
+  const state = statesByContext.get(context) ?? {
+    claimedKeys: new Set(),
+    attemptCounts: new Map(),
+  };
+  statesByContext.set(context, state);
+  return state;
+}
+
+/** Includes the coordinates, so a moved place counts as a new lookup. */
+function getLookupKey({ id, lat, lng }: PendingPlace): string {
+  return `${id} ${lat} ${lng}`;
+}
+
+/** The fewest attempts come first, so a place that always fails cannot block the others. */
+async function claimPendingPlaces(context: UseCaseContext): Promise<PendingPlace[]> {
+  const { claimedKeys, attemptCounts } = getGeocodingState(context);
+  const pendingPlaces = await context.database.runQuery(placeRepository.listNotGeocoded);
+  const places = pendingPlaces.filter((place) => !claimedKeys.has(getLookupKey(place)));
+  for (const place of places) claimedKeys.add(getLookupKey(place));
+
+  const getAttemptCount = (place: PendingPlace): number =>
+    attemptCounts.get(getLookupKey(place)) ?? 0;
+  return places.sort((a, b) => getAttemptCount(a) - getAttemptCount(b));
+}
+
+/** Discards `result` when the place was moved or deleted during the lookup. */
+function storeResult(
+  { database }: UseCaseContext,
+  pendingPlace: PendingPlace,
+  result: GeocoderResult,
+): Promise<void> {
+  return database.runTransaction(async (executor) => {
+    const place = await placeRepository.findById(executor, pendingPlace.id);
+    if (!place || !isSamePoint(place, pendingPlace)) return;
+    await placeRepository.update(executor, {
+      ...place,
+      name: place.userRenamed ? place.name : result.name,
+      district: place.district || result.district,
+      isGeocoded: true,
+    });
+  });
+}
+
+/** Looks up the pending places serially, and stops at the first failure. */
+export async function runGeocodingJob(context: UseCaseContext, signal: AbortSignal): Promise<void> {
+  const { claimedKeys, attemptCounts } = getGeocodingState(context);
+  const places = await claimPendingPlaces(context);
+
+  for (const [index, place] of places.entries()) {
+    if (index > 0 && index % LOOKUPS_PER_INTERVAL === 0)
+      await delay(PACING_INTERVAL_MS, { signal }).catch(noop);
+    if (signal.aborted) break;
+
+    const key = getLookupKey(place);
+    attemptCounts.set(key, (attemptCounts.get(key) ?? 0) + 1);
+    const outcome = await requestLookup(context.geocoder, place, signal);
+    if (typeof outcome === "string") break;
+    if (outcome !== null) {
+      await storeResult(context, place, outcome);
+      claimedKeys.delete(key);
+    }
+  }
+  // The run that follows a suspension continues with the remaining places.
+  if (signal.aborted) claimedKeys.clear();
+}

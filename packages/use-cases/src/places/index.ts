@@ -1,2 +1,13 @@
-// TODO: export the use cases of this directory.
-export type PlacesUseCaseName = never;
+export type { PlaceGroup } from "@oftmet/database/queries/placeGeometry";
+export type { MapFilter } from "@oftmet/database/queries/placeSightings";
+export type { PlaceListFilter, PlaceSummary } from "@oftmet/database/queries/placeSummaries";
+export * from "./geocodeDraftPoint";
+export * from "./getMapContent";
+export * from "./getPlaceSightings";
+export * from "./getPlacesRegion";
+export * from "./listPlaces";
+export * from "./listTrailPoints";
+export { requestPositionFix } from "./positionFix";
+export * from "./previewPlace";
+export type { PlaceOrigin } from "./resolvePlace";
+export * from "./retryGeocoding";

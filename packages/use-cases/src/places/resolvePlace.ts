@@ -1,6 +1,7 @@
-import { placeRepository, type SqlExecutor } from "@oftmet/database";
+import { placeRepository, sightingRepository, type SqlExecutor } from "@oftmet/database";
 import {
   type Coordinates,
+  isSamePoint,
   type LocationDraft,
   parseName,
   type Place,
@@ -18,41 +19,116 @@ export interface PlaceOrigin {
   placeLookup?: PlaceLookup | null;
 }
 
-/** Returns the nearest place within 30 m of `coordinates`, or inserts a place there. */
-export async function findOrCreatePlace(
-  { createId }: UseCaseContext,
-  executor: SqlExecutor,
-  { lat, lng }: Coordinates,
-  placeLookup: PlaceLookup | null = null,
-): Promise<Place> {
-  const existingPlace = await placeRepository.findMergeTarget(executor, { lat, lng });
-  if (existingPlace) return existingPlace;
+/** What saving a point does. `place` is the row that the sighting references afterwards. */
+type PlacePlan =
+  | { action: "create"; place: Omit<Place, "id"> }
+  | { action: "join" | "move"; place: Place }
+  | { action: "merge"; place: Place; mergedPlaceId: string };
 
-  const isGeocoded = placeLookup?.lat === lat && placeLookup.lng === lng;
-  const { name, district } = isGeocoded ? placeLookup : { name: "", district: "" };
-  const place = { id: createId(), lat, lng, name, district, userRenamed: false, isGeocoded };
-  await placeRepository.insert(executor, place);
-  return place;
+/** Takes the names of `placeLookup` if it is for the same point; otherwise a lookup is pending. */
+function buildGeocodedFields(
+  { lat, lng }: Coordinates,
+  placeLookup: PlaceOrigin["placeLookup"],
+): Omit<Place, "id" | "userRenamed"> {
+  return placeLookup && isSamePoint(placeLookup, { lat, lng })
+    ? { ...placeLookup, isGeocoded: true }
+    : { lat, lng, name: "", district: "", isGeocoded: false };
 }
 
-async function resolvePoint(
-  context: UseCaseContext,
+async function planJoinOrCreate(
+  executor: SqlExecutor,
+  coordinates: Coordinates,
+  placeLookup: PlaceOrigin["placeLookup"],
+): Promise<PlacePlan> {
+  const place = await placeRepository.findMergeTarget(executor, coordinates);
+  if (place) return { action: "join", place };
+  return {
+    action: "create",
+    place: { ...buildGeocodedFields(coordinates, placeLookup), userRenamed: false },
+  };
+}
+
+async function planMove(
+  executor: SqlExecutor,
+  movedPlace: Place,
+  coordinates: Coordinates,
+  placeLookup: PlaceOrigin["placeLookup"],
+): Promise<PlacePlan> {
+  const userName = movedPlace.userRenamed ? { name: movedPlace.name, userRenamed: true } : {};
+  const target = await placeRepository.findMergeTarget(executor, coordinates, movedPlace.id);
+  if (target) {
+    const place = target.userRenamed ? target : { ...target, ...userName };
+    return { action: "merge", place, mergedPlaceId: movedPlace.id };
+  }
+  return {
+    action: "move",
+    place: { ...movedPlace, ...buildGeocodedFields(coordinates, placeLookup), ...userName },
+  };
+}
+
+/** Reads only. Returns null when `point` gives the sighting no place. */
+export async function planPlace(
   executor: SqlExecutor,
   point: LocationDraft["point"],
   origin: PlaceOrigin,
-): Promise<Place | null> {
+): Promise<PlacePlan | null> {
   switch (point.kind) {
     case "none":
       return null;
-    case "place":
-      return placeRepository.findById(executor, point.placeId);
-    case "coordinates":
-      return findOrCreatePlace(context, executor, point.coordinates, origin.placeLookup);
-    case "original":
-      return origin.coordinates
-        ? findOrCreatePlace(context, executor, origin.coordinates, origin.placeLookup)
-        : placeRepository.findById(executor, origin.placeId ?? null);
+    case "place": {
+      // A draft can outlive the place that it names.
+      const place = await placeRepository.findById(executor, point.placeId);
+      return place ? { action: "join", place } : planPlace(executor, { kind: "original" }, origin);
+    }
+    case "coordinates": {
+      const movedPlace = await placeRepository.findById(executor, point.movedPlaceId);
+      return movedPlace
+        ? planMove(executor, movedPlace, point.coordinates, origin.placeLookup)
+        : planJoinOrCreate(executor, point.coordinates, origin.placeLookup);
+    }
+    case "original": {
+      if (origin.coordinates)
+        return planJoinOrCreate(executor, origin.coordinates, origin.placeLookup);
+      const place = await placeRepository.findById(executor, origin.placeId ?? null);
+      return place && { action: "join", place };
+    }
   }
+}
+
+async function applyPlan(
+  { createId }: UseCaseContext,
+  executor: SqlExecutor,
+  plan: PlacePlan,
+): Promise<Place> {
+  switch (plan.action) {
+    case "create": {
+      const place = { ...plan.place, id: createId() };
+      await placeRepository.insert(executor, place);
+      return place;
+    }
+    case "join":
+      return plan.place;
+    case "move":
+      await placeRepository.update(executor, plan.place);
+      return plan.place;
+    case "merge": {
+      const { place, mergedPlaceId } = plan;
+      await sightingRepository.replaceReference(executor, "placeId", mergedPlaceId, place.id);
+      await placeRepository.deleteByIds(executor, [mergedPlaceId]);
+      await placeRepository.update(executor, place);
+      return place;
+    }
+  }
+}
+
+/** Returns the nearest place within 30 m of `coordinates`, or inserts a place there. */
+export async function findOrCreatePlace(
+  context: UseCaseContext,
+  executor: SqlExecutor,
+  coordinates: Coordinates,
+  placeLookup: PlaceLookup | null = null,
+): Promise<Place> {
+  return applyPlan(context, executor, await planJoinOrCreate(executor, coordinates, placeLookup));
 }
 
 /** Applies `location` to the places table, and returns the placeId that the sighting must take. */
@@ -62,13 +138,16 @@ export async function resolvePlaceId(
   location: LocationDraft,
   origin: PlaceOrigin,
 ): Promise<string | null> {
-  const place = await resolvePoint(context, executor, location.point, origin);
-  if (place && location.placeName !== null) {
+  const plan = await planPlace(executor, location.point, origin);
+  if (!plan) return null;
+
+  const place = await applyPlan(context, executor, plan);
+  if (location.placeName !== null) {
     await placeRepository.update(executor, {
       ...place,
       name: parseName(location.placeName),
       userRenamed: true,
     });
   }
-  return place?.id ?? null;
+  return place.id;
 }

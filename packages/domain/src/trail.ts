@@ -1,0 +1,50 @@
+import { type Coordinates, isSamePoint, RADIANS_PER_DEGREE, wrapLongitude } from "./geometry";
+
+/** The distance of an arc's control point from its chord, relative to the chord's length. */
+const CURVATURE = 0.25;
+const MAX_ARC_SAMPLE_COUNT = 24;
+const MIN_ARC_SAMPLE_COUNT = 6;
+/** A long trail takes fewer samples per arc to stay near this total. */
+const TARGET_SAMPLE_COUNT = 8000;
+
+/** Appends a quadratic Bézier arc that bends to the left of the direction of travel. */
+function appendArc(
+  path: Coordinates[],
+  start: Coordinates,
+  end: Coordinates,
+  sampleCount: number,
+): void {
+  const latDelta = end.lat - start.lat;
+  const lngDelta = wrapLongitude(end.lng - start.lng);
+  const lngScale = Math.cos(((start.lat + end.lat) / 2) * RADIANS_PER_DEGREE);
+  const latOffset = CURVATURE * lngDelta * lngScale;
+  const lngOffset = (-CURVATURE * latDelta) / lngScale;
+
+  for (let sampleIndex = 1; sampleIndex < sampleCount; sampleIndex++) {
+    const progress = sampleIndex / sampleCount;
+    const offsetWeight = 2 * progress * (1 - progress);
+    const lat = start.lat + progress * latDelta + offsetWeight * latOffset;
+    const lng = start.lng + progress * lngDelta + offsetWeight * lngOffset;
+    path.push({ lat: Math.max(-90, Math.min(90, lat)), lng: wrapLongitude(lng) });
+  }
+  path.push(end);
+}
+
+/**
+ * Returns a curved polyline through `points` in order, skipping consecutive repeats.
+ * A return trip bends to the other side, so it does not cover the outward one.
+ */
+export function buildTrailPath(points: Coordinates[]): Coordinates[] {
+  const sampleCount = Math.max(
+    MIN_ARC_SAMPLE_COUNT,
+    Math.min(MAX_ARC_SAMPLE_COUNT, Math.floor(TARGET_SAMPLE_COUNT / points.length)),
+  );
+  const path: Coordinates[] = [];
+  for (const { lat, lng } of points) {
+    const point = { lat, lng };
+    const previous = path.at(-1);
+    if (!previous) path.push(point);
+    else if (!isSamePoint(previous, point)) appendArc(path, previous, point, sampleCount);
+  }
+  return path;
+}

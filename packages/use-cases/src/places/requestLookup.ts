@@ -1,0 +1,13 @@
+import type { Coordinates } from "@oftmet/domain";
+import { type Outcome, waitForOutcome } from "../jobs/waitForOutcome";
+import type { Geocoder, GeocoderResult } from "../ports";
+
+const LOOKUP_TIMEOUT_MS = 8000;
+
+export function requestLookup(
+  geocoder: Geocoder,
+  { lat, lng }: Coordinates,
+  signal: AbortSignal,
+): Promise<Outcome<GeocoderResult | null>> {
+  return waitForOutcome(geocoder.lookup(lat, lng), LOOKUP_TIMEOUT_MS, signal);
+}
