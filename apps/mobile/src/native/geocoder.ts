@@ -1,4 +1,10 @@
 import type { Geocoder } from "@oftmet/use-cases";
+import { reverseGeocodeAsync } from "expo-location";
+import { parseGeocodedAddress } from "./parseGeocodedAddress";
 
-// TODO: call reverseGeocodeAsync.
-export const geocoder: Geocoder = { lookup: async () => null };
+export const geocoder: Geocoder = {
+  async lookup(latitude, longitude) {
+    const [address] = await reverseGeocodeAsync({ latitude, longitude });
+    return address ? parseGeocodedAddress(address) : null;
+  },
+};

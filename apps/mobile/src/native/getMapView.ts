@@ -1,6 +1,10 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
 import type { DeviceServices } from "../services/Services";
+import { NativeMapView } from "./NativeMapView";
 
-// TODO: return the react-native-maps adapter where a map is available.
+/** Google Maps crashes without an API key, so an Android build without one has no map. */
 export function getMapView(): DeviceServices["MapView"] {
-  return null;
+  const hasApiKey = Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
+  return Platform.OS === "android" && !hasApiKey ? null : NativeMapView;
 }
