@@ -1,3 +1,42 @@
 export const map = {
   locateMe: "Locate me",
+  showList: "Place list",
+  showMap: "Show map",
+  emptyTitle: "No places yet",
+  emptyMessage: "Encounters with a location appear here, gathered by place.",
+  captureFirst: "Capture an encounter",
+  filteredEmptyTitle: "No places match",
+  filteredEmptyMessage: "No encounter with a location fits these filters.",
+  clearFilters: "Clear filters",
+  category: "Category",
+  allCategories: "All categories",
+  profile: "Whose trail?",
+  allProfiles: "Everyone",
+  trail: "{{name}}’s trail",
+  period: "Period",
+  periods: {
+    all: "All time",
+    today: "Today",
+    week: "Last 7 days",
+    month: "Last 30 days",
+    year: "Last 12 months",
+  },
+  group: "{{count, number}} places, zoom in",
+  pagePosition: "{{position, number}} of {{total, number}}",
+  newer: "Newer encounter",
+  older: "Older encounter",
+  problems: {
+    denied: {
+      title: "Location access is off",
+      message: "Allow it in Settings to see where you are. The map works without it.",
+    },
+    serviceOff: {
+      title: "Location is off on this phone",
+      message: "Turn on Location Services in Settings to see where you are.",
+    },
+    noFix: {
+      title: "Couldn’t find you",
+      message: "Try again outdoors or near a window.",
+    },
+  },
 };

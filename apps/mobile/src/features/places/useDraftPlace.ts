@@ -1,0 +1,67 @@
+import {
+  type LocationDraft,
+  MAX_PRECISE_ACCURACY_METERS,
+  type Negative,
+  parseCoordinates,
+  type Sighting,
+} from "@oftmet/domain";
+import type { PlaceOrigin, PlacePreview } from "@oftmet/use-cases";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useGetPermissionStatusQuery } from "../../store/permissionEndpoints";
+import { useGeocodeDraftPointQuery, usePreviewPlaceQuery } from "./placeEndpoints";
+
+export type LocationSource =
+  | { kind: "negative"; negative: Negative }
+  | { kind: "sighting"; sighting: Sighting };
+
+export type DraftPlace =
+  | { status: "loading" | "locating" | "denied" | "missing" | "removed" }
+  | { status: "located"; place: PlacePreview; isLookingUp: boolean; isApproximate: boolean };
+
+export function getSourceRow(source: LocationSource): Negative | Sighting {
+  return source.kind === "negative" ? source.negative : source.sighting;
+}
+
+function getOrigin(source: LocationSource): PlaceOrigin {
+  if (source.kind === "sighting") return { placeId: source.sighting.placeId };
+  const { negative } = source;
+  return { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+}
+
+/** Returns the place that saving the draft would give `source`, or the reason that there is none. */
+export function useDraftPlace(
+  source: LocationSource,
+  { point, placeName }: LocationDraft,
+): DraftPlace {
+  const { id: sourceId, accuracyMeters } = getSourceRow(source);
+  const origin = getOrigin(source);
+  const { data: permissionStatus } = useGetPermissionStatusQuery("location");
+  const { data: preview, isFetching } = usePreviewPlaceQuery({ point, origin, sourceId });
+  const lookupQuery = useGeocodeDraftPointQuery(
+    preview && !preview.isGeocoded ? { sourceId, lat: preview.lat, lng: preview.lng } : skipToken,
+  );
+
+  if (preview) {
+    const lookup = lookupQuery.currentData ?? { name: "", district: "" };
+    return {
+      status: "located",
+      place: {
+        ...preview,
+        name: placeName ?? (preview.name || lookup.name),
+        district: preview.district || lookup.district,
+      },
+      isLookingUp: lookupQuery.isFetching,
+      isApproximate:
+        point.kind === "original" && (accuracyMeters ?? 0) > MAX_PRECISE_ACCURACY_METERS,
+    };
+  }
+
+  const hasOrigin = Boolean(origin.coordinates ?? origin.placeId);
+  if (point.kind === "none") return { status: hasOrigin ? "removed" : "missing" };
+  if (isFetching && (hasOrigin || point.kind !== "original")) return { status: "loading" };
+  if (source.kind === "negative" && source.negative.source === "camera") {
+    if (permissionStatus === "denied") return { status: "denied" };
+    if (source.negative.isLocating) return { status: "locating" };
+  }
+  return { status: "missing" };
+}
