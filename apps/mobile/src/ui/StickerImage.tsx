@@ -1,5 +1,6 @@
 import type { PhotoPreview } from "@oftmet/domain";
-import { type ReactNode, useEffect, useRef } from "react";
+import { Image } from "expo-image";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -8,11 +9,12 @@ import Animated, {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
+import { useDevice } from "../services/DeviceContext";
 import { MediaImage } from "./MediaImage";
 import { getStableTiltDegrees } from "./stableVariation";
 import { FIXED_COLORS, RADIUS, SHADOWS } from "./tokens";
 
-/** The photo's sticker, or a white-bordered crop while it has none. `style` must give it a size. */
+/** The photo's sticker, or a white-bordered crop when it is missing. `style` must give it a size. */
 export function StickerImage({
   photo,
   style,
@@ -21,6 +23,9 @@ export function StickerImage({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { id, stickerUri, thumbnailUri } = photo;
+  const { resolveMediaUri } = useDevice();
+  // Holds the path, not a flag, because list cells are recycled.
+  const [missingStickerUri, setMissingStickerUri] = useState<string | null>(null);
   const rotation = `${getStableTiltDegrees(id)}deg`;
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -44,8 +49,15 @@ export function StickerImage({
 
   return (
     <Animated.View style={[styles.container, style, animatedStyle]}>
-      {stickerUri ? (
-        <MediaImage path={stickerUri} contentFit="contain" style={StyleSheet.absoluteFill} />
+      {stickerUri && stickerUri !== missingStickerUri ? (
+        <Image
+          source={{ uri: resolveMediaUri(stickerUri) }}
+          recyclingKey={stickerUri}
+          cachePolicy="memory"
+          contentFit="contain"
+          onError={() => setMissingStickerUri(stickerUri)}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <View style={styles.cropBorder}>
           <MediaImage path={thumbnailUri} style={styles.crop} />
@@ -60,10 +72,10 @@ const styles = StyleSheet.create({
   cropBorder: {
     width: "90%",
     height: "78%",
-    padding: 4,
-    borderRadius: RADIUS.control + 2,
+    padding: "3.5%",
+    borderRadius: RADIUS.card,
     backgroundColor: FIXED_COLORS.white,
     boxShadow: SHADOWS.sticker,
   },
-  crop: { flex: 1, borderRadius: RADIUS.control - 2 },
+  crop: { flex: 1, borderRadius: RADIUS.control - 1 },
 });

@@ -1,1 +1,3 @@
-export { renderSticker, type StickerImages } from "./renderSticker";
+export { applyOutline, EMPTY_MASK_PATH, type OutlineMode, renderMaskedSticker } from "./maskPath";
+export { renderSticker } from "./renderSticker";
+export { smoothOutline } from "./smoothOutline";

@@ -5,7 +5,7 @@ import { listVisibleSpans } from "./listVisibleSpans";
 import { drawScaledImage } from "./silhouette";
 
 const MAX_SUBJECT_EDGE_PIXELS = 1024;
-const MIN_SUBJECT_EDGE_PIXELS = 8;
+export const MIN_SUBJECT_EDGE_PIXELS = 8;
 /** The long edge of the reduced copy in which the bounds are searched. */
 const SAMPLE_EDGE_PIXELS = 256;
 /** Fainter pixels are segmentation noise. */

@@ -2,7 +2,7 @@ import { photoRepository } from "@oftmet/database";
 import type { UseCaseContext } from "../context";
 import { createMediaPath, resolveDocumentUri, runWithNewFiles } from "../files/mediaFiles";
 
-interface ManualCutout {
+export interface ManualCutout {
   photoId: string;
   /** A PNG of the subject with its border. */
   stickerBytes: Uint8Array;
