@@ -10,11 +10,18 @@ interface MediaImageProps {
   /** Relative to the document directory, as rows hold it. */
   path: string;
   contentFit?: "cover" | "contain";
+  /** False decodes the picture at full size, for zooming. */
+  allowDownscaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A stored picture, or a placeholder when its file is missing. */
-export function MediaImage({ path, contentFit = "cover", style }: MediaImageProps): ReactNode {
+export function MediaImage({
+  path,
+  contentFit = "cover",
+  allowDownscaling = true,
+  style,
+}: MediaImageProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { palette } = useTheme();
@@ -41,6 +48,7 @@ export function MediaImage({ path, contentFit = "cover", style }: MediaImageProp
         recyclingKey={path}
         cachePolicy="memory"
         contentFit={contentFit}
+        allowDownscaling={allowDownscaling}
         onError={() => setMissingPath(path)}
         style={StyleSheet.absoluteFill}
       />
