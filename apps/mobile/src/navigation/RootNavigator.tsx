@@ -70,7 +70,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="SightingEditor" component={SightingEditorScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="SightingList" component={SightingListScreen} />
       <Stack.Screen name="Sticker" component={StickerScreen} />
-      <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
+      <Stack.Screen
+        name="ThemeEditor"
+        component={ThemeEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }
