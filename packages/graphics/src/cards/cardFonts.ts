@@ -59,12 +59,13 @@ export async function createCardFonts(
   loadTypeface: (fontName: CardFontName) => Promise<SkTypeface | null>,
 ): Promise<CardFonts> {
   const provider = skia.TypefaceFontProvider.Make();
-  const typefaces = await Promise.all(
+  const fallbackTypefaces: SkTypeface[] = [];
+  await Promise.all(
     FONT_NAMES.map(async (fontName) => {
       const typeface = await loadTypeface(fontName);
       if (!typeface) throw new Error(`no typeface for fontName "${fontName}"`);
       provider.registerFont(typeface, fontName);
-      return typeface;
+      if (FALLBACK_FONT_NAMES.includes(fontName)) fallbackTypefaces.push(typeface);
     }),
   );
   const transparentPaint = skia.Paint();
@@ -122,7 +123,9 @@ export async function createCardFonts(
   const missingGlyphAdvance = measureAdvance(UNASSIGNED_CHARACTER);
 
   function hasGlyph(character: string): boolean {
-    const isBundled = typefaces.some((typeface) => typeface.getGlyphIDs(character, 1)[0] !== 0);
+    const isBundled = fallbackTypefaces.some(
+      (typeface) => typeface.getGlyphIDs(character, 1)[0] !== 0,
+    );
     return isBundled || measureAdvance(character) !== missingGlyphAdvance;
   }
 

@@ -29,7 +29,7 @@ export interface CardComposerProps {
 }
 
 /** The height of all that is under the card, at the default text size. Larger text scrolls. */
-const CONTROLS_HEIGHT = 320;
+const CONTROLS_HEIGHT = 304;
 const MIN_CARD_HEIGHT = 224;
 
 export function CardComposer({

@@ -41,7 +41,7 @@ function layOutPrint(context: DrawContext): { print: SkRect; photo: SkRect } {
 }
 
 function drawLowerPrint(context: DrawContext, print: SkRect): void {
-  fillRect(context, { ...insetRect(print, -2), y: print.y + 2 }, "#cdbb9b", 8);
+  fillRect(context, insetRect(print, -2), "#d6c6a8", 8);
   fillRect(context, print, "#f9f4ea", 6);
 }
 
