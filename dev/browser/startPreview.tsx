@@ -8,12 +8,12 @@ import { hashBytes } from "../../apps/mobile/src/native/hashBytes";
 import { imageEncoder } from "../../apps/mobile/src/native/imageEncoder";
 import { loadCardFonts } from "../../apps/mobile/src/native/loadCardFonts";
 import { DATABASE_NAME, openSqlConnection } from "../../apps/mobile/src/native/openSqlConnection";
-import { viewCapture } from "../../apps/mobile/src/native/sharing";
 import type { Services } from "../../apps/mobile/src/services/Services";
 import { createFakeDevice } from "../fakes/createFakeDevice";
 import { createFakePorts } from "../fakes/createFakePorts";
 import type { FakeEnvironment } from "../fakes/fakeEnvironment";
 import { loadSampleJournal } from "../sample/loadSampleJournal";
+import { browserViewCapture } from "./browserViewCapture";
 import { createBrowserEnvironment } from "./createBrowserEnvironment";
 import { DevPanel } from "./DevPanel";
 import { consumeLaunchRequest, createPreviewControls, readStoredSettings } from "./previewControls";
@@ -60,7 +60,10 @@ export async function startPreview(): Promise<void> {
   });
   await applyLaunchRequest(environment, ports);
 
-  const services = { ports, device: createFakeDevice(environment, { loadCardFonts, viewCapture }) };
+  const services = {
+    ports,
+    device: createFakeDevice(environment, { loadCardFonts, viewCapture: browserViewCapture }),
+  };
   window.previewControls = createPreviewControls(environment);
   registerRootComponent(() => <PreviewFrame services={services} />);
 }
