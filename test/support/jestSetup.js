@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import { cleanup } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { setUpTests } from "react-native-reanimated";
+import "./skiaGradientSetup";
 import { disposeTestResources } from "./testJournal";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
