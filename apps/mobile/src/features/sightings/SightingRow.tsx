@@ -14,9 +14,10 @@ interface SightingRowProps {
   sighting: SightingSummary;
   /** What the surrounding list already states, and the row leaves out. */
   omittedDetail?: "date" | "subject";
+  isDisabled?: boolean;
 }
 
-export function SightingRow({ sighting, omittedDetail }: SightingRowProps): ReactNode {
+export function SightingRow({ sighting, omittedDetail, isDisabled }: SightingRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useStackNavigation();
@@ -34,6 +35,7 @@ export function SightingRow({ sighting, omittedDetail }: SightingRowProps): Reac
   return (
     <PressTarget
       label={subtitle ? t("common.labelAndValue", { label: title, value: subtitle }) : title}
+      disabled={isDisabled}
       accessibilityHint={noteExcerpt}
       onPress={() => navigation.navigate("SightingDetail", { sightingId })}
       style={styles.row}
