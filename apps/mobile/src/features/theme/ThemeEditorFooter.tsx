@@ -1,6 +1,6 @@
 import { getContrastRatio, MIN_CONTRAST_RATIO } from "@oftmet/color";
 import type { ThemeSettings } from "@oftmet/domain";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCloseGuard } from "../../navigation/useCloseGuard";
 import { useUpdateThemeSettingsMutation } from "../../store/settingsEndpoints";
@@ -22,10 +22,15 @@ export function ThemeEditorFooter({
   const { t } = useTranslation();
   const { palette } = useTheme();
   const [updateThemeSettings] = useUpdateThemeSettingsMutation();
-  const closeGuard = useCloseGuard(hasChanges);
+  // Always enabled, because enabling it at the first change would render the navigator mid-drag.
+  const closeGuard = useCloseGuard(true);
   const [isConfirmingLowContrast, setIsConfirmingLowContrast] = useState(false);
   const contrastRatio = getContrastRatio(palette.accent, palette.textOnAccent);
   const isReadable = contrastRatio >= MIN_CONTRAST_RATIO;
+
+  useEffect(() => {
+    if (closeGuard.isConfirming && !hasChanges) closeGuard.leaveScreen();
+  }, [closeGuard, hasChanges]);
 
   async function saveDraft(): Promise<void> {
     const { error } = await updateThemeSettings({ track, slots, activeSlot });
@@ -58,7 +63,7 @@ export function ThemeEditorFooter({
           onClose={() => setIsConfirmingLowContrast(false)}
         />
       )}
-      {closeGuard.isConfirming && (
+      {closeGuard.isConfirming && hasChanges && (
         <ConfirmSheet
           title={t("theme.unsavedTitle")}
           message={t("theme.unsavedMessage")}

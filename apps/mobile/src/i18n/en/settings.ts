@@ -25,7 +25,7 @@ export const settings = {
     descriptions: {
       undetermined: "Allow it, and each photo you take in Oftmet gets a pin on your map.",
       granted:
-        "Used to place the photos you take in Oftmet and to find you on the map. Never in the background, and never for imported photos.",
+        "Used when you take a photo, log a meeting or look for yourself on the map. Never in the background, and never for imported photos.",
       approximate:
         "Pins can be off by a kilometre or more. Turn on precise location in Settings so that repeat meetings land on the same spot.",
       denied:
