@@ -7,8 +7,8 @@ import { createSilhouettePaint, drawScaledImage } from "./silhouette";
 /** The border's width as a fraction of the subject's long edge. */
 const BORDER_RATIO = 0.03;
 const MIN_BORDER_PIXELS = 2;
-/** The border is shaped on a reduced mask, in which it is at most this wide. */
-const MASK_BORDER_PIXELS = 8;
+/** The border is shaped on a reduced mask. A whole number keeps its spans on the pixel grid. */
+const MASK_MARGIN_PIXELS = 38;
 /** Low enough that whiskers and antennae get a border. */
 const MIN_BORDERED_ALPHA = 0.25;
 const SHADOW_COLOR = "#221c17";
@@ -48,7 +48,7 @@ export function addBorder(skia: SkiaApi, cutout: SkImage): SkImage {
   const margin = Math.ceil(MARGIN * borderWidth);
   const width = cutout.width() + 2 * margin;
   const height = cutout.height() + 2 * margin;
-  const maskScale = Math.min(1, MASK_BORDER_PIXELS / borderWidth);
+  const maskScale = Math.min(1, MASK_MARGIN_PIXELS / margin);
   const maskSize = { width: Math.ceil(width * maskScale), height: Math.ceil(height * maskScale) };
   const spans = listVisibleSpans(skia, cutout, { scale: maskScale, minAlpha: MIN_BORDERED_ALPHA });
 

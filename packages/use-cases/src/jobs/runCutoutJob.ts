@@ -9,30 +9,9 @@ import {
   runWithNewFiles,
 } from "../files/mediaFiles";
 import type { CutoutResult } from "../ports";
-
-type CutoutOutcome = CutoutResult | "aborted" | "failed" | "timedOut";
+import { waitForOutcome } from "./waitForOutcome";
 
 const CUTOUT_TIMEOUT_MS = 10_000;
-
-/** Resolves as soon as `request` settles, `CUTOUT_TIMEOUT_MS` passes or `signal` aborts. */
-function waitForOutcome(
-  request: Promise<CutoutResult>,
-  signal: AbortSignal,
-): Promise<CutoutOutcome> {
-  return new Promise((resolve) => {
-    const timeoutId = setTimeout(() => resolveOutcome("timedOut"), CUTOUT_TIMEOUT_MS);
-    const handleAbort = (): void => resolveOutcome("aborted");
-
-    function resolveOutcome(outcome: CutoutOutcome): void {
-      clearTimeout(timeoutId);
-      signal.removeEventListener("abort", handleAbort);
-      resolve(outcome);
-    }
-
-    signal.addEventListener("abort", handleAbort);
-    request.then(resolveOutcome, () => resolveOutcome("failed"));
-  });
-}
 
 async function deleteResultFiles(context: UseCaseContext, result: CutoutResult): Promise<void> {
   await deleteCacheFile(context, result.stickerUri);
@@ -79,7 +58,7 @@ async function cutOutPhoto(
   signal: AbortSignal,
 ): Promise<void> {
   const request = context.cutout.run(resolveDocumentUri(context.fileStore, photo.fileUri));
-  const outcome = await waitForOutcome(request, signal);
+  const outcome = await waitForOutcome(request, CUTOUT_TIMEOUT_MS, signal);
   if (typeof outcome === "object") return storeResult(context, photo, outcome);
 
   // The request cannot be cancelled, so it can still write its files.

@@ -1,10 +1,9 @@
 import { EMPTY_MASK_PATH, type OutlineMode, smoothOutline } from "@oftmet/graphics/stickers";
 import type { SkPoint, SkSize } from "@shopify/react-native-skia";
-import { Image } from "expo-image";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useDevice } from "../../services/DeviceContext";
+import { MediaImage } from "../../ui/MediaImage";
 import { useScreenLayout } from "../../ui/Screen";
 import { FIXED_COLORS } from "../../ui/tokens";
 import { convertToContentPoint, IDENTITY_ZOOM, type Zoom } from "../../ui/zoom";
@@ -35,7 +34,6 @@ export function MaskCanvas({
   onOutlineEnd,
 }: MaskCanvasProps): ReactNode {
   const { t } = useTranslation();
-  const { resolveMediaUri } = useDevice();
   const { topInset } = useScreenLayout();
   const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   // Only the rounded scale is state, so that a pinch does not render on every frame.
@@ -80,15 +78,12 @@ export function MaskCanvas({
         onZoomChange={handleZoomChange}
         style={StyleSheet.absoluteFill}
       >
-        <View style={styles.photoLayer}>
-          <Image
-            source={{ uri: resolveMediaUri(photoPath) }}
-            allowDownscaling={false}
-            cachePolicy="none"
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
+        <MediaImage
+          path={photoPath}
+          allowDownscaling={false}
+          contentFit="contain"
+          style={styles.photoLayer}
+        />
         {maskPath !== EMPTY_MASK_PATH && (
           <View style={styles.photoLayer}>
             <MaskOverlay
