@@ -1,1 +1,2 @@
 export * from "./readPhotoMetadata";
+export * from "./writePhotoMetadata";

@@ -17,18 +17,21 @@ export async function createNegativeFromCamera(
 ): Promise<string> {
   const now = context.clock.getNow();
   const fixRequest = requestPositionFix(context);
-  const bytes = await readSourceFile(context, sourceUri);
-  const negative = await storeNegative(context, sourceUri, {
-    source: "camera",
-    contentHash: await context.hashBytes(bytes),
-    draft: { ...EMPTY_DRAFT, ...draft },
-    lat: null,
-    lng: null,
-    isLocating: true,
-    takenAt: getLocalDateTime(now),
-    utcOffset: getUtcOffset(now),
-  });
-  void applyPositionFix(context, [negative.id], fixRequest);
-  await deleteCacheFile(context, sourceUri);
-  return negative.id;
+  try {
+    const bytes = await readSourceFile(context, sourceUri);
+    const negative = await storeNegative(context, sourceUri, {
+      source: "camera",
+      contentHash: await context.hashBytes(bytes),
+      draft: { ...EMPTY_DRAFT, ...draft },
+      lat: null,
+      lng: null,
+      isLocating: true,
+      takenAt: getLocalDateTime(now),
+      utcOffset: getUtcOffset(now),
+    });
+    void applyPositionFix(context, [negative.id], fixRequest);
+    return negative.id;
+  } finally {
+    await deleteCacheFile(context, sourceUri);
+  }
 }

@@ -1,3 +1,4 @@
+import { hasContentHash } from "@oftmet/database/queries/contentHashes";
 import {
   DomainError,
   EMPTY_DRAFT,
@@ -5,61 +6,123 @@ import {
   type ErrorDetails,
   type SightingDraft,
 } from "@oftmet/domain";
-import { readPhotoMetadata } from "@oftmet/exif";
+import { type PhotoMetadata, readPhotoMetadata } from "@oftmet/exif";
 import type { UseCaseContext } from "../context";
-import { deleteCacheFile } from "../files/mediaFiles";
+import { deletePickerCopies } from "./deletePickerCopies";
 import { readSourceFile, storeNegative } from "./storeNegative";
 
 export interface ImportRequest {
   sourceUris: string[];
   /** Initial form values, such as a preselected profile. */
   draft?: Partial<SightingDraft>;
+  /** Imports a photo even when a photo or a negative has the same content. */
+  allowsDuplicates?: boolean;
+  /** Aborting it keeps the negatives created so far. */
+  signal?: AbortSignal;
+  /** Called before each photo. */
+  onProgress?: (processedCount: number) => void;
+}
+
+interface ImportFailure {
+  code: ErrorCode;
+  details: ErrorDetails;
 }
 
 export interface ImportResult {
   negativeIds: string[];
-  failures: { code: ErrorCode; details: ErrorDetails }[];
+  /** Skipped files, which the caller imports with `allowsDuplicates` or passes to `deletePickerCopies`. */
+  duplicateUris: string[];
+  failures: ImportFailure[];
+  /** The photos that `signal` left out, with the duplicates skipped before it aborted. */
+  cancelledCount: number;
+}
+
+type ImportOutcome =
+  | { kind: "imported"; negativeId: string }
+  | { kind: "failed"; failure: ImportFailure }
+  | { kind: "duplicate" | "cancelled" };
+
+async function inspectSourceFile(
+  context: UseCaseContext,
+  sourceUri: string,
+): Promise<PhotoMetadata & { contentHash: string }> {
+  const bytes = await readSourceFile(context, sourceUri);
+  return { ...readPhotoMetadata(bytes), contentHash: await context.hashBytes(bytes) };
+}
+
+/** Settles as `promise` does, or resolves to null as soon as `signal` aborts. */
+function raceWithAbort<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result | null> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => resolve(null);
+    signal?.addEventListener("abort", handleAbort);
+    void promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener("abort", handleAbort));
+  });
 }
 
 async function importPhoto(
   context: UseCaseContext,
   sourceUri: string,
-  draft: SightingDraft,
-): Promise<string> {
-  const bytes = await readSourceFile(context, sourceUri);
-  const { coordinates, localDateTime, utcOffset } = readPhotoMetadata(bytes);
+  { draft, allowsDuplicates, signal }: ImportRequest,
+): Promise<ImportOutcome> {
+  if (signal?.aborted || context.closeSignal.aborted) return { kind: "cancelled" };
+  const sourceFile = await raceWithAbort(inspectSourceFile(context, sourceUri), signal);
+  if (!sourceFile) return { kind: "cancelled" };
+
+  const { contentHash, coordinates, localDateTime, utcOffset } = sourceFile;
+  const isDuplicate = await context.database.runQuery((executor) =>
+    hasContentHash(executor, contentHash),
+  );
+  if (isDuplicate && !allowsDuplicates) return { kind: "duplicate" };
+
   const negative = await storeNegative(context, sourceUri, {
     source: "import",
-    contentHash: await context.hashBytes(bytes),
-    draft,
+    contentHash,
+    draft: { ...EMPTY_DRAFT, ...draft },
     lat: coordinates?.lat ?? null,
     lng: coordinates?.lng ?? null,
     isLocating: false,
     takenAt: localDateTime,
     utcOffset,
   });
-  return negative.id;
+  return { kind: "imported", negativeId: negative.id };
+}
+
+function convertToOutcome({ reportError }: UseCaseContext, error: unknown): ImportOutcome {
+  if (error instanceof DomainError)
+    return { kind: "failed", failure: { code: error.code, details: error.details } };
+  reportError(error);
+  return { kind: "failed", failure: { code: "unreadableFile", details: {} } };
 }
 
 /** Creates a negative per photo, one at a time. A failed photo does not stop the others. */
 export async function importPhotos(
   context: UseCaseContext,
-  { sourceUris, draft }: ImportRequest,
+  request: ImportRequest,
 ): Promise<ImportResult> {
-  const result: ImportResult = { negativeIds: [], failures: [] };
-  for (const sourceUri of sourceUris) {
-    try {
-      result.negativeIds.push(await importPhoto(context, sourceUri, { ...EMPTY_DRAFT, ...draft }));
-    } catch (error) {
-      if (error instanceof DomainError) {
-        result.failures.push({ code: error.code, details: error.details });
-      } else {
-        context.reportError(error);
-        result.failures.push({ code: "unreadableFile", details: {} });
-      }
+  const { sourceUris, onProgress } = request;
+  const negativeIds: string[] = [];
+  const duplicateUris: string[] = [];
+  const failures: ImportFailure[] = [];
+
+  for (const [index, sourceUri] of sourceUris.entries()) {
+    onProgress?.(index);
+    const outcome = await importPhoto(context, sourceUri, request).catch((error: unknown) =>
+      convertToOutcome(context, error),
+    );
+    if (outcome.kind === "cancelled") {
+      const cancelledUris = [...duplicateUris, ...sourceUris.slice(index)];
+      await deletePickerCopies(context, cancelledUris);
+      return { negativeIds, duplicateUris: [], failures, cancelledCount: cancelledUris.length };
     }
-    // The picker's copy still holds the photo's GPS tags.
-    await deleteCacheFile(context, sourceUri);
+    if (outcome.kind === "imported") negativeIds.push(outcome.negativeId);
+    if (outcome.kind === "failed") failures.push(outcome.failure);
+    if (outcome.kind === "duplicate") duplicateUris.push(sourceUri);
+    else await deletePickerCopies(context, [sourceUri]);
   }
-  return result;
+  return { negativeIds, duplicateUris, failures, cancelledCount: 0 };
 }

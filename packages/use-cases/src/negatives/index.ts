@@ -1,5 +1,9 @@
+export type { NegativeSummary } from "@oftmet/database/queries/negativeSummaries";
+export * from "./countNegatives";
 export * from "./createNegativeFromCamera";
 export * from "./deleteNegatives";
+export * from "./deletePickerCopies";
+export * from "./findNegativePlaceName";
 export * from "./getNegative";
 export * from "./importPhotos";
 export * from "./listNegatives";

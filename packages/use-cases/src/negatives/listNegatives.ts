@@ -1,10 +1,10 @@
-import { negativeRepository } from "@oftmet/database";
-import type { Negative } from "@oftmet/domain";
+import {
+  type NegativeSummary,
+  selectNegativeSummaries,
+} from "@oftmet/database/queries/negativeSummaries";
 import type { UseCaseContext } from "../context";
 
 /** Newest first, with undated negatives last. */
-export function listNegatives({ database }: UseCaseContext): Promise<Negative[]> {
-  return database.runQuery((executor) =>
-    negativeRepository.list(executor, "ORDER BY effectiveTakenAt DESC, id DESC"),
-  );
+export function listNegatives({ database }: UseCaseContext): Promise<NegativeSummary[]> {
+  return database.runQuery(selectNegativeSummaries);
 }

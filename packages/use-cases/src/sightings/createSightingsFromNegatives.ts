@@ -4,10 +4,12 @@ import {
   negativeRepository,
   photoRepository,
   sightingRepository,
+  type SqlExecutor,
 } from "@oftmet/database";
 import {
   CUTOUT_PRIORITY,
   DomainError,
+  type FieldDef,
   type LocalDateTime,
   type Negative,
   parseCoordinates,
@@ -53,6 +55,24 @@ function buildPhoto(id: string, negative: Negative, isBatch: boolean): Photo {
   };
 }
 
+/** An error's `details` include `negativeId`, so the caller can tell which draft of a batch is invalid. */
+async function parseDraftInput(
+  executor: SqlExecutor,
+  fields: FieldDef[],
+  negativeId: string,
+  { note, values }: SightingDraft,
+): Promise<Pick<Sighting, "note" | "values">> {
+  try {
+    return { note: parseText(note), values: await resolveFieldValues(executor, fields, values) };
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    throw new DomainError(error.code, `negativeId "${negativeId}": ${error.message}`, {
+      ...error.details,
+      negativeId,
+    });
+  }
+}
+
 /** Replaces each negative with a sighting of the same id, in one transaction. */
 export function createSightingsFromNegatives(
   context: UseCaseContext,
@@ -71,7 +91,8 @@ export function createSightingsFromNegatives(
     const photos: Photo[] = [];
     for (const negativeId of negativeIds) {
       const negative = await negativeRepository.getById(executor, negativeId);
-      const draft = { ...negative.draft, ...overrides };
+      const values = { ...negative.draft.values, ...overrides.values };
+      const draft = { ...negative.draft, ...overrides, values };
       const takenAt = draft.takenAt ?? negative.takenAt ?? fallbackTakenAt;
       if (!takenAt)
         throw new DomainError("dateRequired", `negativeId "${negativeId}" has no takenAt`);
@@ -87,11 +108,7 @@ export function createSightingsFromNegatives(
         accuracyMeters: isPlaceUserSet ? null : negative.accuracyMeters,
         takenAt,
         utcOffset: negative.utcOffset,
-        note: parseText(draft.note),
-        values: await resolveFieldValues(executor, fields, {
-          ...negative.draft.values,
-          ...draft.values,
-        }),
+        ...(await parseDraftInput(executor, fields, negativeId, draft)),
         createdAt,
         updatedAt: createdAt,
       });
