@@ -7,14 +7,15 @@ import { CaptureView } from "./CaptureView";
 export function CameraScreen({ route, navigation }: StackScreenProps<"Camera">): ReactNode {
   const { t } = useTranslation();
   const { draft } = route.params;
+
+  function openForm(negativeId: string): void {
+    // After the user has gone back, `replace` would remove another screen.
+    if (navigation.isFocused()) navigation.replace("NegativeForm", { negativeId, isNewShot: true });
+  }
+
   return (
     <Screen title={t(draft.profile ? "profiles.metAgain" : "common.tabs.Capture")}>
-      <CaptureView
-        draft={draft}
-        onNegativeCreated={(negativeId) =>
-          navigation.replace("NegativeForm", { negativeId, isNewShot: true })
-        }
-      />
+      <CaptureView draft={draft} onNegativeCreated={openForm} />
     </Screen>
   );
 }

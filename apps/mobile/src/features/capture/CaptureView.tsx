@@ -13,9 +13,11 @@ import { ScreenScrollView } from "../../ui/ScreenScrollView";
 import { useToast } from "../../ui/useToast";
 import {
   useCreateNegativeFromCameraMutation,
+  useDeletePickerCopiesMutation,
   useImportPhotosMutation,
 } from "../negatives/negativeEndpoints";
 import { useCapturePermissions } from "./useCapturePermissions";
+import { usePhotoPicker } from "./usePhotoPicker";
 import { Viewfinder } from "./Viewfinder";
 
 interface CaptureViewProps {
@@ -28,31 +30,41 @@ interface CaptureViewProps {
 export function CaptureView({ draft, onNegativeCreated }: CaptureViewProps): ReactNode {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const { openSystemSettings, photoPicker } = useDevice();
+  const { openSystemSettings } = useDevice();
   const showToast = useToast();
   const isFocused = useIsFocused();
   const cameraStatus = useCapturePermissions();
-  const [createNegative] = useCreateNegativeFromCameraMutation();
-  const [importPhotos] = useImportPhotosMutation();
+  const [createNegative, { isLoading: isStoringShot }] = useCreateNegativeFromCameraMutation();
+  const [importPhotos, { isLoading: isImporting }] = useImportPhotosMutation();
+  const [deletePickerCopies] = useDeletePickerCopiesMutation();
   const [hasCameraError, setHasCameraError] = useState(false);
-  const [isLibraryDenied, setIsLibraryDenied] = useState(false);
+  const [duplicateUris, setDuplicateUris] = useState<string[]>([]);
 
   async function storeShot(sourceUri: string): Promise<void> {
     const { data: negativeId } = await createNegative({ sourceUri, draft });
     if (negativeId) onNegativeCreated(negativeId);
   }
 
-  async function pickFromLibrary(): Promise<void> {
-    const selection = await photoPicker.pickPhotos({ allowsMultiple: false });
-    setIsLibraryDenied(selection.status === "denied");
-    if (selection.status !== "picked") return;
-
-    const { data } = await importPhotos({ sourceUris: selection.uris, draft });
-    const [negativeId] = data?.negativeIds ?? [];
-    const [failure] = data?.failures ?? [];
+  async function importPickedPhoto(sourceUris: string[], allowsDuplicates = false): Promise<void> {
+    setDuplicateUris([]);
+    const { data } = await importPhotos({ sourceUris, draft, allowsDuplicates });
+    if (!data) return;
+    const [negativeId] = data.negativeIds;
+    const [failure] = data.failures;
+    setDuplicateUris(data.duplicateUris);
     if (negativeId) onNegativeCreated(negativeId);
     if (failure) showToast({ kind: "error", message: formatError(failure) });
   }
+
+  function discardDuplicate(): void {
+    void deletePickerCopies(duplicateUris);
+    setDuplicateUris([]);
+  }
+
+  const { pickPhotos, permissionSheet } = usePhotoPicker({
+    allowsMultiple: false,
+    onPicked: importPickedPhoto,
+  });
 
   const isDenied = cameraStatus === "denied";
   const isCameraUnavailable = isDenied || hasCameraError;
@@ -61,8 +73,9 @@ export function CaptureView({ draft, onNegativeCreated }: CaptureViewProps): Rea
       {isFocused && !isCameraUnavailable && (
         <Viewfinder
           isActive={cameraStatus === "granted"}
+          isBusy={isStoringShot || isImporting}
           onShot={storeShot}
-          onLibraryPress={pickFromLibrary}
+          onLibraryPress={pickPhotos}
           onError={() => setHasCameraError(true)}
         />
       )}
@@ -73,11 +86,7 @@ export function CaptureView({ draft, onNegativeCreated }: CaptureViewProps): Rea
             title={t(isDenied ? "capture.cameraDeniedTitle" : "capture.cameraErrorTitle")}
             message={t(isDenied ? "capture.cameraDeniedMessage" : "capture.cameraErrorMessage")}
           >
-            <ActionButton
-              icon={ImagesIcon}
-              label={t("capture.library")}
-              onPress={pickFromLibrary}
-            />
+            <ActionButton icon={ImagesIcon} label={t("capture.library")} onPress={pickPhotos} />
             <ActionButton
               variant="secondary"
               label={t(isDenied ? "common.openSettings" : "common.retry")}
@@ -86,12 +95,18 @@ export function CaptureView({ draft, onNegativeCreated }: CaptureViewProps): Rea
           </EmptyListView>
         </ScreenScrollView>
       )}
-      {isLibraryDenied && (
+      {permissionSheet}
+      {duplicateUris.length > 0 && (
         <ConfirmSheet
-          title={t("capture.libraryDeniedTitle")}
-          message={t("capture.libraryDeniedMessage")}
-          actions={[{ label: t("common.openSettings"), onPress: openSystemSettings }]}
-          onClose={() => setIsLibraryDenied(false)}
+          title={t("capture.duplicateTitle")}
+          message={t("capture.duplicateMessage")}
+          actions={[
+            {
+              label: t("negatives.importDuplicates"),
+              onPress: () => importPickedPhoto(duplicateUris, true),
+            },
+          ]}
+          onClose={discardDuplicate}
         />
       )}
     </>

@@ -1,6 +1,25 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { useStackNavigation } from "../../navigation/routes";
+import { useDevice } from "../../services/DeviceContext";
+import { useErrorToast } from "../../ui/useErrorToast";
+import { useBatchImport } from "../negatives/useBatchImport";
 
-// TODO: build this component.
+/** Imports a selection that was made after Android had destroyed the app's activity. */
 export function PendingPickRecovery(): ReactNode {
-  return null;
+  const navigation = useStackNavigation();
+  const { photoPicker } = useDevice();
+  const showError = useErrorToast();
+  const { importBatch, importOverlay } = useBatchImport();
+
+  async function importPendingPhotos(): Promise<void> {
+    const sourceUris = await photoPicker.recoverPendingUris();
+    if (sourceUris.length === 0) return;
+    await importBatch(sourceUris);
+    navigation.navigate("NegativeList");
+  }
+
+  const startRecovery = useEffectEvent(() => void importPendingPhotos().catch(showError));
+  useEffect(() => startRecovery(), []);
+
+  return importOverlay;
 }

@@ -6,7 +6,7 @@ import { LightningAIcon } from "phosphor-react-native/src/icons/LightningA";
 import { LightningSlashIcon } from "phosphor-react-native/src/icons/LightningSlash";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { CameraHandle, CameraPreviewProps } from "../../services/cameraPreview";
 import { useDevice } from "../../services/DeviceContext";
@@ -19,6 +19,8 @@ import { FIXED_COLORS, RADIUS, SCREEN_PADDING } from "../../ui/tokens";
 interface ViewfinderProps {
   /** False keeps the camera unmounted. */
   isActive: boolean;
+  /** True while a photo is being stored. */
+  isBusy: boolean;
   onShot: (uri: string) => Promise<void>;
   onLibraryPress: () => Promise<void>;
   onError: () => void;
@@ -36,6 +38,7 @@ const ZOOM_PER_DOUBLING = 0.2;
 
 export function Viewfinder({
   isActive,
+  isBusy,
   onShot,
   onLibraryPress,
   onError,
@@ -102,6 +105,15 @@ export function Viewfinder({
               onPress={() => setFlash(FLASH_MODES[flash].next)}
               style={styles.flashButton}
             />
+            {isBusy && (
+              <View style={[StyleSheet.absoluteFill, styles.busyScrim]}>
+                <ActivityIndicator
+                  size="large"
+                  color={FIXED_COLORS.white}
+                  aria-label={t("common.loading")}
+                />
+              </View>
+            )}
           </View>
         </GestureDetector>
       </View>
@@ -114,7 +126,7 @@ export function Viewfinder({
         />
         <PressTarget
           label={t("capture.shutter")}
-          disabled={!isReady}
+          disabled={!isReady || isBusy}
           onPress={takeShot}
           style={[styles.shutterRing, !isReady && styles.disabledShutter]}
         >
@@ -141,6 +153,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: FIXED_COLORS.film,
   },
   flashButton: { position: "absolute", top: 12, right: 12, backgroundColor: FIXED_COLORS.scrim },
+  busyScrim: { justifyContent: "center", backgroundColor: FIXED_COLORS.scrim },
   controls: {
     flexDirection: "row",
     alignItems: "center",

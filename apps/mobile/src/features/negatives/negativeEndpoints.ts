@@ -4,6 +4,7 @@ import type {
   DraftUpdate,
   ImportRequest,
   ImportResult,
+  NegativeSummary,
   SightingCreationRequest,
   SightingCreationResult,
 } from "@oftmet/use-cases";
@@ -11,9 +12,12 @@ import { api, createQueryFn } from "../../store/api";
 import { getTableTags } from "../../store/tags";
 
 export const {
+  useCountNegativesQuery,
   useCreateNegativeFromCameraMutation,
   useCreateSightingsFromNegativesMutation,
   useDeleteNegativesMutation,
+  useDeletePickerCopiesMutation,
+  useFindNegativePlaceNameQuery,
   useGetNegativeQuery,
   useImportPhotosMutation,
   useListNegativesQuery,
@@ -26,15 +30,29 @@ export const {
       // The form reads the draft once, so it must never start from a cached one.
       keepUnusedDataFor: 0,
     }),
-    listNegatives: build.query<Negative[], void>({
+    listNegatives: build.query<NegativeSummary[], void>({
       queryFn: createQueryFn(({ useCases }) => useCases.listNegatives()),
       providesTags: getTableTags("negatives"),
+    }),
+    countNegatives: build.query<number, void>({
+      queryFn: createQueryFn(({ useCases }) => useCases.countNegatives()),
+      providesTags: getTableTags("negatives"),
+    }),
+    findNegativePlaceName: build.query<string | null, string[]>({
+      queryFn: createQueryFn(({ useCases }, ids) => useCases.findNegativePlaceName(ids)),
+      providesTags: (_name, _error, ids) => [
+        ...ids.map((id) => ({ type: "negatives", id }) as const),
+        ...getTableTags("places"),
+      ],
     }),
     createNegativeFromCamera: build.mutation<string, CameraShot>({
       queryFn: createQueryFn(({ useCases }, shot) => useCases.createNegativeFromCamera(shot)),
     }),
     importPhotos: build.mutation<ImportResult, ImportRequest>({
       queryFn: createQueryFn(({ useCases }, request) => useCases.importPhotos(request)),
+    }),
+    deletePickerCopies: build.mutation<void, string[]>({
+      queryFn: createQueryFn(({ useCases }, sourceUris) => useCases.deletePickerCopies(sourceUris)),
     }),
     updateNegativeDraft: build.mutation<void, DraftUpdate>({
       queryFn: createQueryFn(({ useCases }, update) => useCases.updateNegativeDraft(update)),

@@ -1,4 +1,12 @@
-import type { Page, SightingDetail, SightingFilter, SightingSummary } from "@oftmet/use-cases";
+import type {
+  Achievement,
+  Page,
+  SightingDetail,
+  SightingFilter,
+  SightingReassignment,
+  SightingSummary,
+  SightingUpdate,
+} from "@oftmet/use-cases";
 import { api, createQueryFn } from "../../store/api";
 import { getPagedItems, type PageParam, PAGING_OPTIONS } from "../../store/paging";
 import { getRowTags, getTableTags, type Tag } from "../../store/tags";
@@ -25,7 +33,14 @@ export function getSightingTags(sightings: SightingSummary[] = []): Tag[] {
   ];
 }
 
-export const { useGetSightingDetailQuery, useListSightingsInfiniteQuery } = api.injectEndpoints({
+export const {
+  useDeleteSightingMutation,
+  useGetSightingDetailQuery,
+  useListSightingsInfiniteQuery,
+  useReassignSightingMutation,
+  useSavePhotoToLibraryMutation,
+  useUpdateSightingMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
     listSightings: build.infiniteQuery<Page<SightingSummary>, SightingFilter, PageParam>({
       infiniteQueryOptions: PAGING_OPTIONS,
@@ -37,6 +52,18 @@ export const { useGetSightingDetailQuery, useListSightingsInfiniteQuery } = api.
     getSightingDetail: build.query<SightingDetail, string>({
       queryFn: createQueryFn(({ useCases }, sightingId) => useCases.getSightingDetail(sightingId)),
       providesTags: (detail) => getSightingTags(detail && [detail.summary]),
+    }),
+    updateSighting: build.mutation<Achievement[], SightingUpdate>({
+      queryFn: createQueryFn(({ useCases }, update) => useCases.updateSighting(update)),
+    }),
+    reassignSighting: build.mutation<Achievement[], SightingReassignment>({
+      queryFn: createQueryFn(({ useCases }, request) => useCases.reassignSighting(request)),
+    }),
+    deleteSighting: build.mutation<void, string>({
+      queryFn: createQueryFn(({ useCases }, sightingId) => useCases.deleteSighting(sightingId)),
+    }),
+    savePhotoToLibrary: build.mutation<void, string>({
+      queryFn: createQueryFn(({ useCases }, sightingId) => useCases.savePhotoToLibrary(sightingId)),
     }),
   }),
 });

@@ -15,4 +15,10 @@ export const capture = {
   libraryDeniedTitle: "Photo access is off",
   libraryDeniedMessage:
     "Oftmet reads only the photos you choose, and they stay on this phone. Allow photo access in Settings to bring one in.",
+  mediaLocationDeniedTitle: "Places will be missing",
+  mediaLocationDeniedMessage:
+    "Without photo access, Android hides where each photo was taken. Allow it in Settings to keep the places, or add them yourself later.",
+  pickWithoutLocation: "Continue without places",
+  duplicateTitle: "You already have this photo",
+  duplicateMessage: "It’s in your journal or waiting in the Darkroom, so it wasn’t imported again.",
 };

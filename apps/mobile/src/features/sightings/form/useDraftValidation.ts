@@ -21,12 +21,14 @@ interface DraftRequirements {
   originalTakenAt: LocalDateTime | null;
   /** Whether a bond category needs a profile. */
   requiresProfile: boolean;
+  /** Replaces the default message, which is about a single photo. */
+  missingDateMessage?: string;
 }
 
 /** Loads the definition of the draft's category, and validates `draft` against it. */
 export function useDraftValidation(
   draft: SightingDraft,
-  { originalTakenAt, requiresProfile }: DraftRequirements,
+  { originalTakenAt, requiresProfile, missingDateMessage }: DraftRequirements,
 ): DraftValidation {
   const { t } = useTranslation();
   const getErrorMessage = useValidator();
@@ -36,7 +38,7 @@ export function useDraftValidation(
     if (!definition) return t("errors.categoryRequired");
     if (requiresProfile && definition.category.mode === "bond" && draft.profile.kind === "none")
       return t("sightingForm.profileRequired");
-    if (!draft.takenAt && !originalTakenAt) return t("errors.dateRequired");
+    if (!draft.takenAt && !originalTakenAt) return missingDateMessage ?? t("errors.dateRequired");
     return getErrorMessage(() => {
       if (draft.profile.kind === "new") parseOptionalName(draft.profile.name);
       parseFieldValues(definition.fields, draft.values);

@@ -1,0 +1,137 @@
+import type { SightingDraft } from "@oftmet/domain";
+import type { NegativeSummary, SightingCreationResult } from "@oftmet/use-cases";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormatter } from "../../i18n/useFormatter";
+import { useStackNavigation } from "../../navigation/routes";
+import type { ApiError } from "../../store/api";
+import { ActionButton } from "../../ui/ActionButton";
+import { AppText } from "../../ui/AppText";
+import { BottomSheet } from "../../ui/BottomSheet";
+import { RowGroup } from "../../ui/Card";
+import { useToast } from "../../ui/useToast";
+import { CategoryChips } from "../categories/CategoryChips";
+import { ProfilePicker } from "../profiles/ProfilePicker";
+import { DateTimeRow } from "../sightings/form/DateTimeRow";
+import { FieldRow } from "../sightings/form/FieldRow";
+import { useDraftValidation } from "../sightings/form/useDraftValidation";
+import { useAchievementToast } from "../sightings/useAchievementToast";
+import { useCreateSightingsFromNegativesMutation } from "./negativeEndpoints";
+
+interface BatchSaveSheetProps {
+  negatives: NegativeSummary[];
+  /** Its `takenAt` applies only to the undated negatives. */
+  draft: SightingDraft;
+  onChange: (changes: Partial<SightingDraft>) => void;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+/** Saves all `negatives` with one category, and one profile or set option. */
+export function BatchSaveSheet({
+  negatives,
+  draft,
+  onChange,
+  onSaved,
+  onClose,
+}: BatchSaveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatError } = useFormatter();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const showAchievements = useAchievementToast();
+  const [createSightings, { isLoading }] = useCreateSightingsFromNegativesMutation();
+  const count = negatives.length;
+  const undatedCount = negatives.filter(({ takenAt }) => takenAt === null).length;
+  const { definition, blockedReason } = useDraftValidation(draft, {
+    originalTakenAt: undatedCount > 0 ? null : (negatives[0]?.takenAt ?? null),
+    requiresProfile: true,
+    missingDateMessage: t("negatives.batchDateRequired", { count: undatedCount }),
+  });
+  const isBoxMode = definition?.category.mode === "box";
+  const setField = isBoxMode ? definition.fields.find((field) => field.isSetField) : undefined;
+
+  function selectCategory(categoryId: string | null): void {
+    if (categoryId !== draft.categoryId) onChange({ categoryId, profile: { kind: "none" } });
+  }
+
+  function showSuccess({ achievements }: SightingCreationResult): void {
+    showAchievements(achievements, { message: t("negatives.batchSaved", { count }) });
+    onSaved();
+  }
+
+  /** Replaces the general error toast when one negative's own draft caused `error`. */
+  function showInvalidDraft(error: ApiError): void {
+    const { negativeId } = error.details;
+    if (typeof negativeId !== "string") return;
+    onClose();
+    showToast({
+      kind: "error",
+      message: t("negatives.invalidDraft", { reason: formatError(error) }),
+      action: {
+        label: t("negatives.open"),
+        onPress: () => navigation.navigate("NegativeForm", { negativeId, isNewShot: false }),
+      },
+    });
+  }
+
+  async function saveBatch(): Promise<void> {
+    const { categoryId, profile, values, takenAt } = draft;
+    const { data, error } = await createSightings({
+      negativeIds: negatives.map(({ id }) => id),
+      draft: { categoryId, profile, values },
+      fallbackTakenAt: takenAt ?? undefined,
+    });
+    if (data) showSuccess(data);
+    else if ("details" in error) showInvalidDraft(error);
+  }
+
+  return (
+    <BottomSheet
+      title={t("negatives.batchSave")}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          icon={LightningIcon}
+          label={isLoading ? t("negatives.batchSaving") : t("negatives.batchConfirm", { count })}
+          blockedReason={blockedReason}
+          onPress={saveBatch}
+        />
+      }
+    >
+      <AppText variant="detail" color="secondaryText">
+        {t("negatives.batchMessage")}
+      </AppText>
+      <CategoryChips selectedId={draft.categoryId} onSelect={selectCategory} />
+      {definition?.category.mode === "bond" && (
+        <ProfilePicker
+          category={definition.category}
+          value={draft.profile}
+          onChange={(profile) => onChange({ profile })}
+        />
+      )}
+      {(setField || undatedCount > 0) && (
+        <RowGroup>
+          {setField && (
+            <FieldRow
+              field={setField}
+              value={draft.values[setField.id]}
+              // Without an option here, each negative keeps the option of its own draft.
+              onChange={(optionId) =>
+                onChange({ values: optionId ? { [setField.id]: optionId } : {} })
+              }
+            />
+          )}
+          {undatedCount > 0 && (
+            <DateTimeRow
+              label={t("negatives.batchDate", { count: undatedCount })}
+              value={draft.takenAt}
+              onChange={(takenAt) => onChange({ takenAt })}
+            />
+          )}
+        </RowGroup>
+      )}
+    </BottomSheet>
+  );
+}

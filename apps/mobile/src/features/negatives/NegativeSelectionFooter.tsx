@@ -1,0 +1,124 @@
+import { EMPTY_DRAFT } from "@oftmet/domain";
+import type { NegativeSummary } from "@oftmet/use-cases";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActionButton } from "../../ui/ActionButton";
+import { AppText } from "../../ui/AppText";
+import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { IconButton } from "../../ui/IconButton";
+import { ScreenFooter } from "../../ui/ScreenFooter";
+import { TextButton } from "../../ui/TextButton";
+import { createThemedStyles, useTheme } from "../../ui/theme";
+import { RADIUS } from "../../ui/tokens";
+import { useToast } from "../../ui/useToast";
+import { BatchSaveSheet } from "./BatchSaveSheet";
+import { useDeleteNegativesMutation } from "./negativeEndpoints";
+import type { NegativeSelection } from "./useNegativeSelection";
+
+interface NegativeSelectionFooterProps {
+  /** Every negative, selected or not. */
+  negatives: NegativeSummary[];
+  selection: NegativeSelection;
+}
+
+export function NegativeSelectionFooter({
+  negatives,
+  selection,
+}: NegativeSelectionFooterProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  const showToast = useToast();
+  const [deleteNegatives] = useDeleteNegativesMutation();
+  const [openSheet, setOpenSheet] = useState<"save" | "delete" | null>(null);
+  // Held here, so that closing the sheet to change the selection keeps what was typed.
+  const [batchDraft, setBatchDraft] = useState(EMPTY_DRAFT);
+  const selectedNegatives = negatives.filter((negative) => selection.includesAll([negative]));
+  const count = selectedNegatives.length;
+  const blockedReason = count === 0 ? t("negatives.selectionRequired") : null;
+
+  function requestDeletion(): void {
+    if (blockedReason) showToast({ kind: "error", message: blockedReason });
+    else setOpenSheet("delete");
+  }
+
+  async function deleteSelectedNegatives(): Promise<void> {
+    const { error } = await deleteNegatives(selectedNegatives.map(({ id }) => id));
+    if (error) return;
+    showToast({ kind: "success", message: t("negatives.deleted", { count }) });
+    selection.endSelection();
+  }
+
+  return (
+    <ScreenFooter>
+      <View style={[styles.row, styles.statusRow]}>
+        <AppText aria-live="polite" variant="caption" color="secondaryText" style={styles.flexible}>
+          {t("negatives.selectedCount", { selectedCount: count, totalCount: negatives.length })}
+        </AppText>
+        <TextButton
+          label={t(count === negatives.length ? "negatives.deselectAll" : "negatives.selectAll")}
+          onPress={() => selection.toggleAll(negatives)}
+          style={styles.selectAllButton}
+        />
+      </View>
+      <View style={styles.row}>
+        <IconButton
+          icon={TrashIcon}
+          color={palette.dangerText}
+          label={t("common.delete")}
+          onPress={requestDeletion}
+          style={[styles.deleteButton, count === 0 && styles.blocked]}
+        />
+        <ActionButton
+          icon={LightningIcon}
+          label={
+            count === 0
+              ? t("negatives.batchSave")
+              : t("negatives.batchSaveSelected", { selectedCount: count })
+          }
+          blockedReason={blockedReason}
+          onPress={() => setOpenSheet("save")}
+          style={styles.flexible}
+        />
+      </View>
+      {openSheet === "save" && (
+        <BatchSaveSheet
+          negatives={selectedNegatives}
+          draft={batchDraft}
+          onChange={(changes) => setBatchDraft({ ...batchDraft, ...changes })}
+          onSaved={selection.endSelection}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === "delete" && (
+        <ConfirmSheet
+          title={t("negatives.deleteTitle", { count })}
+          message={t("negatives.deleteMessage", { count })}
+          actions={[
+            { variant: "danger", label: t("common.delete"), onPress: deleteSelectedNegatives },
+          ]}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </ScreenFooter>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  statusRow: { marginTop: -12, marginBottom: -8 },
+  flexible: { flex: 1 },
+  selectAllButton: { maxWidth: "60%" },
+  deleteButton: {
+    width: 50,
+    height: 50,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.card,
+  },
+  blocked: { opacity: 0.5 },
+}));

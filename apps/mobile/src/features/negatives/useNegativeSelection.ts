@@ -1,0 +1,34 @@
+import { useState } from "react";
+
+export interface NegativeSelection {
+  /** True in selection mode, where a press selects a negative instead of opening it. */
+  isActive: boolean;
+  includesAll: (negatives: { id: string }[]) => boolean;
+  /** Deselects `negatives` when all are selected, and otherwise selects them. */
+  toggleAll: (negatives: { id: string }[]) => void;
+  startSelection: (negativeIds: string[]) => void;
+  endSelection: () => void;
+}
+
+export function useNegativeSelection(): NegativeSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+
+  function includesAll(negatives: { id: string }[]): boolean {
+    return negatives.every(({ id }) => selectedIds?.has(id));
+  }
+
+  function toggleAll(negatives: { id: string }[]): void {
+    const nextIds = new Set(selectedIds);
+    if (includesAll(negatives)) for (const { id } of negatives) nextIds.delete(id);
+    else for (const { id } of negatives) nextIds.add(id);
+    setSelectedIds(nextIds);
+  }
+
+  return {
+    isActive: selectedIds !== null,
+    includesAll,
+    toggleAll,
+    startSelection: (negativeIds) => setSelectedIds(new Set(negativeIds)),
+    endSelection: () => setSelectedIds(null),
+  };
+}
