@@ -87,20 +87,17 @@ export function createSightingsFromNegatives(
     const profileId = profile?.id ?? null;
     const createdAt = context.clock.getNow().toISOString();
 
-    const sightings: Sighting[] = [];
-    const photos: Photo[] = [];
-    for (const negativeId of negativeIds) {
-      const negative = await negativeRepository.getById(executor, negativeId);
+    async function insertSighting(negative: Negative): Promise<void> {
       const values = { ...negative.draft.values, ...overrides.values };
       const draft = { ...negative.draft, ...overrides, values };
       const takenAt = draft.takenAt ?? negative.takenAt ?? fallbackTakenAt;
       if (!takenAt)
-        throw new DomainError("dateRequired", `negativeId "${negativeId}" has no takenAt`);
+        throw new DomainError("dateRequired", `negativeId "${negative.id}" has no takenAt`);
       const origin = { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
       const isPlaceUserSet = draft.location.point.kind !== "original";
 
-      sightings.push({
-        id: negativeId,
+      await sightingRepository.insert(executor, {
+        id: negative.id,
         categoryId: category.id,
         profileId,
         placeId: await resolvePlaceId(context, executor, draft.location, origin),
@@ -108,16 +105,21 @@ export function createSightingsFromNegatives(
         accuracyMeters: isPlaceUserSet ? null : negative.accuracyMeters,
         takenAt,
         utcOffset: negative.utcOffset,
-        ...(await parseDraftInput(executor, fields, negativeId, draft)),
+        ...(await parseDraftInput(executor, fields, negative.id, draft)),
         createdAt,
         updatedAt: createdAt,
       });
-      photos.push(buildPhoto(context.createId(), negative, negativeIds.length > 1));
     }
 
     const scope = { category, profiles: profile ? [profile] : [] };
     const achievements = await trackAchievements(context, executor, scope, async () => {
-      await sightingRepository.insertMany(executor, sightings);
+      const photos: Photo[] = [];
+      // A later draft can merge two places, which updates only the sightings already inserted.
+      for (const negativeId of negativeIds) {
+        const negative = await negativeRepository.getById(executor, negativeId);
+        await insertSighting(negative);
+        photos.push(buildPhoto(context.createId(), negative, negativeIds.length > 1));
+      }
       await photoRepository.insertMany(executor, photos);
       await negativeRepository.deleteByIds(executor, negativeIds);
     });
