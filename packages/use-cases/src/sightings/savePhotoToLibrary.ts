@@ -1,7 +1,8 @@
 import { DomainError } from "@oftmet/domain";
 import { writePhotoMetadata } from "@oftmet/exif";
 import type { UseCaseContext } from "../context";
-import { deleteCacheFile, resolveDocumentUri } from "../files/mediaFiles";
+import { deleteCacheFile } from "../files/mediaFiles";
+import { readMediaFile } from "../sharing/readMediaFile";
 import { getSightingDetail } from "./getSightingDetail";
 
 /** Saves a copy tagged with the sighting's time and its place's coordinates, never the photo's own. */
@@ -11,11 +12,9 @@ export async function savePhotoToLibrary(
 ): Promise<void> {
   const { createId, fileStore, photoLibrary } = context;
   const { sighting, photo, place } = await getSightingDetail(context, sightingId);
-  const photoUri = photo && resolveDocumentUri(fileStore, photo.fileUri);
-  if (!photoUri || (await fileStore.getFileSize(photoUri)) === null)
-    throw new DomainError("photoMissing", `sightingId "${sightingId}" has no photo file`);
+  if (!photo) throw new DomainError("photoMissing", `sightingId "${sightingId}" has no photo`);
 
-  const taggedBytes = writePhotoMetadata(await fileStore.readBytes(photoUri), {
+  const taggedBytes = writePhotoMetadata(await readMediaFile(context, photo.fileUri), {
     coordinates: place,
     localDateTime: sighting.takenAt,
     utcOffset: sighting.utcOffset,
