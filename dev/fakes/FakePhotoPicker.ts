@@ -2,13 +2,12 @@ import type { PhotoPicker } from "../../apps/mobile/src/services/photoPicker";
 import type { FakeEnvironment } from "./fakeEnvironment";
 
 export function createFakePhotoPicker(environment: FakeEnvironment): PhotoPicker {
-  const { settings } = environment;
   return {
-    requestMediaLocationAccess: async () => settings.mediaLocationPermission === "granted",
+    requestMediaLocationAccess: async () => true,
     recoverPendingUris: async () => [],
 
     async pickPhotos({ allowsMultiple }) {
-      if (settings.photoLibraryPermission === "denied") return { status: "denied" };
+      if (environment.settings.photoLibraryPermission === "denied") return { status: "denied" };
       const uris = await environment.pickFiles(allowsMultiple);
       return uris.length > 0 ? { status: "picked", uris } : { status: "cancelled" };
     },

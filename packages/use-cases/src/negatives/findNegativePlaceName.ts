@@ -1,16 +1,16 @@
-import { negativeRepository, placeRepository, type SqlExecutor } from "@oftmet/database";
-import { type Negative, parseCoordinates, type Place } from "@oftmet/domain";
+import { negativeRepository, type SqlExecutor } from "@oftmet/database";
+import { type Negative, parseCoordinates } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
+import { planPlace } from "../places/resolvePlace";
 
-async function findSavedPlace(executor: SqlExecutor, negative: Negative): Promise<Place | null> {
-  const { point } = negative.draft.location;
-  if (point.kind === "none") return null;
-  if (point.kind === "place") return placeRepository.findById(executor, point.placeId);
-  const coordinates = point.kind === "coordinates" ? point.coordinates : parseCoordinates(negative);
-  return coordinates && placeRepository.findMergeTarget(executor, coordinates);
+async function getPlaceName(executor: SqlExecutor, negative: Negative): Promise<string> {
+  const { point, placeName } = negative.draft.location;
+  const origin = { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+  const plan = await planPlace(executor, point, origin);
+  return plan ? (placeName ?? plan.place.name) : "";
 }
 
-/** Returns the name of the first saved place that one of `negativeIds` would join, or null. */
+/** Returns the first place name that saving one of `negativeIds` would give, or null. */
 export function findNegativePlaceName(
   { database }: UseCaseContext,
   negativeIds: string[],
@@ -18,8 +18,8 @@ export function findNegativePlaceName(
   return database.runQuery(async (executor) => {
     for (const negativeId of negativeIds) {
       const negative = await negativeRepository.findById(executor, negativeId);
-      const place = negative && (await findSavedPlace(executor, negative));
-      if (place?.name) return place.name;
+      const placeName = negative && (await getPlaceName(executor, negative));
+      if (placeName) return placeName;
     }
     return null;
   });

@@ -7,11 +7,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
+import { BlockableIconButton } from "../../ui/BlockableIconButton";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
-import { IconButton } from "../../ui/IconButton";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { TextButton } from "../../ui/TextButton";
-import { createThemedStyles, useTheme } from "../../ui/theme";
+import { createThemedStyles } from "../../ui/theme";
 import { RADIUS } from "../../ui/tokens";
 import { useToast } from "../../ui/useToast";
 import { BatchSaveSheet } from "./BatchSaveSheet";
@@ -30,7 +30,6 @@ export function NegativeSelectionFooter({
 }: NegativeSelectionFooterProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { palette } = useTheme();
   const showToast = useToast();
   const [deleteNegatives] = useDeleteNegativesMutation();
   const [openSheet, setOpenSheet] = useState<"save" | "delete" | null>(null);
@@ -39,11 +38,6 @@ export function NegativeSelectionFooter({
   const selectedNegatives = negatives.filter((negative) => selection.includesAll([negative]));
   const count = selectedNegatives.length;
   const blockedReason = count === 0 ? t("negatives.selectionRequired") : null;
-
-  function requestDeletion(): void {
-    if (blockedReason) showToast({ kind: "error", message: blockedReason });
-    else setOpenSheet("delete");
-  }
 
   async function deleteSelectedNegatives(): Promise<void> {
     const { error } = await deleteNegatives(selectedNegatives.map(({ id }) => id));
@@ -65,13 +59,14 @@ export function NegativeSelectionFooter({
         />
       </View>
       <View style={styles.row}>
-        <IconButton
-          icon={TrashIcon}
-          color={palette.dangerText}
-          label={t("common.delete")}
-          onPress={requestDeletion}
-          style={[styles.deleteButton, count === 0 && styles.blocked]}
-        />
+        <View style={styles.deleteButton}>
+          <BlockableIconButton
+            icon={TrashIcon}
+            label={t("common.delete")}
+            blockedReason={blockedReason}
+            onPress={() => setOpenSheet("delete")}
+          />
+        </View>
         <ActionButton
           icon={LightningIcon}
           label={
@@ -112,13 +107,5 @@ const useStyles = createThemedStyles((palette) => ({
   statusRow: { marginTop: -12, marginBottom: -8 },
   flexible: { flex: 1 },
   selectAllButton: { maxWidth: "60%" },
-  deleteButton: {
-    width: 50,
-    height: 50,
-    borderWidth: 1,
-    borderColor: palette.border,
-    borderRadius: RADIUS.control,
-    backgroundColor: palette.card,
-  },
-  blocked: { opacity: 0.5 },
+  deleteButton: { padding: 3, borderRadius: RADIUS.control, backgroundColor: palette.highlight },
 }));

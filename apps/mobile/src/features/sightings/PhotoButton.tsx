@@ -29,7 +29,12 @@ function PhotoViewer({ path, onClose }: { path: string; onClose: () => void }): 
       >
         <StatusBar style="light" />
         <ZoomableView style={styles.fill}>
-          <MediaImage path={path} contentFit="contain" style={styles.fill} />
+          <MediaImage
+            path={path}
+            contentFit="contain"
+            allowDownscaling={false}
+            style={styles.fill}
+          />
         </ZoomableView>
         <IconButton
           icon={XIcon}

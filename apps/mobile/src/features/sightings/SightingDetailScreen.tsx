@@ -15,7 +15,7 @@ import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { ScreenScrollView } from "../../ui/ScreenScrollView";
 import { FieldEntryRow } from "./detail/FieldEntryRow";
-import { PlaceRow } from "./detail/PlaceRow";
+import { PlaceCard } from "./detail/PlaceCard";
 import { SightingHero } from "./detail/SightingHero";
 import { SubjectRow } from "./detail/SubjectRow";
 import { useGetSightingDetailQuery } from "./sightingEndpoints";
@@ -36,15 +36,11 @@ function SightingOverview({ detail }: { detail: SightingDetail }): ReactNode {
         ) : null}
         <RowGroup>
           <SubjectRow sighting={summary} />
-          <PlaceRow detail={detail} />
+          {fieldEntries.map((entry) => (
+            <FieldEntryRow key={entry.field.id} entry={entry} />
+          ))}
         </RowGroup>
-        {fieldEntries.length > 0 && (
-          <RowGroup>
-            {fieldEntries.map((entry) => (
-              <FieldEntryRow key={entry.field.id} entry={entry} />
-            ))}
-          </RowGroup>
-        )}
+        <PlaceCard detail={detail} />
       </ScreenScrollView>
       <ScreenFooter>
         <View style={styles.actions}>
