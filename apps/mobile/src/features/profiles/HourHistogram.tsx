@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((palette) => ({
   bar: { flex: 1, borderRadius: 3, backgroundColor: palette.highlight },
   filledBar: { backgroundColor: palette.accent },
   axis: { flexDirection: "row" },
-  axisLabel: { flex: 1 },
+  axisLabel: { flex: 1, paddingLeft: 3, borderLeftWidth: 1, borderColor: palette.border },
 }));

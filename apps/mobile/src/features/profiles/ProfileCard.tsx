@@ -62,19 +62,16 @@ export function ProfileCard({
             </AppText>
             <LevelBadge level={level} />
           </View>
-          <AppText
-            variant="footnote"
-            color="secondaryText"
-            numberOfLines={1}
-            style={styles.meetCount}
-          >
-            {profile.lastMetAt
-              ? t("common.detailPair", {
-                  first: meetCountText,
-                  second: formatRelativeDate(profile.lastMetAt),
-                })
-              : meetCountText}
-          </AppText>
+          <View style={styles.detailRow}>
+            <AppText variant="footnote" color="secondaryText">
+              {meetCountText}
+            </AppText>
+            {profile.lastMetAt !== null && (
+              <AppText variant="footnote" color="secondaryText">
+                {formatRelativeDate(profile.lastMetAt)}
+              </AppText>
+            )}
+          </View>
           <ProgressBar ratio={ratio} height={5} />
         </View>
       </Card>
@@ -83,8 +80,8 @@ export function ProfileCard({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  cell: { padding: GRID_CELL_PADDING },
-  card: { padding: 6 },
+  cell: { flexGrow: 1, padding: GRID_CELL_PADDING },
+  card: { flexGrow: 1, padding: 6 },
   checkedCard: { padding: 5, borderWidth: 2, borderColor: palette.accentText },
   check: {
     position: "absolute",
@@ -94,8 +91,16 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   cover: { aspectRatio: 1.15, borderRadius: RADIUS.control },
-  body: { padding: 6 },
+  body: { flexGrow: 1, padding: 6 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flex: 1 },
-  meetCount: { marginBottom: 6 },
+  detailRow: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 6,
+    marginTop: 2,
+    marginBottom: 6,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { ProfileDetail, ProfileSummary } from "@oftmet/use-cases";
-import { ArrowsMergeIcon } from "phosphor-react-native/src/icons/ArrowsMerge";
+import { IntersectIcon } from "phosphor-react-native/src/icons/Intersect";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackScreenProps } from "../../navigation/routes";
@@ -31,7 +31,7 @@ function MergeIntroduction({
         <ScreenScrollView>
           {getPagedItems(data).length > 1 ? (
             <EmptyListView
-              icon={ArrowsMergeIcon}
+              icon={IntersectIcon}
               title={t("profiles.merge.introductionTitle")}
               message={t("profiles.merge.introductionMessage", { name: profile.name })}
             >
@@ -39,7 +39,7 @@ function MergeIntroduction({
             </EmptyListView>
           ) : (
             <EmptyListView
-              icon={ArrowsMergeIcon}
+              icon={IntersectIcon}
               title={t("profiles.merge.emptyTitle")}
               message={t("profiles.merge.emptyMessage")}
             />

@@ -1,5 +1,5 @@
 import type { ProfileDetail, SightingSummary } from "@oftmet/use-cases";
-import { ArrowsMergeIcon } from "phosphor-react-native/src/icons/ArrowsMerge";
+import { IntersectIcon } from "phosphor-react-native/src/icons/Intersect";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -95,12 +95,11 @@ function ProfileSettingsList({ profile }: { profile: ProfileDetail }): ReactNode
     { profileId, hasPhoto: true },
     { skip: coverFollowsLatest },
   );
-  const choices = getPagedItems(photosQuery.currentData);
 
   return (
     <ScreenList
       {...getPagingProps(photosQuery)}
-      data={choices}
+      data={getPagedItems(photosQuery.currentData)}
       numColumns={3}
       cellPadding={GRID_CELL_PADDING}
       keyExtractor={({ id }) => id}
@@ -110,22 +109,24 @@ function ProfileSettingsList({ profile }: { profile: ProfileDetail }): ReactNode
           <ProfileCover profile={profile} category={profile.category} style={styles.cover} />
           <RowGroup>
             <ProfileNameRow profile={profile} />
-            <ChoiceRow
-              role="checkbox"
-              label={t("profiles.coverFollowsLatest")}
-              isChecked={coverFollowsLatest}
-              onPress={() => updateCover({ profileId, coverFollowsLatest: !coverFollowsLatest })}
-            />
-          </RowGroup>
-          <RowGroup>
             <ListRow
-              icon={ArrowsMergeIcon}
+              icon={IntersectIcon}
               label={t("profiles.merge.open")}
               onPress={() => navigation.navigate("ProfileMerge", { profileId })}
             />
             <ProfileDeletionRow profile={profile} />
           </RowGroup>
-          {choices.length > 0 && <SectionHeading title={t("profiles.cover")} />}
+          <View style={styles.coverSection}>
+            <SectionHeading title={t("profiles.cover")} />
+            <RowGroup>
+              <ChoiceRow
+                role="checkbox"
+                label={t("profiles.coverFollowsLatest")}
+                isChecked={coverFollowsLatest}
+                onPress={() => updateCover({ profileId, coverFollowsLatest: !coverFollowsLatest })}
+              />
+            </RowGroup>
+          </View>
         </View>
       }
     />
@@ -145,6 +146,7 @@ export function ProfileSettingsScreen({ route }: StackScreenProps<"ProfileSettin
 const styles = StyleSheet.create({
   header: { gap: 16, padding: GRID_CELL_PADDING },
   cover: { aspectRatio: 2 },
+  coverSection: { gap: 8 },
   choice: { margin: GRID_CELL_PADDING },
   choiceImage: { aspectRatio: 1, borderRadius: RADIUS.control },
 });
