@@ -1,3 +1,4 @@
+export type { ArchiveControls, ArchiveProgress } from "@oftmet/backup";
 export {
   type Page,
   type PageCursor,
@@ -6,6 +7,7 @@ export {
   type TableChange,
   type TableName,
 } from "@oftmet/database";
+export { exportDocumentFiles } from "./backup/exportDocumentFiles";
 export type { UseCases } from "./bindUseCases";
 export type * from "./definitions";
 export { resolveDocumentUri } from "./files/mediaFiles";

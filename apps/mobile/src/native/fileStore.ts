@@ -3,15 +3,19 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 function prepareTargetFile(uri: string): File {
   const file = new File(uri);
-  if (!file.parentDirectory.exists) file.parentDirectory.create({ intermediates: true });
+  const { parentDirectory } = file;
+  if (!parentDirectory.exists) parentDirectory.create({ intermediates: true });
   return file;
 }
 
-function listFileUris(directory: Directory): string[] {
+/** Extends `directoryUri`, because iOS can spell the same path with or without `/private`. */
+function listFileUris(directoryUri: string): string[] {
+  const directory = new Directory(directoryUri);
   if (!directory.exists) return [];
-  return directory
-    .list()
-    .flatMap((entry) => (entry instanceof Directory ? listFileUris(entry) : [entry.uri]));
+  return directory.list().flatMap((entry) => {
+    const uri = Paths.join(directoryUri, entry.name);
+    return entry instanceof Directory ? listFileUris(uri) : [uri];
+  });
 }
 
 export const fileStore: FileStore = {
@@ -24,7 +28,7 @@ export const fileStore: FileStore = {
     new File(sourceUri).copy(prepareTargetFile(targetUri), { overwrite: true }),
   moveFile: async (sourceUri, targetUri) =>
     new File(sourceUri).move(prepareTargetFile(targetUri), { overwrite: true }),
-  listFiles: async (directoryUri) => listFileUris(new Directory(directoryUri)),
+  listFiles: async (directoryUri) => listFileUris(directoryUri),
   getFreeByteCount: async () => Paths.availableDiskSpace,
 
   async deleteFile(uri) {

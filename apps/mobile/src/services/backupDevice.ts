@@ -1,5 +1,5 @@
 export interface BackupDevice {
-  /** Resolves to the chosen file's URI, or null when the user cancels. */
+  /** Resolves to a `file:` or `content:` URI that may only be read, or null when the user cancels. */
   pickArchive(): Promise<string | null>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
 }

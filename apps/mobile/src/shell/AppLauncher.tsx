@@ -35,7 +35,7 @@ function LaunchAttempt({
     const language = getDefaultLanguage(services.ports.getLocaleTag());
     return (
       <AppearanceProvider settings={createDefaultThemeSettings(language)}>
-        <DatabaseErrorScreen onRetry={onRetry} />
+        <DatabaseErrorScreen fileStore={services.ports.fileStore} onRetry={onRetry} />
       </AppearanceProvider>
     );
   }

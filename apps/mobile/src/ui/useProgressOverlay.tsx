@@ -29,7 +29,14 @@ interface ProgressOverlay {
   runWithProgress: <Result>(
     title: string,
     task: (controls: TaskControls) => Promise<Result>,
+    options?: { isCancellable: boolean },
   ) => Promise<Result>;
+}
+
+interface ActiveTask {
+  title: string;
+  /** Null for a task that cannot be cancelled, which shows no progress either. */
+  controller: AbortController | null;
 }
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -40,18 +47,17 @@ const MODAL_TRANSITION_MS = 350;
 export function useProgressOverlay(): ProgressOverlay {
   const { t } = useTranslation();
   const { palette } = useTheme();
-  const [activeTask, setActiveTask] = useState<{
-    title: string;
-    controller: AbortController;
-  } | null>(null);
+  const [activeTask, setActiveTask] = useState<ActiveTask | null>(null);
+  const [isCancelling, setIsCancelling] = useState(false);
   const [progress, setProgress] = useState<TaskProgress | null>(null);
 
-  const runWithProgress: ProgressOverlay["runWithProgress"] = (title, task) => {
+  const runWithProgress: ProgressOverlay["runWithProgress"] = (title, task, options) => {
     const controller = new AbortController();
     const reportProgress = throttle(setProgress, PROGRESS_INTERVAL_MS);
     const openingTransition = delay(MODAL_TRANSITION_MS);
     setProgress(null);
-    setActiveTask({ title, controller });
+    setIsCancelling(false);
+    setActiveTask({ title, controller: options?.isCancellable === false ? null : controller });
     return task({ signal: controller.signal, reportProgress }).finally(async () => {
       await openingTransition;
       setActiveTask(null);
@@ -59,6 +65,12 @@ export function useProgressOverlay(): ProgressOverlay {
     });
   };
 
+  function cancelTask(): void {
+    activeTask?.controller?.abort();
+    setIsCancelling(true);
+  }
+
+  const progressText = isCancelling ? t("backup.stopping") : progress?.text;
   const overlay = activeTask && (
     <Spinner visible overlayColor={FIXED_COLORS.scrim}>
       <View style={styles.backdrop}>
@@ -67,11 +79,19 @@ export function useProgressOverlay(): ProgressOverlay {
           <AppText role="heading" variant="title" isCentered>
             {activeTask.title}
           </AppText>
-          <ProgressBar ratio={progress?.ratio ?? 0} />
-          <AppText variant="caption" color="secondaryText" isCentered>
-            {progress?.text ?? t("common.loading")}
-          </AppText>
-          <TextButton label={t("common.cancel")} onPress={() => activeTask.controller.abort()} />
+          {activeTask.controller && (
+            <>
+              <ProgressBar ratio={progress?.ratio ?? 0} />
+              <AppText variant="caption" color="secondaryText" isCentered>
+                {progressText ?? t("common.loading")}
+              </AppText>
+              <TextButton
+                label={t("common.cancel")}
+                onPress={cancelTask}
+                style={styles.cancelButton}
+              />
+            </>
+          )}
         </Card>
       </View>
     </Spinner>
@@ -85,8 +105,8 @@ const styles = StyleSheet.create({
   card: {
     gap: 12,
     paddingHorizontal: 24,
-    paddingTop: 28,
-    paddingBottom: 12,
+    paddingVertical: 28,
     borderRadius: RADIUS.hero,
   },
+  cancelButton: { marginBottom: -16 },
 });

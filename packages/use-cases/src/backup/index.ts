@@ -1,2 +1,10 @@
-// TODO: export the use cases of this directory.
-export type BackupUseCaseName = never;
+export type { StoredArchive } from "./archiveFiles";
+export * from "./deleteAllData";
+export * from "./discardStagedBackup";
+export * from "./dismissBackupReminder";
+export * from "./exportBackup";
+export * from "./getBackupReminder";
+export * from "./getBackupStatus";
+export type { JournalCounts } from "./journalCounts";
+export * from "./restoreBackup";
+export * from "./stageBackup";

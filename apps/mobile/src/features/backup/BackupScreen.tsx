@@ -1,6 +1,82 @@
-import type { ReactNode } from "react";
+import type { RestoreResult } from "@oftmet/use-cases";
+import { ArchiveIcon } from "phosphor-react-native/src/icons/Archive";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { CloudSlashIcon } from "phosphor-react-native/src/icons/CloudSlash";
+import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import { ActionButton } from "../../ui/ActionButton";
+import { AppText } from "../../ui/AppText";
+import { RowGroup } from "../../ui/Card";
+import { QueryView } from "../../ui/QueryView";
+import { Screen } from "../../ui/Screen";
+import { ScreenFooter } from "../../ui/ScreenFooter";
+import { ScreenScrollView } from "../../ui/ScreenScrollView";
+import { useGetBackupStatusQuery } from "./backupEndpoints";
+import { BackupStatusCard } from "./BackupStatusCard";
+import { ExportOutcome } from "./ExportOutcome";
+import { NoticeRow } from "./NoticeRow";
+import { RestoreRow } from "./RestoreRow";
+import { StoredArchiveRow } from "./StoredArchiveRow";
+import { useArchiveTask } from "./useArchiveTask";
+import { useBackupExport } from "./useBackupExport";
 
-// TODO: build this screen.
 export function BackupScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const query = useGetBackupStatusQuery();
+  const { overlay, runTask } = useArchiveTask();
+  const { completedExport, clearCompletedExport, exportAndShare } = useBackupExport(runTask);
+  const [completedRestore, setCompletedRestore] = useState<RestoreResult | null>(null);
+
+  function showRestoreOutcome(result: RestoreResult): void {
+    clearCompletedExport();
+    setCompletedRestore(result);
+    AccessibilityInfo.announceForAccessibility(t("backup.restored"));
+  }
+
+  return (
+    <Screen title={t("backup.title")}>
+      <QueryView query={query}>
+        {(status) => (
+          <ScreenScrollView>
+            {completedExport && <ExportOutcome result={completedExport} />}
+            {completedRestore && !completedExport && (
+              <RowGroup>
+                <NoticeRow
+                  icon={CheckCircleIcon}
+                  title={t("backup.restored")}
+                  message={t("backup.restoredMessage", { count: completedRestore.sightingCount })}
+                />
+              </RowGroup>
+            )}
+            <BackupStatusCard status={status} />
+            <RowGroup>
+              {status.storedArchive && <StoredArchiveRow archive={status.storedArchive} />}
+              <RestoreRow runTask={runTask} onRestored={showRestoreOutcome} />
+            </RowGroup>
+            <RowGroup>
+              <NoticeRow
+                icon={CloudSlashIcon}
+                title={t("backup.cloudTitle")}
+                message={t("backup.cloudText")}
+              />
+              <NoticeRow
+                icon={ImagesIcon}
+                title={t("backup.contentsTitle")}
+                message={t("backup.contentsText")}
+              />
+            </RowGroup>
+          </ScreenScrollView>
+        )}
+      </QueryView>
+      <ScreenFooter>
+        <AppText variant="footnote" color="secondaryText" isCentered>
+          {t("backup.locationNote")}
+        </AppText>
+        <ActionButton icon={ArchiveIcon} label={t("backup.create")} onPress={exportAndShare} />
+      </ScreenFooter>
+      {overlay}
+    </Screen>
+  );
 }

@@ -1,0 +1,82 @@
+import type { JournalCounts } from "@oftmet/use-cases";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormatter } from "../../i18n/useFormatter";
+import { AppText } from "../../ui/AppText";
+import { RowGroup } from "../../ui/Card";
+
+interface CountTableProps {
+  currentCounts: JournalCounts;
+  /** Adds a second column. */
+  backupCounts?: JournalCounts;
+}
+
+interface CountRowProps {
+  label: string;
+  current: number;
+  restored?: number;
+}
+
+function CountRow({ label, current, restored }: CountRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const isComparison = restored !== undefined;
+  const accessibleName = isComparison
+    ? t("backup.countComparison", { label, current, restored })
+    : t("common.labelAndValue", { label, value: formatNumber(current) });
+
+  return (
+    <View accessible aria-label={accessibleName} style={styles.row}>
+      <AppText variant="detail" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="name" color={isComparison ? "secondaryText" : "text"} style={styles.cell}>
+        {formatNumber(current)}
+      </AppText>
+      {isComparison && (
+        <AppText
+          variant="name"
+          color={restored < current ? "dangerText" : "text"}
+          style={styles.cell}
+        >
+          {formatNumber(restored)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function CountTable({ currentCounts, backupCounts }: CountTableProps): ReactNode {
+  const { t } = useTranslation();
+  const tableNames = Object.keys(currentCounts) as (keyof JournalCounts)[];
+  return (
+    <RowGroup>
+      {backupCounts && (
+        <View aria-hidden style={styles.row}>
+          <View style={styles.label} />
+          <AppText variant="strongCaption" color="secondaryText" style={styles.cell}>
+            {t("backup.currentColumn")}
+          </AppText>
+          <AppText variant="strongCaption" style={styles.cell}>
+            {t("backup.backupColumn")}
+          </AppText>
+        </View>
+      )}
+      {tableNames.map((name) => (
+        <CountRow
+          key={name}
+          label={t(`backup.counts.${name}`)}
+          current={currentCounts[name]}
+          restored={backupCounts?.[name]}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingHorizontal: 14, paddingVertical: 8 },
+  label: { flex: 3 },
+  cell: { flex: 2, textAlign: "right" },
+});

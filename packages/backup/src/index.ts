@@ -1,0 +1,7 @@
+export { type BackupContents, collectBackupContents } from "./collectBackupContents";
+export type { ArchiveFileStore } from "./files";
+export { ARCHIVE_LIMITS } from "./format";
+export { planRestore, type RestorePlan } from "./planRestore";
+export * from "./progress";
+export { extractFiles, replaceRows } from "./restore";
+export { getArchiveByteCount, writeZipArchive, type ZipSource } from "./zipWriter";
