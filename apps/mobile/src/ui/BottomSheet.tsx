@@ -1,16 +1,13 @@
-import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText } from "./AppText";
-import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { PressTarget } from "./PressTarget";
-import { createThemedStyles } from "./theme";
-import { FIXED_COLORS, RADIUS, SCREEN_PADDING } from "./tokens";
+import { SheetFrame } from "./SheetFrame";
+import { FIXED_COLORS, SCREEN_PADDING } from "./tokens";
 import { useToastClearance } from "./useToastClearance";
 
 interface BottomSheetProps {
@@ -34,7 +31,6 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactNode {
   useToastClearance();
-  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -61,61 +57,36 @@ export function BottomSheet({
         style={[styles.container, { paddingTop: insets.top + 12 }]}
       >
         <Animated.View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
           entering={SlideInDown.duration(TRANSITION_MS)}
           exiting={SlideOutDown.duration(TRANSITION_MS)}
-          style={[
-            styles.sheet,
-            hasList && styles.listSheet,
-            { paddingBottom: Math.max(insets.bottom, SCREEN_PADDING) },
-          ]}
+          style={styles.transition}
         >
-          <View style={styles.header}>
-            <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={XIcon} size={22} label={t("common.close")} onPress={onClose} />
-          </View>
-          {hasList ? (
-            <View style={[styles.content, styles.listContent]}>{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <SheetFrame title={title} onClose={onClose} style={hasList && styles.listSheet}>
+            {hasList ? (
+              <View style={[styles.content, styles.listContent]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SheetFrame>
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
   container: { flex: 1, justifyContent: "flex-end" },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: RADIUS.hero,
-    borderTopRightRadius: RADIUS.hero,
-    backgroundColor: palette.background,
-  },
+  transition: { flexShrink: 1 },
   listSheet: { height: 620 },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SCREEN_PADDING,
-    paddingRight: 6,
-    paddingTop: 12,
-    paddingBottom: 4,
-  },
-  title: { flex: 1 },
   content: { gap: 12, paddingHorizontal: SCREEN_PADDING },
   listContent: { flex: 1 },
   footer: { gap: 8, paddingTop: 16, paddingHorizontal: SCREEN_PADDING },
-}));
+});

@@ -32,6 +32,7 @@ export function ScreenHeader({
   const largeTitleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(scrollOffset.get(), [0, 64], [1, 0.75], "clamp") }],
   }));
+  const sideWidth = { minWidth: (actions ? 2 : 1) * MIN_TARGET_SIZE };
   const titleText = (
     <AppText
       role="heading"
@@ -55,9 +56,9 @@ export function ScreenHeader({
       <View style={[StyleSheet.absoluteFill, styles.tint]} />
       {leadingButton ? (
         <View style={styles.row}>
-          <View style={styles.side}>{leadingButton}</View>
+          <View style={[styles.side, sideWidth]}>{leadingButton}</View>
           <View style={styles.centeredTitle}>{titleText}</View>
-          <View style={[styles.side, styles.trailingSide]}>{actions}</View>
+          <View style={[styles.side, styles.trailingSide, sideWidth]}>{actions}</View>
         </View>
       ) : (
         <View style={styles.row}>
@@ -78,7 +79,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: "center",
     paddingHorizontal: 6,
   },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 2 * MIN_TARGET_SIZE, flexDirection: "row" },
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: "row" },
   trailingSide: { justifyContent: "flex-end" },
   centeredTitle: { flexShrink: 1 },
   largeTitle: { flex: 1, marginLeft: SCREEN_PADDING - 6, transformOrigin: "left center" },

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderColor: FIXED_COLORS.filmControl,
+    borderColor: FIXED_COLORS.filmOutline,
     borderRadius: RADIUS.card,
     backgroundColor: FIXED_COLORS.film,
     boxShadow: SHADOWS.floating,

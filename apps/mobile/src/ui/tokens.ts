@@ -10,13 +10,14 @@ export const RADIUS = { control: 12, card: 16, hero: 24, round: 999 };
 /** Colors that are the same on both tracks and for every slot. */
 export const FIXED_COLORS = {
   white: "#ffffff",
-  scrim: "#14110f80",
+  scrim: "#00000080",
   seal: "#e9b949",
   sealInk: "#6b4708",
   sealBackground: "#f8e7b4",
   /** Film strips, toasts and the viewfinder. */
   film: "#221c17",
   filmControl: "#ffffff24",
+  filmOutline: "#6b6158",
   filmAccent: "#f4ad66",
   textOnFilm: "#f4efe7",
 };
