@@ -25,7 +25,9 @@ const LANES =
 
 export function FakeMapGround({ camera, size, colorScheme }: FakeMapGroundProps): ReactNode {
   const colors = COLORS[colorScheme];
-  const tileDegrees = 2 ** Math.round(Math.log2(TILE_SIZE / camera.scale));
+  // A small view takes a smaller tile, so that it still shows streets.
+  const targetTilePoints = size.width + TILE_SIZE / 3;
+  const tileDegrees = 2 ** Math.round(Math.log2(targetTilePoints / camera.scale));
   const tilePoints = tileDegrees * camera.scale;
 
   function listTileOffsets(centerDegrees: number, length: number): number[] {

@@ -1,3 +1,4 @@
+import type { BoundingBox, Coordinates } from "./geometry";
 import type { MapRegion } from "./mapRegion";
 import type { LocalDateTime } from "./time";
 
@@ -19,6 +20,16 @@ export function getGridCellSize({ latSpan, lngSpan }: MapRegion): GridCellSize {
     latSpan: roundUpToPowerOfTwo(latSpan / MAX_GRID_ROW_COUNT),
     lngSpan: roundUpToPowerOfTwo(lngSpan / MAX_GRID_COLUMN_COUNT),
   };
+}
+
+/** Returns the cell that contains the point. The grid starts at latitude -90 and longitude -180. */
+export function getGridCell(
+  { lat, lng }: Coordinates,
+  { latSpan, lngSpan }: GridCellSize,
+): BoundingBox {
+  const south = Math.floor((lat + 90) / latSpan) * latSpan - 90;
+  const west = Math.floor((lng + 180) / lngSpan) * lngSpan - 180;
+  return { south, north: south + latSpan, west, east: west + lngSpan };
 }
 
 /**

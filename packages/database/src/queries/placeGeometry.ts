@@ -2,6 +2,7 @@ import {
   type BoundingBox,
   type Coordinates,
   type GridCellSize,
+  getGridCell,
   wrapLongitude,
 } from "@oftmet/domain";
 import { selectJsonItems, selectRow, type SqlExecutor } from "../connection";
@@ -9,8 +10,9 @@ import { buildBoundingBoxCondition, type SqlCondition } from "../sqlFragments";
 import type { MapFilter } from "./placeSightings";
 import { buildPlaceCondition, joinConditions } from "./placeSummaries";
 
-/** The places of one grid cell: their mean position and their bounds. */
-export interface PlaceGroup extends Coordinates, BoundingBox {
+/** The places of one grid cell, at their mean position. */
+export interface PlaceGroup extends Coordinates {
+  cell: BoundingBox;
   /** The id of one of the places. */
   placeId: string;
   placeCount: number;
@@ -36,49 +38,52 @@ export function selectPlaceIds(
   );
 }
 
-export function selectPlaceGroups(
+export async function selectPlaceGroups(
   executor: SqlExecutor,
   filter: MapFilter,
   bounds: BoundingBox,
   cellSize: GridCellSize,
 ): Promise<PlaceGroup[]> {
   const condition = buildViewportCondition(filter, bounds);
-  return executor.selectRows(
-    `SELECT (SELECT id FROM places WHERE rowid = cell.placeRowid) AS placeId,
-       placeCount, lat, lng, south, north, west, east
+  // The row and column share one integer, which SQLite sorts faster than two.
+  const rows = await executor.selectRows<Omit<PlaceGroup, "cell">>(
+    `SELECT (SELECT id FROM places WHERE rowid = cell.placeRowid) AS placeId, placeCount, lat, lng
      FROM (
-       SELECT place.rowid AS placeRowid, count(*) AS placeCount, avg(lat) AS lat, avg(lng) AS lng,
-         min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
+       SELECT place.rowid AS placeRowid, count(*) AS placeCount, avg(lat) AS lat, avg(lng) AS lng
        FROM places place WHERE ${condition.sql}
        GROUP BY (CAST((place.lat + 90) / ? AS INTEGER) << 32) + CAST((place.lng + 180) / ? AS INTEGER)
      ) cell`,
     [...condition.parameters, cellSize.latSpan, cellSize.lngSpan],
   );
+  return rows.map((row) => ({ ...row, cell: getGridCell(row, cellSize) }));
 }
 
-/** Bounds the matching places within `maxLngOffset` degrees of the most recently visited one. */
+/** Returns the position of the most recently visited place that matches `filter`. */
+export function selectNewestPlacePosition(
+  executor: SqlExecutor,
+  filter: MapFilter,
+): Promise<Coordinates | null> {
+  const condition = buildPlaceCondition(filter);
+  return selectRow(
+    executor,
+    `SELECT lat, lng FROM places place WHERE ${condition.sql} ORDER BY lastTakenAt DESC LIMIT 1`,
+    condition.parameters,
+  );
+}
+
+/** Returns the smallest box around the matching places within `area`, or null for none. */
 export async function selectPlaceBounds(
   executor: SqlExecutor,
   filter: MapFilter,
-  maxLngOffset: number,
+  area: BoundingBox,
 ): Promise<BoundingBox | null> {
-  const placeCondition = buildPlaceCondition(filter);
-  const newestPlace = await selectRow<{ lng: number }>(
-    executor,
-    `SELECT lng FROM places place WHERE ${placeCondition.sql} ORDER BY lastTakenAt DESC LIMIT 1`,
-    placeCondition.parameters,
-  );
-  if (!newestPlace) return null;
-
-  const west = wrapLongitude(newestPlace.lng - maxLngOffset);
-  const east = wrapLongitude(newestPlace.lng + maxLngOffset);
-  const condition = buildViewportCondition(filter, { south: -90, north: 90, west, east });
-  const continuousLng = west > east ? "iif(lng < 0, lng + 360, lng)" : "lng";
+  const condition = buildViewportCondition(filter, area);
+  const continuousLng = area.west > area.east ? "iif(lng < 0, lng + 360, lng)" : "lng";
   const bounds = await selectRow<BoundingBox>(
     executor,
     `SELECT min(lat) AS south, max(lat) AS north,
        min(${continuousLng}) AS west, max(${continuousLng}) AS east
-     FROM places place WHERE ${condition.sql}`,
+     FROM places place WHERE ${condition.sql} HAVING south IS NOT NULL`,
     condition.parameters,
   );
   return (

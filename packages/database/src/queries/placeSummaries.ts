@@ -48,11 +48,12 @@ export function buildPlaceCondition({ placeId, ...filter }: MapFilter): SqlCondi
       parameters: matching.parameters,
     });
   } else if (filter.categoryId) {
+    // The indexed columns decide for most places, without a lookup of their sightings.
     conditions.push({
-      sql: `EXISTS (
+      sql: `place.lastCategoryId = ? OR (place.sightingCount > 1 AND EXISTS (
         SELECT 1 FROM sightings sighting INDEXED BY sightings_by_place
-        WHERE sighting.placeId = place.id AND ${matching.sql})`,
-      parameters: matching.parameters,
+        WHERE sighting.placeId = place.id AND ${matching.sql}))`,
+      parameters: [filter.categoryId, ...matching.parameters],
     });
   }
   return joinConditions(conditions);

@@ -1,18 +1,29 @@
-import { selectPlaceBounds } from "@oftmet/database/queries/placeGeometry";
+import {
+  selectNewestPlacePosition,
+  selectPlaceBounds,
+} from "@oftmet/database/queries/placeGeometry";
 import type { MapFilter } from "@oftmet/database/queries/placeSightings";
-import { getEnclosingRegion, type MapRegion } from "@oftmet/domain";
+import { getEnclosingRegion, getRegionBounds, type MapRegion } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
 
-/** A phone's map shows about 120° of longitude at most, so a wider frame could contain no place. */
-const MAX_LNG_OFFSET = 60;
+/** A phone's map zooms out no further, so a wider frame could show only the sea between places. */
+const MAX_LNG_SPAN = 120;
 
-/** Returns the region that frames the matching places, or null when there are none. */
-export async function getPlacesRegion(
+/** Frames the matching places around the most recently visited one. Null when there are none. */
+export function getPlacesRegion(
   { database }: UseCaseContext,
   filter: MapFilter,
 ): Promise<MapRegion | null> {
-  const bounds = await database.runQuery((executor) =>
-    selectPlaceBounds(executor, filter, MAX_LNG_OFFSET),
-  );
-  return bounds && getEnclosingRegion(bounds);
+  return database.runQuery(async (executor) => {
+    const newestPosition = await selectNewestPlacePosition(executor, filter);
+    if (!newestPosition) return null;
+    const area = getRegionBounds({
+      lat: 0,
+      lng: newestPosition.lng,
+      latSpan: 180,
+      lngSpan: MAX_LNG_SPAN,
+    });
+    const bounds = await selectPlaceBounds(executor, filter, area);
+    return bounds && getEnclosingRegion(bounds);
+  });
 }

@@ -2,6 +2,7 @@ export type { PlaceGroup } from "@oftmet/database/queries/placeGeometry";
 export type { MapFilter } from "@oftmet/database/queries/placeSightings";
 export type { PlaceListFilter, PlaceSummary } from "@oftmet/database/queries/placeSummaries";
 export * from "./geocodeDraftPoint";
+export * from "./getGroupRegion";
 export * from "./getMapContent";
 export * from "./getPlaceSightings";
 export * from "./getPlacesRegion";

@@ -1,5 +1,5 @@
-import { getEnclosingRegion, getRegionAround, type MapRegion } from "@oftmet/domain";
-import type { MapFilter, PlaceSummary } from "@oftmet/use-cases";
+import { getRegionAround, type MapRegion } from "@oftmet/domain";
+import type { MapFilter, PlaceGroup, PlaceSummary } from "@oftmet/use-cases";
 import { useIsFocused } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { NavigationArrowIcon } from "phosphor-react-native/src/icons/NavigationArrow";
@@ -17,7 +17,11 @@ import { SCREEN_PADDING, SHADOWS } from "../../ui/tokens";
 import { EmptyMapBanner } from "./EmptyMapBanner";
 import { FloatingFooter } from "./FloatingFooter";
 import { MapBanner } from "./MapBanner";
-import { useGetMapContentQuery, useListTrailPointsQuery } from "./mapEndpoints";
+import {
+  useGetGroupRegionMutation,
+  useGetMapContentQuery,
+  useListTrailPointsQuery,
+} from "./mapEndpoints";
 import { useMapPins } from "./useMapPins";
 import { useUserPosition } from "./useUserPosition";
 
@@ -38,8 +42,6 @@ interface PlaceMapProps {
   onClearFilters: (() => void) | null;
 }
 
-/** Places are at least 30 m apart, so every group splits at this radius. */
-const GROUP_MIN_RADIUS_METERS = 60;
 /** The pager can cover a pin that is this share of the map's height below its center. */
 const PAGER_OVERLAP_RATIO = 0.05;
 
@@ -65,6 +67,7 @@ export function PlaceMap({
   const { openSystemSettings } = useDevice();
   const isFocused = useIsFocused();
   const { position, problem, locateUser, dismissProblem } = useUserPosition();
+  const [getGroupRegion] = useGetGroupRegionMutation();
   const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
   const region = visibleRegion ?? targetRegion;
 
@@ -79,6 +82,11 @@ export function PlaceMap({
       onTargetRegionChange({ ...region, lat, lng });
   }
 
+  async function zoomIntoGroup({ cell }: PlaceGroup): Promise<void> {
+    const { data: groupRegion } = await getGroupRegion({ filter, cell });
+    if (groupRegion) onTargetRegionChange(groupRegion);
+  }
+
   async function showUserPosition(): Promise<void> {
     const coordinates = await locateUser();
     if (coordinates) onTargetRegionChange(getRegionAround(coordinates));
@@ -87,8 +95,7 @@ export function PlaceMap({
   const pins = useMapPins(contentQuery.data, {
     selectedPlaceId,
     onPlacePress: selectPlace,
-    onGroupPress: (group) =>
-      onTargetRegionChange(getEnclosingRegion(group, GROUP_MIN_RADIUS_METERS)),
+    onGroupPress: (group) => void zoomIntoGroup(group),
   });
 
   return (

@@ -28,6 +28,8 @@ export function SightingPages({
   onIndexChange,
 }: SightingPagesProps): ReactNode {
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
+  // Stays true until the pages come to rest, so that the release of a swipe is not a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const fractionalIndex = useSharedValue(index);
   const lastIndex = place.sightingCount - 1;
 
@@ -36,6 +38,7 @@ export function SightingPages({
   const swipe = Gesture.Pan()
     .withTestId("pager-swipe")
     .activeOffsetX([-10, 10])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => {
       const draggedIndex = index - translationX / pageWidth;
       fractionalIndex.set(clamp(draggedIndex, -OVERSCROLL_RATIO, lastIndex + OVERSCROLL_RATIO));
@@ -44,7 +47,9 @@ export function SightingPages({
       const distance = translationX + velocityX * FLICK_SECONDS;
       const step = Math.abs(distance) > pageWidth * PAGE_TURN_RATIO ? -Math.sign(distance) : 0;
       const nextIndex = clamp(index + step, 0, lastIndex);
-      fractionalIndex.set(withTiming(nextIndex, TRANSITION));
+      fractionalIndex.set(
+        withTiming(nextIndex, TRANSITION, () => scheduleOnRN(setIsSwiping, false)),
+      );
       scheduleOnRN(onIndexChange, nextIndex);
     });
 
@@ -71,7 +76,7 @@ export function SightingPages({
               aria-hidden={startIndex + offset !== index}
               style={[styles.page, { width: pageWidth }]}
             >
-              <SightingRow sighting={{ ...sighting, place: null }} />
+              <SightingRow sighting={{ ...sighting, place: null }} isDisabled={isSwiping} />
             </View>
           ))}
         </Animated.View>

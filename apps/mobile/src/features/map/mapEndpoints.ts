@@ -1,5 +1,6 @@
 import type { Coordinates, MapRegion } from "@oftmet/domain";
 import type {
+  GroupRegionRequest,
   MapContent,
   MapFilter,
   MapViewport,
@@ -13,6 +14,7 @@ import { getTableTags } from "../../store/tags";
 import { PLACE_SUMMARY_TAGS } from "../places/placeEndpoints";
 
 export const {
+  useGetGroupRegionMutation,
   useGetMapContentQuery,
   useGetPlaceSightingsQuery,
   useGetPlacesRegionQuery,
@@ -28,6 +30,9 @@ export const {
     getPlacesRegion: build.query<MapRegion | null, MapFilter>({
       queryFn: createQueryFn(({ useCases }, filter) => useCases.getPlacesRegion(filter)),
       providesTags: getTableTags("places", "sightings"),
+    }),
+    getGroupRegion: build.mutation<MapRegion | null, GroupRegionRequest>({
+      queryFn: createQueryFn(({ useCases }, request) => useCases.getGroupRegion(request)),
     }),
     getPlaceSightings: build.query<PlaceSightings | null, PlaceSightingsRequest>({
       queryFn: createQueryFn(({ useCases }, request) => useCases.getPlaceSightings(request)),
