@@ -91,7 +91,7 @@ describe("sliders", () => {
     await renderThemeEditor();
     await dragSlider("Chroma", 1.4);
 
-    expect(getSlider("Chroma")).toHaveAccessibilityValue({ text: "0.37" });
+    expect(getSlider("Chroma")).toHaveAccessibilityValue({ text: "0.25" });
   });
 
   it.each([

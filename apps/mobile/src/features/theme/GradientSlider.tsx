@@ -43,6 +43,7 @@ export function GradientSlider({
   const gradientId = useId();
   const [width, setWidth] = useState(0);
   const maxThumbOffset = Math.max(width - THUMB_SIZE, 1);
+  const thumbOffset = Math.min(value / range.max, 1) * maxThumbOffset;
 
   function changeValue(nextValue: number): void {
     onChange(round(clamp(nextValue, 0, range.max), range.fractionDigits));
@@ -105,12 +106,7 @@ export function GradientSlider({
               fill={`url(#${gradientId})`}
             />
           </Svg>
-          <View
-            style={[
-              styles.thumb,
-              { transform: [{ translateX: (value / range.max) * maxThumbOffset }] },
-            ]}
-          />
+          <View style={[styles.thumb, { transform: [{ translateX: thumbOffset }] }]} />
         </View>
       </GestureDetector>
     </View>

@@ -68,7 +68,7 @@ export function ThemeEditorFooter({
           title={t("theme.unsavedTitle")}
           message={t("theme.unsavedMessage")}
           actions={[
-            { label: t("theme.apply"), onPress: submitDraft },
+            { label: t("common.save"), onPress: submitDraft },
             {
               label: t("theme.discard"),
               variant: "danger",

@@ -1,5 +1,5 @@
 import { convertOklchToHex } from "@oftmet/color";
-import { type ColorSlot, MAX_SLOT_CHROMA } from "@oftmet/domain";
+import type { ColorSlot } from "@oftmet/domain";
 import type { SliderRange } from "./GradientSlider";
 
 export type ColorChannel = keyof ColorSlot;
@@ -9,7 +9,8 @@ export const COLOR_CHANNELS: ColorChannel[] = ["h", "l", "c"];
 export const CHANNEL_RANGES: Record<ColorChannel, SliderRange> = {
   h: { max: 360, fractionDigits: 0, accessibilityStep: 6 },
   l: { max: 1, fractionDigits: 2, accessibilityStep: 0.02 },
-  c: { max: MAX_SLOT_CHROMA, fractionDigits: 3, accessibilityStep: 0.01 },
+  // Few sRGB colors have more chroma, so a longer range would mostly have no effect.
+  c: { max: 0.25, fractionDigits: 3, accessibilityStep: 0.01 },
 };
 
 const GRADIENT_STOP_COUNT = 13;
