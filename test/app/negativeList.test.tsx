@@ -113,7 +113,7 @@ describe("list reloads", () => {
     const { environment } = journal;
     const onListQuery = jest.fn();
     environment.ports = interceptSteps(environment.ports, (stepName) => {
-      if (stepName.includes("json_object('id', id, 'thumbnailU")) onListQuery();
+      if (stepName.includes("json_object('id', id, 'thumb")) onListQuery();
     });
     await renderApp(journal);
     await openNegativeList();

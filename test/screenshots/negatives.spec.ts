@@ -38,10 +38,7 @@ for (const variant of Object.values(VARIANTS)) {
     const emptyFile = { ...photo, buffer: Buffer.alloc(0) };
 
     await pressButton(t("negatives.title"));
-    await pickFiles(t("negatives.import"), [
-      emptyFile,
-      ...Array.from({ length: 150 }, () => photo),
-    ]);
+    await pickFiles(t("negatives.import"), [emptyFile, ...Array.from({ length: 40 }, () => photo)]);
     await page.getByText(t("negatives.importing")).waitFor();
     await saveScreenshot("import-progress");
     await getByRole("button", t("negatives.importDuplicates")).waitFor();

@@ -1,4 +1,6 @@
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { BackHandler, Platform } from "react-native";
 
 export interface NegativeSelection {
   /** True in selection mode, where a press selects a negative instead of opening it. */
@@ -10,8 +12,20 @@ export interface NegativeSelection {
   endSelection: () => void;
 }
 
+/** Android's back button ends selection mode before it leaves the screen. */
 export function useNegativeSelection(): NegativeSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const isFocused = useIsFocused();
+  const isActive = selectedIds !== null;
+
+  useEffect(() => {
+    if (Platform.OS !== "android" || !isActive || !isFocused) return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setSelectedIds(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive, isFocused]);
 
   function includesAll(negatives: { id: string }[]): boolean {
     return negatives.every(({ id }) => selectedIds?.has(id));
@@ -25,7 +39,7 @@ export function useNegativeSelection(): NegativeSelection {
   }
 
   return {
-    isActive: selectedIds !== null,
+    isActive,
     includesAll,
     toggleAll,
     startSelection: (negativeIds) => setSelectedIds(new Set(negativeIds)),

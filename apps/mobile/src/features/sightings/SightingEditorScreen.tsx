@@ -142,4 +142,4 @@ export function SightingEditorScreen({ route }: StackScreenProps<"SightingEditor
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 2.2, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({ photo: { aspectRatio: 1.5, borderRadius: RADIUS.card } });

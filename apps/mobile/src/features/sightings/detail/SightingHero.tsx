@@ -60,7 +60,7 @@ export function SightingHero({
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 1.25, borderRadius: RADIUS.hero },
+  photo: { aspectRatio: 1, borderRadius: RADIUS.hero },
   placeholder: { alignItems: "center", gap: 12, padding: 28, borderRadius: RADIUS.hero },
   unlocks: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 10 },
   unlock: {
