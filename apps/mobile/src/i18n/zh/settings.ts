@@ -64,8 +64,8 @@ export const settings: Translation<typeof en.settings> = {
         text: "卡片上最多只显示城区，你也可以把它隐藏。坐标、地名、笔记和照片元数据都不会带上。",
       },
       photoLibrary: {
-        title: "存入相册",
-        text: "存入的照片带有这次相遇的精确位置和时间，相册可能会把它同步到云端。",
+        title: "保存到相册",
+        text: "保存的照片带有这次相遇的精确位置和时间，相册可能会把它同步到云端。",
       },
       backups: {
         title: "备份文件",
