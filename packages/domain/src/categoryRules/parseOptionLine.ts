@@ -2,8 +2,8 @@ import type { BilingualLabel } from "../text";
 import { containsChinese } from "./optionLabels";
 
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
-/** A bullet or an item number, as notes apps and word processors copy them. */
-const LIST_MARKER_PATTERN = /^\s*(?:[•◦▪]|[-*–·]\s|\d{1,4}(?:[.)]\s|、))/;
+/** A bullet, an item number or a Markdown code fence, as notes and chat apps copy them. */
+const LIST_MARKER_PATTERN = /^\s*(?:```.*|[•◦▪]|[-*–·]\s|\d{1,4}(?:[.)]\s|、))/;
 /** Captures a separator and the quoted or plain cell after it. */
 const CELL_PATTERN = /([,，;；])(\s*"(?:[^"]|"")*"\s*(?=[,，;；]|$)|[^,，;；]*)/g;
 const QUOTED_CELL_PATTERN = /^\s*"((?:[^"]|"")*)"\s*$/;

@@ -25,6 +25,15 @@ export interface OptionList {
 const MAX_LINE_COUNT = 10_000;
 const MAX_LINE_LENGTH = 2000;
 
+/** A quoted cell with a line break in it, as spreadsheets copy it. Captures the text around the break. */
+const WRAPPED_CELL_PATTERN = /((?:^|[\t,])"[^"\n]*)\n([^"\n]*"(?:[\t,].*)?)$/gm;
+
+function splitLines(text: string): string[] {
+  const lines = text.split(/\r\n|[\r\n\u2028\u2029]/, MAX_LINE_COUNT + 1);
+  // The break moves to the end of the row, so that later lines keep their numbers.
+  return lines.join("\n").replace(WRAPPED_CELL_PATTERN, "$1 $2\n").split("\n");
+}
+
 function rejectList(code: OptionListError["code"], lineNumber: number, limit: number): OptionList {
   return { entries: [], error: { code, lineNumber, limit } };
 }
@@ -35,12 +44,11 @@ function isLabelTooLong({ labelEn, labelZh }: BilingualLabel): boolean {
 
 /** Parses pasted `text` with one option per line, and stops at the first line past a limit. */
 export function parseOptionList(text: string, existingOptions: BilingualLabel[]): OptionList {
-  const lines = text.split(/\r\n|[\r\n\u2028\u2029]/, MAX_LINE_COUNT + 1);
   const knownKeys = new Set(existingOptions.flatMap(getLabelKeys));
   const entries: OptionListEntry[] = [];
   let optionCount = existingOptions.length;
 
-  for (const [index, line] of lines.entries()) {
+  for (const [index, line] of splitLines(text).entries()) {
     const lineNumber = index + 1;
     if (lineNumber > MAX_LINE_COUNT) return rejectList("tooManyLines", lineNumber, MAX_LINE_COUNT);
     if (line.length > MAX_LINE_LENGTH)

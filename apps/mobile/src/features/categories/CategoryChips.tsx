@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { type LayoutRectangle, type ScrollView, useWindowDimensions, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
 import { Chip } from "../../ui/Chip";
 import { HorizontalScrollRow } from "../../ui/HorizontalScrollRow";
@@ -13,6 +14,7 @@ interface CategoryChipsProps {
   includesAll?: boolean;
 }
 
+/** Scrolls the selected chip into view. */
 export function CategoryChips({
   selectedId,
   onSelect,
@@ -21,8 +23,22 @@ export function CategoryChips({
   const { t } = useTranslation();
   const { formatName } = useFormatter();
   const { data: categories } = useListCategoriesQuery();
+  const { width: windowWidth } = useWindowDimensions();
+  const rowRef = useRef<ScrollView>(null);
+  const [centersById, setCentersById] = useState<Record<string, number>>({});
+  const selectedCenter = selectedId === null ? undefined : centersById[selectedId];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    rowRef.current?.scrollTo({ x: Math.max(selectedCenter - windowWidth / 2, 0) });
+  }, [selectedCenter, windowWidth]);
+
+  function recordLayout(categoryId: string, { x, width }: LayoutRectangle): void {
+    setCentersById((current) => ({ ...current, [categoryId]: x + width / 2 }));
+  }
+
   return (
-    <HorizontalScrollRow>
+    <HorizontalScrollRow ref={rowRef}>
       {includesAll && (
         <Chip
           label={t("common.all")}
@@ -31,13 +47,17 @@ export function CategoryChips({
         />
       )}
       {categories?.map((category) => (
-        <Chip
+        <View
           key={category.id}
-          label={formatName(category)}
-          icon={getCategoryAppearance(category).CategoryIcon}
-          isSelected={category.id === selectedId}
-          onPress={() => onSelect(category.id)}
-        />
+          onLayout={(event) => recordLayout(category.id, event.nativeEvent.layout)}
+        >
+          <Chip
+            label={formatName(category)}
+            icon={getCategoryAppearance(category).CategoryIcon}
+            isSelected={category.id === selectedId}
+            onPress={() => onSelect(category.id)}
+          />
+        </View>
       ))}
     </HorizontalScrollRow>
   );
