@@ -1,21 +1,20 @@
-import { fieldOptionRepository, openDatabase } from "@oftmet/database";
 import { screen } from "@testing-library/react-native";
+import {
+  closeCategoryEditor,
+  openCategoryEditor,
+  previewOptionList,
+} from "../support/categoryEditor";
 import { pressButton, pressByRole, renderApp, selectOption, takePhoto } from "../support/renderApp";
-import { createTestJournal } from "../support/testJournal";
 
-async function createJournalWithFourCloudOptions() {
-  const journal = await createTestJournal();
-  await journal.close();
-  const database = await openDatabase(await journal.environment.ports.openSqlConnection());
-  await database.runTransaction(async (executor) => {
-    const options = await fieldOptionRepository.listByField(executor, "cloud-genus");
-    await fieldOptionRepository.deleteByIds(
-      executor,
-      options.slice(4).map(({ id }) => id),
-    );
-  });
-  await database.close();
-  return journal;
+async function replaceCloudOptions(labels: string[]) {
+  await openCategoryEditor("Cloud");
+  await pressButton("Genus");
+  await pressButton("Remove all options");
+  await pressButton("Remove");
+  await previewOptionList(labels.join("\n"));
+  await pressButton(`Add ${labels.length} options`);
+  await pressButton("Back");
+  await closeCategoryEditor();
 }
 
 async function logCloud(genus: string) {
@@ -25,12 +24,13 @@ async function logCloud(genus: string) {
   await pressButton("Save");
 }
 
-it("shows 50% after 2 of a box's 4 options are logged", async () => {
-  await renderApp(await createJournalWithFourCloudOptions());
+it("shows 50% after 2 of the 4 options set up in the editor are logged", async () => {
+  await renderApp();
+  await replaceCloudOptions(["Wispy", "Fluffy", "Flat", "Stormy"]);
 
-  await logCloud("Cirrus");
+  await logCloud("Wispy");
   await pressButton("Back");
-  await logCloud("Altocumulus");
+  await logCloud("Stormy");
 
   expect(screen.getByText("50%")).toBeOnTheScreen();
 });
