@@ -41,11 +41,20 @@ describe("a set field with a value", () => {
     expect(screen.getByRole("heading", { name: "14 options" })).toBeOnTheScreen();
   });
 
+  it("undoes a pasted list", async () => {
+    await previewOptionList("Hoopoe\nOwl\nWren");
+    await pressButton("Add 2 options");
+
+    await pressButton("Undo");
+
+    expect(screen.getByRole("heading", { name: "12 options" })).toBeOnTheScreen();
+  });
+
   it("names the line of a pasted label that is too long", async () => {
-    await previewOptionList(`Hoopoe\n${"a".repeat(81)}`);
+    await previewOptionList(`Hoopoe\n${"Very long ".repeat(9)}`);
 
     expect(screen.getByRole("alert")).toHaveTextContent(
-      "Line 2 is too long. A name can have up to 80 characters.",
+      "Line 2 (“Very long Very long …”) is too long. A name can have up to 80 characters.",
     );
   });
 

@@ -12,6 +12,8 @@ export interface OptionListEntry extends BilingualLabel {
 export interface OptionListError {
   code: "labelTooLong" | "tooManyLines" | "tooManyOptions";
   lineNumber: number;
+  /** The start of the line, by which the user can find it. */
+  excerpt: string;
   limit: number;
 }
 
@@ -25,6 +27,13 @@ export interface OptionList {
 const MAX_LINE_COUNT = 10_000;
 const MAX_LINE_LENGTH = 2000;
 
+const LIMITS: Record<OptionListError["code"], number> = {
+  labelTooLong: MAX_NAME_LENGTH,
+  tooManyLines: MAX_LINE_COUNT,
+  tooManyOptions: MAX_OPTION_COUNT,
+};
+
+const EXCERPT_PATTERN = /^.{0,20}/u;
 /** A quoted cell with a line break in it, as spreadsheets copy it. Captures the text around the break. */
 const WRAPPED_CELL_PATTERN = /((?:^|[\t,])"[^"\n]*)\n([^"\n]*"(?:[\t,].*)?)$/gm;
 
@@ -34,8 +43,11 @@ function splitLines(text: string): string[] {
   return lines.join("\n").replace(WRAPPED_CELL_PATTERN, "$1 $2\n").split("\n");
 }
 
-function rejectList(code: OptionListError["code"], lineNumber: number, limit: number): OptionList {
-  return { entries: [], error: { code, lineNumber, limit } };
+function rejectList(code: OptionListError["code"], lineNumber: number, line: string): OptionList {
+  const text = line.trim();
+  const start = EXCERPT_PATTERN.exec(text)?.[0] ?? "";
+  const excerpt = start === text ? text : `${start}…`;
+  return { entries: [], error: { code, lineNumber, excerpt, limit: LIMITS[code] } };
 }
 
 function isLabelTooLong({ labelEn, labelZh }: BilingualLabel): boolean {
@@ -50,12 +62,11 @@ export function parseOptionList(text: string, existingOptions: BilingualLabel[])
 
   for (const [index, line] of splitLines(text).entries()) {
     const lineNumber = index + 1;
-    if (lineNumber > MAX_LINE_COUNT) return rejectList("tooManyLines", lineNumber, MAX_LINE_COUNT);
-    if (line.length > MAX_LINE_LENGTH)
-      return rejectList("labelTooLong", lineNumber, MAX_NAME_LENGTH);
+    if (lineNumber > MAX_LINE_COUNT) return rejectList("tooManyLines", lineNumber, line);
+    if (line.length > MAX_LINE_LENGTH) return rejectList("labelTooLong", lineNumber, line);
     const label = parseOptionLine(line);
     if (!label) continue;
-    if (isLabelTooLong(label)) return rejectList("labelTooLong", lineNumber, MAX_NAME_LENGTH);
+    if (isLabelTooLong(label)) return rejectList("labelTooLong", lineNumber, line);
 
     const keys = getLabelKeys(label);
     const isDuplicate = keys.some((key) => knownKeys.has(key));
@@ -64,8 +75,7 @@ export function parseOptionList(text: string, existingOptions: BilingualLabel[])
 
     for (const key of keys) knownKeys.add(key);
     optionCount++;
-    if (optionCount > MAX_OPTION_COUNT)
-      return rejectList("tooManyOptions", lineNumber, MAX_OPTION_COUNT);
+    if (optionCount > MAX_OPTION_COUNT) return rejectList("tooManyOptions", lineNumber, line);
   }
   return { entries, error: null };
 }

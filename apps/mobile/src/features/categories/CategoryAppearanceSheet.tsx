@@ -44,8 +44,8 @@ export function CategoryAppearanceSheet({
         />
       }
     >
-      <CategoryPreviewTile category={{ ...category, ...values }} />
       <BilingualNameInputs name={values} onChange={updateValues} />
+      <CategoryPreviewTile category={{ ...category, ...values }} />
       <CategoryIconGrid selectedIcon={values.icon} onSelect={(icon) => updateValues({ icon })} />
     </FormSheet>
   );

@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
 import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
 import { ActionButton } from "../../ui/ActionButton";
-import { AppText } from "../../ui/AppText";
 import { RowGroup } from "../../ui/Card";
 import { EmptyListView } from "../../ui/EmptyListView";
 import { ListRow } from "../../ui/ListRow";
@@ -19,6 +18,8 @@ import { RADIUS } from "../../ui/tokens";
 import { useListCategoryOverviewsQuery } from "../collection/collectionEndpoints";
 import { getCategoryAppearance } from "./categoryAppearance";
 import { useMoveCategoryMutation } from "./categoryEndpoints";
+import { EditorSection } from "./form/EditorSection";
+import { HintText } from "./form/HintText";
 import { ReorderButton } from "./reorder/ReorderButton";
 
 function CategoryRow({ overview }: { overview: CategoryOverview }): ReactNode {
@@ -46,6 +47,9 @@ function CategoryRow({ overview }: { overview: CategoryOverview }): ReactNode {
 
 function CategoryRows({ overviews }: { overviews: CategoryOverview[] }): ReactNode {
   const { t } = useTranslation();
+  const { formatName } = useFormatter();
+  const [moveCategory] = useMoveCategoryMutation();
+
   if (overviews.length === 0) {
     return (
       <EmptyListView
@@ -56,38 +60,31 @@ function CategoryRows({ overviews }: { overviews: CategoryOverview[] }): ReactNo
     );
   }
   return (
-    <>
+    <EditorSection
+      title={t("categories.count", { count: overviews.length })}
+      action={
+        <ReorderButton
+          title={t("categories.reorder.categoriesTitle")}
+          items={overviews.map((overview) => ({ id: overview.id, label: formatName(overview) }))}
+          onMove={moveCategory}
+        />
+      }
+    >
       <RowGroup>
         {overviews.map((overview) => (
           <CategoryRow key={overview.id} overview={overview} />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="secondaryText" isCentered>
-        {t("categories.listHint")}
-      </AppText>
-    </>
+      <HintText>{t("categories.listHint")}</HintText>
+    </EditorSection>
   );
 }
 
 export function CategoryListScreen({ navigation }: StackScreenProps<"CategoryList">): ReactNode {
   const { t } = useTranslation();
-  const { formatName } = useFormatter();
   const query = useListCategoryOverviewsQuery();
-  const [moveCategory] = useMoveCategoryMutation();
   return (
-    <Screen
-      title={t("categories.title")}
-      actions={
-        <ReorderButton
-          title={t("categories.reorder.categoriesTitle")}
-          items={
-            query.data?.map((overview) => ({ id: overview.id, label: formatName(overview) })) ?? []
-          }
-          onMove={moveCategory}
-          style={styles.reorderButton}
-        />
-      }
-    >
+    <Screen title={t("categories.title")}>
       <QueryView query={query}>
         {(overviews) => (
           <ScreenScrollView>
@@ -106,7 +103,6 @@ export function CategoryListScreen({ navigation }: StackScreenProps<"CategoryLis
 }
 
 const styles = StyleSheet.create({
-  reorderButton: { paddingHorizontal: 10 },
   iconTile: {
     width: 44,
     height: 44,

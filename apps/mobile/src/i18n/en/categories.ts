@@ -2,6 +2,8 @@ import type { OptionListError } from "@oftmet/domain";
 
 export const categories = {
   title: "Categories",
+  count_one: "{{count, number}} category",
+  count_other: "{{count, number}} categories",
   listHint: "Anything you keep running into can be a category.",
   emptyTitle: "No categories yet",
   create: "Create category",
@@ -29,14 +31,14 @@ export const categories = {
   modes: {
     bond: {
       name: "Bond cards",
-      description: "For individuals you meet again. Each gets a card that levels up.",
+      description: "Each individual gets a card that levels up.",
       confirmTitle: "Switch to bond cards?",
       confirmMessage:
         "Sightings without a card will wait under “Not assigned yet”. Nothing is lost, and you can switch back.",
     },
     box: {
       name: "Collect box",
-      description: "For kinds of things. Each kind you find fills a slot in the set.",
+      description: "Each kind you find fills a slot in the set.",
       confirmTitle: "Switch to a collect box?",
       confirmMessage:
         "Bond cards and milestones will be hidden. Nothing is lost, and they return if you switch back.",
@@ -80,11 +82,11 @@ export const categories = {
       "The {{count, number}} milestones that use this field will be deleted too. Bond cards that earned them keep them.",
   },
   options: {
-    heading: "Options",
     count_one: "{{count, number}} option",
     count_other: "{{count, number}} options",
     emptyTitle: "No options yet",
-    emptyMessage: "Add them one at a time, or paste a whole list.",
+    emptyMessage: "Add them one by one, or paste a list.",
+    search: "Search options",
     add: "Add option",
     addNamed: "Add “{{label}}”",
     newTitle: "New option",
@@ -115,13 +117,14 @@ export const categories = {
     submit_other: "Add {{count, number}} options",
     added_one: "{{count, number}} option added",
     added_other: "{{count, number}} options added",
+    undo: "Undo",
     errors: {
       labelTooLong:
-        "Line {{lineNumber, number}} is too long. A name can have up to {{limit, number}} characters.",
+        "Line {{lineNumber, number}} (“{{excerpt}}”) is too long. A name can have up to {{limit, number}} characters.",
       tooManyLines:
-        "The list is too long from line {{lineNumber, number}} on. Paste up to {{limit, number}} lines at a time.",
+        "The list is too long from line {{lineNumber, number}} (“{{excerpt}}”) on. Paste up to {{limit, number}} lines at a time.",
       tooManyOptions:
-        "There’s no room from line {{lineNumber, number}} on. A field can have up to {{limit, number}} options.",
+        "There’s no room from line {{lineNumber, number}} (“{{excerpt}}”) on. A field can have up to {{limit, number}} options.",
     } satisfies Record<OptionListError["code"], string>,
   },
   milestones: {

@@ -3,6 +3,7 @@ import type { Translation } from "../Translation";
 
 export const categories: Translation<typeof en.categories> = {
   title: "分类",
+  count_other: "{{count, number}} 个分类",
   listHint: "常常遇见的任何东西，都可以自成一类。",
   emptyTitle: "还没有分类",
   create: "创建分类",
@@ -28,7 +29,7 @@ export const categories: Translation<typeof en.categories> = {
   modes: {
     bond: {
       name: "羁绊卡",
-      description: "适合会再见面的朋友。每位一张卡，见得越多等级越高。",
+      description: "每位朋友一张卡，见得越多，等级越高。",
       confirmTitle: "改用羁绊卡？",
       confirmMessage: "还没有卡片的相遇记录会放在“尚未归属”里。内容不会丢失，随时可以改回来。",
     },
@@ -74,10 +75,10 @@ export const categories: Translation<typeof en.categories> = {
       "用到这个字段的 {{count, number}} 个里程碑会一并删除，已解锁的仍会留在羁绊卡上。",
   },
   options: {
-    heading: "选项",
     count_other: "{{count, number}} 个选项",
     emptyTitle: "还没有选项",
     emptyMessage: "可以逐个添加，也可以一次粘贴整份清单。",
+    search: "搜索选项",
     add: "添加选项",
     addNamed: "添加“{{label}}”",
     newTitle: "新建选项",
@@ -103,12 +104,14 @@ export const categories: Translation<typeof en.categories> = {
     duplicateCount_other: "将跳过 {{count, number}} 个重复项。",
     submit_other: "添加 {{count, number}} 个选项",
     added_other: "已添加 {{count, number}} 个选项",
+    undo: "撤销",
     errors: {
-      labelTooLong: "第 {{lineNumber, number}} 行太长了，名称最多 {{limit, number}} 个字。",
+      labelTooLong:
+        "第 {{lineNumber, number}} 行（“{{excerpt}}”）太长了，名称最多 {{limit, number}} 个字。",
       tooManyLines:
-        "清单从第 {{lineNumber, number}} 行起超出了长度，一次最多粘贴 {{limit, number}} 行。",
+        "清单从第 {{lineNumber, number}} 行（“{{excerpt}}”）起超出了长度，一次最多粘贴 {{limit, number}} 行。",
       tooManyOptions:
-        "从第 {{lineNumber, number}} 行起放不下了，一个字段最多 {{limit, number}} 个选项。",
+        "从第 {{lineNumber, number}} 行（“{{excerpt}}”）起放不下了，一个字段最多 {{limit, number}} 个选项。",
     },
   },
   milestones: {

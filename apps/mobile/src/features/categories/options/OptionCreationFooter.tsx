@@ -6,6 +6,7 @@ import { ActionButton } from "../../../ui/ActionButton";
 import { ScreenFooter } from "../../../ui/ScreenFooter";
 import { useToast } from "../../../ui/useToast";
 import { OptionCreationSheet } from "./OptionCreationSheet";
+import { useDeleteOptionsMutation } from "./optionEndpoints";
 import { OptionPasteSheet } from "./OptionPasteSheet";
 
 interface OptionCreationFooterProps {
@@ -16,12 +17,17 @@ interface OptionCreationFooterProps {
 export function OptionCreationFooter({ fieldId, options }: OptionCreationFooterProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
+  const [deleteOptions] = useDeleteOptionsMutation();
   const [openSheet, setOpenSheet] = useState<"single" | "paste" | null>(null);
 
   // New options are appended, so they can be out of view.
-  function confirmCreation(count: number): void {
+  function confirmCreation(optionIds: string[]): void {
     setOpenSheet(null);
-    showToast({ kind: "success", message: t("categories.paste.added", { count }) });
+    showToast({
+      kind: "success",
+      message: t("categories.paste.added", { count: optionIds.length }),
+      action: { label: t("categories.paste.undo"), onPress: () => deleteOptions(optionIds) },
+    });
   }
 
   return (
@@ -43,7 +49,7 @@ export function OptionCreationFooter({ fieldId, options }: OptionCreationFooterP
         <OptionCreationSheet
           fieldId={fieldId}
           otherOptions={options}
-          onCreated={() => confirmCreation(1)}
+          onCreated={(optionId) => confirmCreation([optionId])}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -30,6 +30,24 @@ function OptionRow({ option, onPress }: { option: FieldOption; onPress: () => vo
   return <ListRow label={label} value={otherLabel} onPress={onPress} />;
 }
 
+function OptionListHeading({ options }: { options: FieldOption[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatOption } = useFormatter();
+  const [moveOption] = useMoveOptionMutation();
+  return (
+    <EditorSection
+      title={t("categories.options.count", { count: options.length })}
+      action={
+        <ReorderButton
+          title={t("categories.reorder.optionsTitle")}
+          items={options.map((option) => ({ id: option.id, label: formatOption(option) }))}
+          onMove={moveOption}
+        />
+      }
+    />
+  );
+}
+
 function BulkDeletionRow({ options }: { options: FieldOption[] }): ReactNode {
   const { t } = useTranslation();
   const [deleteOptions] = useDeleteOptionsMutation();
@@ -49,37 +67,20 @@ function BulkDeletionRow({ options }: { options: FieldOption[] }): ReactNode {
 /** The body and the footer of the `Screen` of a select field. */
 export function OptionListEditor({ fieldId, options, header }: OptionListEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { formatOption } = useFormatter();
-  const [moveOption] = useMoveOptionMutation();
   const [filterText, setFilterText] = useState("");
   const [editedOption, setEditedOption] = useState<FieldOption | null>(null);
   const matches = filterOptions(options, filterText);
   const isFiltered = filterText !== "";
   const isEmpty = options.length === 0;
 
+  // The search input comes first, and the settings hide during a search, to keep matches above the keyboard.
   const listHeader = (
-    <View style={styles.header}>
-      {header}
-      <EditorSection
-        title={
-          isEmpty
-            ? t("categories.options.heading")
-            : t("categories.options.count", { count: options.length })
-        }
-        action={
-          <ReorderButton
-            title={t("categories.reorder.optionsTitle")}
-            items={options.map((option) => ({ id: option.id, label: formatOption(option) }))}
-            onMove={moveOption}
-          />
-        }
-      >
-        {(isLongList(options) || isFiltered) && (
-          <View style={styles.filter}>
-            <FilterInput onChangeText={setFilterText} />
-          </View>
-        )}
-      </EditorSection>
+    <View style={[styles.header, isFiltered && styles.filteredHeader]}>
+      {(isLongList(options) || isFiltered) && (
+        <FilterInput placeholder={t("categories.options.search")} onChangeText={setFilterText} />
+      )}
+      {!isFiltered && header}
+      {!isFiltered && !isEmpty && <OptionListHeading options={options} />}
     </View>
   );
 
@@ -119,6 +120,6 @@ export function OptionListEditor({ fieldId, options, header }: OptionListEditorP
 
 const styles = StyleSheet.create({
   header: { gap: 16 },
-  filter: { marginBottom: 12 },
+  filteredHeader: { marginBottom: 16 },
   deletionRow: { marginTop: 16 },
 });

@@ -14,7 +14,7 @@ import { OptionListPreview } from "./OptionListPreview";
 interface OptionPasteSheetProps {
   fieldId: string;
   existingOptions: FieldOption[];
-  onCreated: (optionCount: number) => void;
+  onCreated: (optionIds: string[]) => void;
   onClose: () => void;
 }
 
@@ -41,13 +41,13 @@ export function OptionPasteSheet({
   function getErrorMessage(): string | null {
     if (!parsedList) return null;
     if (!parsedList.error) return t("categories.paste.listRequired");
-    const { code, lineNumber, limit } = parsedList.error;
-    return t(`categories.paste.errors.${code}`, { lineNumber, limit });
+    const { code, lineNumber, excerpt, limit } = parsedList.error;
+    return t(`categories.paste.errors.${code}`, { lineNumber, excerpt, limit });
   }
 
   async function submitLabels(): Promise<void> {
-    const { error } = await createOptions({ fieldId, labels });
-    if (!error) onCreated(labels.length);
+    const { data: optionIds } = await createOptions({ fieldId, labels });
+    if (optionIds) onCreated(optionIds);
   }
 
   if (entries.length > 0) {
