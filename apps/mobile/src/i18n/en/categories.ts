@@ -27,6 +27,7 @@ export const categories = {
     discardTitle: "Discard your changes?",
     discardMessage: "What you entered hasn’t been saved.",
     discard: "Discard",
+    deleting: "Deleting…",
   },
   modes: {
     bond: {

@@ -25,6 +25,7 @@ export const categories: Translation<typeof en.categories> = {
     discardTitle: "放弃修改？",
     discardMessage: "刚才填写的内容还没有保存。",
     discard: "放弃",
+    deleting: "正在删除…",
   },
   modes: {
     bond: {

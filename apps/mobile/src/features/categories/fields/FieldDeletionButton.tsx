@@ -5,8 +5,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { useStackNavigation } from "../../../navigation/routes";
-import { IconButton } from "../../../ui/IconButton";
-import { useToast } from "../../../ui/useToast";
+import { BlockableIconButton } from "../../../ui/BlockableIconButton";
 import { DeletionSheet } from "../form/DeletionSheet";
 import { useDeleteFieldMutation } from "./fieldEndpoints";
 
@@ -14,7 +13,6 @@ export function FieldDeletionButton({ definition }: { definition: FieldDefinitio
   const { t } = useTranslation();
   const { formatName } = useFormatter();
   const navigation = useStackNavigation();
-  const showToast = useToast();
   const [deleteField] = useDeleteFieldMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { category, field, milestones } = definition;
@@ -23,18 +21,15 @@ export function FieldDeletionButton({ definition }: { definition: FieldDefinitio
   if (milestones.length > 0)
     paragraphs.push(t("categories.fields.milestoneWarning", { count: milestones.length }));
 
-  function requestDeletion(): void {
-    if (isActiveSetField(field, category))
-      showToast({ kind: "error", message: t("categories.fields.setFieldRequired") });
-    else setIsConfirming(true);
-  }
-
   return (
     <>
-      <IconButton
+      <BlockableIconButton
         icon={TrashIcon}
         label={t("categories.fields.delete")}
-        onPress={requestDeletion}
+        blockedReason={
+          isActiveSetField(field, category) ? t("categories.fields.setFieldRequired") : null
+        }
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <DeletionSheet

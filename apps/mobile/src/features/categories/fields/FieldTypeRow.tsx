@@ -7,7 +7,7 @@ import { BottomSheet } from "../../../ui/BottomSheet";
 import { InputError } from "../../../ui/InputError";
 import { ListRow } from "../../../ui/ListRow";
 import { useToast } from "../../../ui/useToast";
-import { useHasFieldValuesQuery, useUpdateFieldTypeMutation } from "./fieldEndpoints";
+import { useLazyHasFieldValuesQuery, useUpdateFieldTypeMutation } from "./fieldEndpoints";
 import { FieldTypeChoices } from "./FieldTypeChoices";
 
 interface FieldTypeSheetProps {
@@ -49,10 +49,11 @@ export function FieldTypeRow({ definition }: { definition: FieldDefinition }): R
   const { t } = useTranslation();
   const showToast = useToast();
   const { category, field } = definition;
-  const { data: hasValues } = useHasFieldValuesQuery(field.id);
+  const [checkFieldValues] = useLazyHasFieldValuesQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet(): void {
+  async function openSheet(): Promise<void> {
+    const { data: hasValues } = await checkFieldValues(field.id);
     if (hasValues) showToast({ kind: "error", message: t("errors.fieldTypeLocked") });
     else if (isActiveSetField(field, category))
       showToast({ kind: "error", message: t("categories.fields.setFieldRequired") });

@@ -13,7 +13,7 @@ export const {
   useCreateFieldMutation,
   useDeleteFieldMutation,
   useGetFieldDefinitionQuery,
-  useHasFieldValuesQuery,
+  useLazyHasFieldValuesQuery,
   useMoveFieldMutation,
   useRenameFieldMutation,
   useUpdateFieldTypeMutation,
@@ -25,7 +25,6 @@ export const {
     }),
     hasFieldValues: build.query<boolean, string>({
       queryFn: createQueryFn(({ useCases }, fieldId) => useCases.hasFieldValues(fieldId)),
-      providesTags: getTableTags("sightings", "negatives"),
     }),
     createField: build.mutation<string, FieldCreation>({
       queryFn: createQueryFn(({ useCases }, request) => useCases.createField(request)),

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../../../ui/ConfirmSheet";
 
@@ -22,22 +22,29 @@ export function DeletionSheet({
   onClose,
 }: DeletionSheetProps): ReactNode {
   const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const label = isDeleting ? t("categories.form.deleting") : (confirmLabel ?? t("common.delete"));
 
   async function confirmDeletion(): Promise<void> {
+    setIsDeleting(true);
     const { error } = await onConfirm();
+    setIsDeleting(false);
     if (error) return;
     onClose();
     onDeleted?.();
+  }
+
+  // A large category takes seconds to delete, and the deletion cannot be cancelled.
+  function cancelDeletion(): void {
+    if (!isDeleting) onClose();
   }
 
   return (
     <ConfirmSheet
       title={title}
       message={message}
-      actions={[
-        { variant: "danger", label: confirmLabel ?? t("common.delete"), onPress: confirmDeletion },
-      ]}
-      onClose={onClose}
+      actions={[{ variant: "danger", label, onPress: confirmDeletion }]}
+      onClose={cancelDeletion}
     />
   );
 }
