@@ -45,9 +45,8 @@ for (const variant of Object.values(VARIANTS)) {
   });
 
   test(`new category and field, ${variant.name}`, async ({ openPreview }) => {
-    const { t, pressButton, pressByRole, saveScreenshot, selectText, typeText } = await openPreview(
-      { variant },
-    );
+    const { t, getByRole, pressButton, pressByRole, saveScreenshot, selectText, typeText } =
+      await openPreview({ variant });
     await pressButton(t("collection.newCategory"));
     await saveScreenshot("category-new");
     await typeText(
@@ -58,6 +57,7 @@ for (const variant of Object.values(VARIANTS)) {
     await pressByRole("radio", t("categories.modes.box.name"));
     await pressByRole("radio", t("categories.icons.flower"));
     await pressButton(t("categories.create"));
+    await getByRole("button", t("categories.delete")).waitFor();
     await saveScreenshot("category-created");
     await pressButton(t("categories.fields.add"));
     await saveScreenshot("field-new");
@@ -68,7 +68,8 @@ for (const variant of Object.values(VARIANTS)) {
 
   test(`options, ${variant.name}`, async ({ openPreview }) => {
     const preview = await openPreview({ variant });
-    const { t, pressButton, pressByRole, saveScreenshot, selectText, typeText } = preview;
+    const { t, getByRole, pressButton, pressByRole, saveScreenshot, selectText, typeText } =
+      preview;
     await openCategoryList(preview);
     await pressButton(selectText("Bird", "鸟"));
     await pressButton(selectText("Kind", "种类"));
@@ -84,6 +85,7 @@ for (const variant of Object.values(VARIANTS)) {
     await pressButton(t("categories.paste.preview"));
     await saveScreenshot("field-paste-preview");
     await pressButton(t("categories.paste.submit", { count: 14 }));
+    await getByRole("textbox", t("common.search")).waitFor();
     await saveScreenshot("field-many-options");
     await pressButton(t("categories.reorder.open"));
     await typeText(t("common.search"), "Finch 2");

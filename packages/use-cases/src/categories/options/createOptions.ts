@@ -19,7 +19,9 @@ export interface OptionCreation {
 type OptionIndex = Map<string, FieldOption>;
 
 function buildOptionIndex(options: FieldOption[]): OptionIndex {
-  return new Map(options.flatMap((option) => getLabelKeys(option).map((key) => [key, option])));
+  const index: OptionIndex = new Map();
+  for (const option of options) for (const key of getLabelKeys(option)) index.set(key, option);
+  return index;
 }
 
 function listMatches(index: OptionIndex, keys: string[]): FieldOption[] {
