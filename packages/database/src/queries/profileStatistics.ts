@@ -1,7 +1,7 @@
 import type { LocalDateTime, Place } from "@oftmet/domain";
 import { selectRow, type SqlExecutor } from "../connection";
 
-export interface FavoritePlace extends Pick<Place, "id" | "name" | "district"> {
+export interface FavoritePlace extends Pick<Place, "id" | "name"> {
   meetCount: number;
 }
 
@@ -29,7 +29,7 @@ export function selectFavoritePlace(
 ): Promise<FavoritePlace | null> {
   return selectRow(
     executor,
-    `SELECT place.id, place.name, place.district, favorite.meetCount
+    `SELECT place.id, place.name, favorite.meetCount
      FROM (SELECT placeId, count(*) AS meetCount FROM sightings
        WHERE profileId = ? AND placeId IS NOT NULL
        GROUP BY placeId ORDER BY meetCount DESC, max(takenAt) DESC LIMIT 1) favorite

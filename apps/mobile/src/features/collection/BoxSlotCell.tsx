@@ -3,6 +3,7 @@ import type { BoxSlot } from "@oftmet/use-cases";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { formatCompactDate } from "../../i18n/formatCompactDate";
 import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
 import { DottedTile } from "../../ui/DottedTile";
@@ -23,9 +24,10 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
   const styles = useStyles();
   const { t } = useTranslation();
   const { palette, getTileColors } = useTheme();
-  const { formatDate, formatOption } = useFormatter();
-  const label = formatOption(slot);
-  const firstSeenDate = slot.firstSeenAt === null ? null : formatDate(slot.firstSeenAt);
+  const formatter = useFormatter();
+  const label = formatter.formatOption(slot);
+  const firstSeenDate =
+    slot.firstSeenAt === null ? null : formatCompactDate(slot.firstSeenAt, formatter);
   const { CategoryIcon, hue } = getCategoryAppearance(category);
   const isFilled = slot.sightingCount > 0;
   const ordinal = (

@@ -8,7 +8,6 @@ import { useCloseGuard } from "../../navigation/useCloseGuard";
 import { ActionButton } from "../../ui/ActionButton";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { IconButton } from "../../ui/IconButton";
-import { MediaImage } from "../../ui/MediaImage";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
@@ -20,6 +19,7 @@ import { ProfilePicker } from "../profiles/ProfilePicker";
 import { useDraftSuggestions } from "../profiles/useDraftSuggestions";
 import { SightingForm } from "../sightings/form/SightingForm";
 import { useDraftValidation } from "../sightings/form/useDraftValidation";
+import { PhotoButton } from "../sightings/PhotoButton";
 import { useAchievementToast } from "../sightings/useAchievementToast";
 import {
   useCreateSightingsFromNegativesMutation,
@@ -82,7 +82,7 @@ function NegativeForm({
     <>
       <View onTouchStart={freezeSuggestions} style={styles.body}>
         <ScreenScrollView>
-          <MediaImage path={negative.photoUri} style={styles.photo} />
+          <PhotoButton path={negative.photoUri} style={styles.photo} />
           <SightingForm
             draft={draft}
             onChange={updateDraft}

@@ -2,6 +2,7 @@ import type { MilestoneStatus } from "@oftmet/use-cases";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { formatCompactDate } from "../../i18n/formatCompactDate";
 import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
 import { Seal } from "../../ui/Seal";
@@ -21,11 +22,11 @@ export function MilestoneGrid({
   const styles = useStyles();
   const { t } = useTranslation();
   const { palette } = useTheme();
-  const { formatDate, formatName } = useFormatter();
+  const formatter = useFormatter();
   const width = useWindowDimensions().fontScale > 1.3 ? "50%" : "25%";
 
   function formatStatus({ unlockedAt, definition }: MilestoneStatus): string {
-    if (unlockedAt) return formatDate(unlockedAt);
+    if (unlockedAt) return formatCompactDate(unlockedAt, formatter);
     const threshold = definition?.threshold;
     return threshold
       ? t("profiles.milestoneProgress", { meetCount, threshold })
@@ -36,7 +37,7 @@ export function MilestoneGrid({
     <View style={styles.grid}>
       {milestones.map((milestone) => {
         const MilestoneIcon = getMilestoneIcon(milestone.definition);
-        const label = formatName(milestone);
+        const label = formatter.formatName(milestone);
         const value = formatStatus(milestone);
         return (
           <View
@@ -66,8 +67,8 @@ export function MilestoneGrid({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
-  cell: { alignItems: "center", paddingHorizontal: 2 },
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12, marginHorizontal: -10 },
+  cell: { alignItems: "center", paddingHorizontal: 1 },
   lockedSeal: {
     width: SEAL_SIZE,
     height: SEAL_SIZE,

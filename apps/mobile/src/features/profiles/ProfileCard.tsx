@@ -1,8 +1,15 @@
-import { type Category, getLevelProgress } from "@oftmet/domain";
+import {
+  type Category,
+  countDaysBetween,
+  getLevelProgress,
+  getLocalDate,
+  type LocalDateTime,
+} from "@oftmet/domain";
 import type { ProfileSummary } from "@oftmet/use-cases";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import type { Formatter } from "../../i18n/createFormatter";
 import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
@@ -23,6 +30,19 @@ interface ProfileCardProps {
   onLongPress: () => void;
 }
 
+/** In a narrower window the count and the date take a line each. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 360;
+const DAYS_PER_YEAR = 365;
+
+/** "Today", "Yesterday", "28 Dec" within a year, and only the year after that. */
+function formatLastMet(lastMetAt: LocalDateTime, formatter: Formatter): string {
+  const dayCount = countDaysBetween(getLocalDate(lastMetAt), formatter.today);
+  if (dayCount <= 1) return formatter.formatRelativeDate(lastMetAt);
+  return dayCount < DAYS_PER_YEAR
+    ? formatter.formatDate(lastMetAt, "dayMonth")
+    : lastMetAt.slice(0, 4);
+}
+
 export function ProfileCard({
   profile,
   category,
@@ -32,7 +52,8 @@ export function ProfileCard({
 }: ProfileCardProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
+  const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const { level, ratio } = getLevelProgress(profile.meetCount);
   const meetCountText = t("profiles.meetCount", { count: profile.meetCount });
   const isSelectable = isChecked !== undefined;
@@ -62,13 +83,23 @@ export function ProfileCard({
             </AppText>
             <LevelBadge level={level} />
           </View>
-          <View style={styles.detailRow}>
+          <View
+            style={[
+              styles.details,
+              width / fontScale >= MIN_SINGLE_LINE_WINDOW_WIDTH && styles.detailRow,
+            ]}
+          >
             <AppText variant="footnote" color="secondaryText">
               {meetCountText}
             </AppText>
             {profile.lastMetAt !== null && (
-              <AppText variant="footnote" color="secondaryText">
-                {formatRelativeDate(profile.lastMetAt)}
+              <AppText
+                variant="footnote"
+                color="secondaryText"
+                numberOfLines={1}
+                style={styles.lastMet}
+              >
+                {formatLastMet(profile.lastMetAt, formatter)}
               </AppText>
             )}
           </View>
@@ -94,13 +125,7 @@ const useStyles = createThemedStyles((palette) => ({
   body: { flexGrow: 1, padding: 6 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flex: 1 },
-  detailRow: {
-    flexGrow: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: 6,
-    marginTop: 2,
-    marginBottom: 6,
-  },
+  detailRow: { flexDirection: "row", justifyContent: "space-between", gap: 6 },
+  details: { flexGrow: 1, marginTop: 2, marginBottom: 6 },
+  lastMet: { flexShrink: 1 },
 }));

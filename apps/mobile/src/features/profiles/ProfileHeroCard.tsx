@@ -43,7 +43,7 @@ export function ProfileHeroCard({
           <LevelBadge level={level} isLarge />
         </View>
         <ProgressBar ratio={ratio} />
-        <View style={[styles.row, styles.wrappingRow]}>
+        <View style={styles.row}>
           <AppText variant="caption" color="secondaryText">
             {t("profiles.meetCount", { count: profile.meetCount })}
           </AppText>
@@ -61,10 +61,11 @@ const styles = StyleSheet.create({
   body: { gap: 7, padding: 10 },
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: 12,
+    rowGap: 4,
   },
-  wrappingRow: { flexWrap: "wrap" },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -43,7 +43,7 @@ export function ProfileStatisticsSection({ profileId }: { profileId: string }): 
         {place && (
           <ListRow
             icon={MapPinIcon}
-            label={place.name || place.district || t("profiles.statistics.unnamedPlace")}
+            label={place.name || t("places.unnamed")}
             description={t("profiles.statistics.favoritePlace", { count: place.meetCount })}
             onPress={() =>
               navigation.popTo("Tabs", { screen: "Map", params: { placeId: place.id } })

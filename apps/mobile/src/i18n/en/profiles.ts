@@ -37,7 +37,6 @@ export const profiles = {
     lastMet: "Last met",
     favoritePlace_one: "Favourite place · {{count, number}} meeting",
     favoritePlace_other: "Favourite place · {{count, number}} meetings",
-    unnamedPlace: "Unnamed place",
     peakHour: "You meet most from {{start}} to {{end}}",
   },
   repeat: {

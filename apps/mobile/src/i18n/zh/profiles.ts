@@ -36,7 +36,6 @@ export const profiles: Translation<typeof en.profiles> = {
     firstMet: "初次相遇",
     lastMet: "最近相遇",
     favoritePlace_other: "老地方 · 在这里见过 {{count, number}} 次",
-    unnamedPlace: "未命名地点",
     peakHour: "你们最常在 {{start}} 到 {{end}} 见面",
   },
   repeat: {
