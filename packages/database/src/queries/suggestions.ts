@@ -4,13 +4,14 @@ import { selectRow, type SqlExecutor } from "../connection";
 const MAX_SIGHTINGS_PER_PLACE = 300;
 const CATEGORY_SAMPLE_SIZE = 10;
 
-/** The latest sightings at each of the places in ?1. `placeIndex` is the place's index in ?1. */
-const NEARBY_SIGHTINGS_SQL = `
-  SELECT place.key AS placeIndex, sighting.categoryId, sighting.profileId, sighting.takenAt
-  FROM json_each(?1) place
-  CROSS JOIN sightings sighting INDEXED BY sightings_by_place ON sighting.placeId = place.value
-    AND sighting.takenAt >= coalesce((SELECT takenAt FROM sightings WHERE placeId = place.value
-      ORDER BY takenAt DESC LIMIT 1 OFFSET ${MAX_SIGHTINGS_PER_PLACE - 1}), '')`;
+/** Selects the latest `countPerPlace` sightings at each placeId of the JSON array ?1. */
+function buildNearbySightingsSql(countPerPlace: number): string {
+  return `SELECT place.key AS placeIndex, sighting.categoryId, sighting.profileId, sighting.takenAt
+    FROM json_each(?1) place
+    CROSS JOIN sightings sighting INDEXED BY sightings_by_place ON sighting.placeId = place.value
+      AND sighting.takenAt >= coalesce((SELECT takenAt FROM sightings WHERE placeId = place.value
+        ORDER BY takenAt DESC LIMIT 1 OFFSET ${countPerPlace - 1}), '')`;
+}
 
 /** Returns the most frequent categoryId among the rows of `sql` with the greatest `timeColumn`. */
 async function selectFrequentCategoryId(
@@ -33,9 +34,12 @@ export function selectNearbyCategoryId(
   executor: SqlExecutor,
   placeIds: string[],
 ): Promise<string | null> {
-  return selectFrequentCategoryId(executor, NEARBY_SIGHTINGS_SQL, "takenAt", [
-    JSON.stringify(placeIds),
-  ]);
+  return selectFrequentCategoryId(
+    executor,
+    buildNearbySightingsSql(CATEGORY_SAMPLE_SIZE),
+    "takenAt",
+    [JSON.stringify(placeIds)],
+  );
 }
 
 /** Returns the most frequent category of the sightings that were saved last. */
@@ -55,7 +59,8 @@ export async function selectNearbyProfileIds(
   limit: number,
 ): Promise<string[]> {
   const rows = await executor.selectRows<{ profileId: string }>(
-    `SELECT profileId FROM (${NEARBY_SIGHTINGS_SQL}) WHERE categoryId = ?2 AND profileId IS NOT NULL
+    `SELECT profileId FROM (${buildNearbySightingsSql(MAX_SIGHTINGS_PER_PLACE)})
+     WHERE categoryId = ?2 AND profileId IS NOT NULL
      GROUP BY profileId ORDER BY min(placeIndex), max(takenAt) DESC LIMIT ?3`,
     [JSON.stringify(placeIds), categoryId, limit],
   );

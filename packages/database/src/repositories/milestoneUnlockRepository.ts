@@ -11,8 +11,6 @@ type DueUnlock = Pick<MilestoneUnlock, "profileId" | "sightingId" | "unlockedAt"
 
 interface UnlockEvaluation {
   milestone: MilestoneDef;
-  /** Null evaluates every profile of the milestone's category. */
-  profileId: string | null;
   createId: () => string;
 }
 
@@ -29,6 +27,43 @@ const QUALIFYING_SIGHTING_SQL = {
     WHERE profileId = profile.id AND fieldId = ?3 AND value = 1 ORDER BY takenAt, sightingId LIMIT 1`,
 };
 
+/**
+ * Inserts and returns the unlocks of `milestone` that are earned but not yet stored.
+ * Null `profileIds` evaluates every profile of the milestone's category.
+ */
+async function insertDueForProfiles(
+  executor: SqlExecutor,
+  { milestone, createId }: UnlockEvaluation,
+  profileIds: string[] | null,
+): Promise<MilestoneUnlock[]> {
+  const scopeSql = profileIds
+    ? "profile.id IN (SELECT value FROM json_each(?1))"
+    : "profile.categoryId = ?1";
+  const dueUnlocks = await executor.selectRows<DueUnlock>(
+    `SELECT profile.id AS profileId, sighting.id AS sightingId, sighting.takenAt AS unlockedAt
+     FROM profiles profile
+     CROSS JOIN sightings sighting
+       ON sighting.id = (${QUALIFYING_SIGHTING_SQL[milestone.triggerType]})
+     WHERE ${scopeSql} AND NOT EXISTS (
+       SELECT 1 FROM milestone_unlocks WHERE profileId = profile.id AND milestoneId = ?2)`,
+    [
+      profileIds ? JSON.stringify(profileIds) : milestone.categoryId,
+      milestone.id,
+      milestone.triggerType === "meetCount" ? milestone.threshold : milestone.fieldId,
+    ],
+  );
+  const { id: milestoneId, nameEn, nameZh } = milestone;
+  const unlocks = dueUnlocks.map((dueUnlock) => ({
+    ...dueUnlock,
+    id: createId(),
+    milestoneId,
+    nameEn,
+    nameZh,
+  }));
+  await repository.insertMany(executor, unlocks);
+  return unlocks;
+}
+
 export const milestoneUnlockRepository = {
   ...repository,
 
@@ -40,34 +75,14 @@ export const milestoneUnlockRepository = {
     return executor.runStatement("DELETE FROM milestone_unlocks WHERE profileId = ?", [profileId]);
   },
 
-  /** Inserts and returns the unlocks of `milestone` that are earned but not yet stored. */
-  async insertDue(
+  insertDueForProfiles,
+
+  /** Like `insertDueForProfiles`, for one `profileId`, or for the whole category when it is null. */
+  insertDue(
     executor: SqlExecutor,
-    { milestone, profileId, createId }: UnlockEvaluation,
+    { profileId, ...evaluation }: UnlockEvaluation & { profileId: string | null },
   ): Promise<MilestoneUnlock[]> {
-    const dueUnlocks = await executor.selectRows<DueUnlock>(
-      `SELECT profile.id AS profileId, sighting.id AS sightingId, sighting.takenAt AS unlockedAt
-       FROM profiles profile
-       CROSS JOIN sightings sighting
-         ON sighting.id = (${QUALIFYING_SIGHTING_SQL[milestone.triggerType]})
-       WHERE ${profileId === null ? "profile.categoryId" : "profile.id"} = ?1 AND NOT EXISTS (
-         SELECT 1 FROM milestone_unlocks WHERE profileId = profile.id AND milestoneId = ?2)`,
-      [
-        profileId ?? milestone.categoryId,
-        milestone.id,
-        milestone.triggerType === "meetCount" ? milestone.threshold : milestone.fieldId,
-      ],
-    );
-    const { id: milestoneId, nameEn, nameZh } = milestone;
-    const unlocks = dueUnlocks.map((dueUnlock) => ({
-      ...dueUnlock,
-      id: createId(),
-      milestoneId,
-      nameEn,
-      nameZh,
-    }));
-    await repository.insertMany(executor, unlocks);
-    return unlocks;
+    return insertDueForProfiles(executor, evaluation, profileId === null ? null : [profileId]);
   },
 
   updateUnlockedAt(

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Profile, profileSchema } from "@oftmet/domain";
+import { DomainError, normalizeSearchText, type Profile, profileSchema } from "@oftmet/domain";
 import { selectCount, type SqlExecutor } from "../connection";
 import { createRepository } from "./createRepository";
 
@@ -12,6 +12,20 @@ const repository = createRepository<Profile>({
 export const profileRepository = {
   ...repository,
 
+  /** Returns the profiles in the order of `ids`. Throws `notFound` when one is missing. */
+  async getByIds(executor: SqlExecutor, ids: string[]): Promise<Profile[]> {
+    const profiles = await repository.list(
+      executor,
+      "WHERE id IN (SELECT value FROM json_each(?))",
+      [JSON.stringify(ids)],
+    );
+    return ids.map((id) => {
+      const profile = profiles.find((candidate) => candidate.id === id);
+      if (!profile) throw new DomainError("notFound", `profiles has no row with id "${id}"`);
+      return profile;
+    });
+  },
+
   countByCategory(executor: SqlExecutor, categoryId: string): Promise<number> {
     return selectCount(executor, "SELECT count(*) FROM profiles WHERE categoryId = ?", [
       categoryId,
@@ -20,6 +34,14 @@ export const profileRepository = {
 
   getMeetCount(executor: SqlExecutor, profileId: string): Promise<number> {
     return selectCount(executor, "SELECT meetCount FROM profiles WHERE id = ?", [profileId]);
+  },
+
+  async getMeetCountsById(executor: SqlExecutor, ids: string[]): Promise<Map<string, number>> {
+    const rows = await executor.selectRows<{ id: string; meetCount: number }>(
+      "SELECT id, meetCount FROM profiles WHERE id IN (SELECT value FROM json_each(?))",
+      [JSON.stringify(ids)],
+    );
+    return new Map(rows.map(({ id, meetCount }) => [id, meetCount]));
   },
 
   async hasName(executor: SqlExecutor, categoryId: string, name: string): Promise<boolean> {

@@ -10,6 +10,7 @@ import {
   type FieldOption,
   getLevel,
   type MilestoneDef,
+  type MilestoneUnlock,
   type Profile,
 } from "@oftmet/domain";
 import { difference } from "es-toolkit";
@@ -33,28 +34,29 @@ async function trackProfileAchievements(
   { category, profiles }: AchievementScope,
   writeSightings: () => Promise<void>,
 ): Promise<Achievement[]> {
-  const initialLevels = new Map<Profile, number>();
-  for (const profile of profiles) {
-    initialLevels.set(
-      profile,
-      getLevel(await profileRepository.getMeetCount(executor, profile.id)),
+  const profileIds = profiles.map(({ id }) => id);
+  const initialMeetCounts = await profileRepository.getMeetCountsById(executor, profileIds);
+  await writeSightings();
+  const meetCounts = await profileRepository.getMeetCountsById(executor, profileIds);
+
+  const milestones = await milestoneDefRepository.listByCategory(executor, category.id);
+  const unlocks: MilestoneUnlock[] = [];
+  for (const milestone of milestones) {
+    const evaluation = { milestone, createId };
+    unlocks.push(
+      ...(await milestoneUnlockRepository.insertDueForProfiles(executor, evaluation, profileIds)),
     );
   }
-  await writeSightings();
 
   const achievements: Achievement[] = [];
-  const milestones = await milestoneDefRepository.listByCategory(executor, category.id);
-  for (const [{ id: profileId, name: profileName }, initialLevel] of initialLevels) {
+  for (const { id, name: profileName } of profiles) {
     for (const milestone of milestones) {
-      const unlocks = await milestoneUnlockRepository.insertDue(executor, {
-        milestone,
-        profileId,
-        createId,
-      });
-      if (unlocks.length > 0) achievements.push({ kind: "milestone", profileName, milestone });
+      if (unlocks.some((unlock) => unlock.profileId === id && unlock.milestoneId === milestone.id))
+        achievements.push({ kind: "milestone", profileName, milestone });
     }
-    const level = getLevel(await profileRepository.getMeetCount(executor, profileId));
-    if (level > initialLevel) achievements.push({ kind: "level", profileName, level });
+    const level = getLevel(meetCounts.get(id) ?? 0);
+    if (level > getLevel(initialMeetCounts.get(id) ?? 0))
+      achievements.push({ kind: "level", profileName, level });
   }
   return achievements;
 }

@@ -1,22 +1,17 @@
 import {
   categoryRepository,
   fieldDefRepository,
+  profileRepository,
   sightingRepository,
   type SqlExecutor,
 } from "@oftmet/database";
-import {
-  type FieldValues,
-  getLocalDateTime,
-  getUtcOffset,
-  type Profile,
-  type Sighting,
-} from "@oftmet/domain";
+import { type FieldValues, getLocalDateTime, getUtcOffset, type Sighting } from "@oftmet/domain";
 import { uniq } from "es-toolkit";
 import { type Achievement, trackAchievements } from "../achievements/trackAchievements";
 import type { UseCaseContext } from "../context";
 import { applyPositionFix, requestPositionFix } from "../places/positionFix";
 import { resolveFieldValues } from "../sightings/resolveFieldValues";
-import { getProfileInCategory } from "./resolveProfile";
+import { assertProfileCategory } from "./resolveProfile";
 
 export interface RepeatSightingRequest {
   categoryId: string;
@@ -40,9 +35,8 @@ async function insertRepeatSightings(
   const category = await categoryRepository.getById(executor, categoryId);
   const fields = await fieldDefRepository.listByCategory(executor, categoryId);
   const values = await resolveFieldValues(executor, fields, inputs);
-  const profiles: Profile[] = [];
-  for (const profileId of uniq(profileIds))
-    profiles.push(await getProfileInCategory(executor, profileId, categoryId));
+  const profiles = await profileRepository.getByIds(executor, uniq(profileIds));
+  for (const profile of profiles) assertProfileCategory(profile, categoryId);
 
   const now = context.clock.getNow();
   const sharedProperties: Omit<Sighting, "id" | "profileId"> = {

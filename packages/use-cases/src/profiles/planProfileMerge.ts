@@ -7,7 +7,7 @@ import {
 import type { ProfileMerge } from "@oftmet/database/queries/profileMerge";
 import type { Category, MilestoneUnlock, Profile } from "@oftmet/domain";
 import { groupBy, sortBy } from "es-toolkit";
-import { getProfileInCategory } from "./resolveProfile";
+import { assertProfileCategory } from "./resolveProfile";
 
 interface MergePlan {
   category: Category;
@@ -36,7 +36,8 @@ export async function planProfileMerge(
 ): Promise<MergePlan> {
   if (sourceId === targetId) throw new Error(`sourceId and targetId are both "${sourceId}"`);
   const target = await profileRepository.getById(executor, targetId);
-  const source = await getProfileInCategory(executor, sourceId, target.categoryId);
+  const source = await profileRepository.getById(executor, sourceId);
+  assertProfileCategory(source, target.categoryId);
   const category = await categoryRepository.getById(executor, target.categoryId);
   const targetUnlocks = await milestoneUnlockRepository.listByProfile(executor, target.id);
   const sourceUnlocks = await milestoneUnlockRepository.listByProfile(executor, source.id);

@@ -19,17 +19,12 @@ async function createDefaultName(executor: SqlExecutor, category: Category): Pro
   return `${prefix} ${ordinal}`;
 }
 
-/** Throws `profileCategoryMismatch` when the profile is not in `categoryId`. */
-export async function getProfileInCategory(
-  executor: SqlExecutor,
-  profileId: string,
-  categoryId: string,
-): Promise<Profile> {
-  const profile = await profileRepository.getById(executor, profileId);
-  if (profile.categoryId === categoryId) return profile;
+/** Throws `profileCategoryMismatch` when `profile` is not in `categoryId`. */
+export function assertProfileCategory(profile: Profile, categoryId: string): void {
+  if (profile.categoryId === categoryId) return;
   throw new DomainError(
     "profileCategoryMismatch",
-    `profileId "${profileId}" belongs to categoryId "${profile.categoryId}", expected "${categoryId}"`,
+    `profileId "${profile.id}" belongs to categoryId "${profile.categoryId}", expected "${categoryId}"`,
   );
 }
 
@@ -41,8 +36,11 @@ export async function resolveProfile(
   choice: ProfileChoice,
 ): Promise<Profile | null> {
   if (category.mode === "box" || choice.kind === "none") return null;
-  if (choice.kind === "existing")
-    return getProfileInCategory(executor, choice.profileId, category.id);
+  if (choice.kind === "existing") {
+    const profile = await profileRepository.getById(executor, choice.profileId);
+    assertProfileCategory(profile, category.id);
+    return profile;
+  }
 
   const profile: Profile = {
     id: createId(),
