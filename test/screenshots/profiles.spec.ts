@@ -6,7 +6,7 @@ const LONG_CHINESE_NAME = "街角面包店门口天天晒太阳的大橘猫".rep
 
 for (const variant of Object.values(VARIANTS)) {
   test(`profiles, ${variant.name}`, async ({ openPreview }) => {
-    const { t, getByRole, pressButton, pressByRole, saveScreenshot, selectText, typeText } =
+    const { t, page, getByRole, pressButton, pressByRole, saveScreenshot, selectText, typeText } =
       await openPreview({ variant, journal: "sample" });
     await pressButton(selectText("Cat", "猫"));
     await saveScreenshot("profiles");
@@ -21,6 +21,7 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("profile-statistics");
     await pressButton(t("profiles.settingsTitle"));
     await pressByRole("checkbox", t("profiles.coverFollowsLatest"));
+    await page.getByRole("radio", { checked: true }).waitFor();
     await saveScreenshot("profile-settings");
     await pressButton(t("profiles.delete"));
     await saveScreenshot("profile-delete");
