@@ -20,6 +20,11 @@ const CAPTION_HEIGHT = 248;
 const QR_CODE_ORIGIN = { x: 840, y: 1194 };
 const HANDWRITING = { fontName: "Caveat_700Bold", color: "#2b2420" } as const;
 
+/** The handwriting leans past its advance, and would touch a Chinese character beside it. */
+function separateScripts(text: string): string {
+  return text.replace(/\w(?=[\u4e00-\u9fff])|[\u4e00-\u9fff](?=\w)/g, "$& ");
+}
+
 function drawAlbumPage(context: DrawContext): void {
   const { canvas, skia } = context;
   canvas.clear(skia.Color("#e9dbc1"));
@@ -54,15 +59,20 @@ function drawPrint(context: DrawContext, print: SkRect, photo: SkRect): void {
 
   const x = photo.x + 8;
   const y = photo.y + photo.height;
-  drawText(context, greeting, createRect(x, y + 22, photo.width - 16, 120), {
+  drawText(context, separateScripts(greeting), createRect(x, y + 22, photo.width - 16, 120), {
     ...HANDWRITING,
     fontSize: 78,
   });
-  drawText(context, joinDetails(date.long, district), createRect(x, y + 142, 620, 66), {
-    ...HANDWRITING,
-    fontSize: 35,
-    color: "#6b6158",
-  });
+  drawText(
+    context,
+    separateScripts(joinDetails(date.long, district)),
+    createRect(x, y + 142, 620, 66),
+    {
+      ...HANDWRITING,
+      fontSize: 35,
+      color: "#6b6158",
+    },
+  );
 }
 
 function drawTape(context: DrawContext, tape: SkRect): void {
