@@ -19,7 +19,7 @@ import { api, createQueryFn } from "../../store/api";
 import { getPagedItems, type PageParam, PAGING_OPTIONS } from "../../store/paging";
 import { getRowTags, getTableTags, type Tag } from "../../store/tags";
 
-export function getProfileTags(profiles: Pick<ProfileSummary, "cover">[] = []): Tag[] {
+function getProfileTags(profiles: Pick<ProfileSummary, "cover">[] = []): Tag[] {
   return [
     ...getTableTags("profiles", "sightings"),
     ...getRowTags(
