@@ -1,6 +1,6 @@
 import { DomainError } from "@oftmet/domain";
 import type { RandomAccessFile } from "./files";
-import { CODEC_OPTIONS, type FileEntry, RandomAccessReader, ZipReader } from "./zipLibrary";
+import { type FileEntry, RandomAccessReader, ZipReader } from "./zipLibrary";
 
 export interface ZipEntry {
   name: string;
@@ -50,7 +50,6 @@ function createZipReader(file: RandomAccessFile): ZipReader<null> {
     }),
   );
   return new ZipReader(reader, {
-    ...CODEC_OPTIONS,
     checkCrc32: true,
     // The check retains 3 KB per entry. The free space check already bounds the output.
     checkOverlappingEntry: false,

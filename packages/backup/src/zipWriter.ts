@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 import { type ArchiveFileStore, runWithOpenFile } from "./files";
 import type { ProgressTracker } from "./progress";
-import { CODEC_OPTIONS, RandomAccessReader, ZipWriter } from "./zipLibrary";
+import { RandomAccessReader, ZipWriter } from "./zipLibrary";
 
 /** One entry to write, from the file at `uri` or from `chunks`, which writing consumes. */
 export type ZipSource = { name: string; byteCount: number } & (
@@ -65,11 +65,7 @@ export async function writeZipArchive(
   tracker.startPhase("copyingFiles", totalByteCount);
   await runWithOpenFile(await fileStore.openForWriting(archiveUri), async (file) => {
     const output = new WritableStream<Uint8Array>({ write: (chunk) => file.appendBytes(chunk) });
-    const zipWriter = new ZipWriter(output, {
-      ...CODEC_OPTIONS,
-      level: 0,
-      extendedTimestamp: false,
-    });
+    const zipWriter = new ZipWriter(output, { level: 0, extendedTimestamp: false });
     for (const source of sources) await addEntry(zipWriter, fileStore, source, tracker);
     await zipWriter.close();
   });

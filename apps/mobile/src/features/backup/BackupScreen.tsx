@@ -29,6 +29,9 @@ export function BackupScreen(): ReactNode {
   const { completedExport, clearCompletedExport, exportAndShare } = useBackupExport(runTask);
   const [completedRestore, setCompletedRestore] = useState<RestoreResult | null>(null);
 
+  // A new outcome remounts the scroll view, which brings its notice into view.
+  const outcomeKey = JSON.stringify([completedExport?.archiveUri, completedRestore]);
+
   function showRestoreOutcome(result: RestoreResult): void {
     clearCompletedExport();
     setCompletedRestore(result);
@@ -39,7 +42,7 @@ export function BackupScreen(): ReactNode {
     <Screen title={t("backup.title")}>
       <QueryView query={query}>
         {(status) => (
-          <ScreenScrollView>
+          <ScreenScrollView key={outcomeKey}>
             {completedExport && <ExportOutcome result={completedExport} />}
             {completedRestore && !completedExport && (
               <RowGroup>
