@@ -1,0 +1,167 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import JSZip from "jszip";
+import {
+  createFilledJournal,
+  exportArchive,
+  listDocumentFiles,
+  rezipLikeMacOs,
+} from "../support/backupArchives";
+import type { NodeEnvironment } from "../support/createNodeEnvironment";
+import { pressAndAwaitOverlay } from "../support/pressAndAwaitOverlay";
+import { advanceTime, pressButton, pressByRole, renderApp, typeText } from "../support/renderApp";
+import { addProfile, createTestJournal, type TestJournal } from "../support/testJournal";
+
+async function openSettingsRow(name: string | RegExp, journal?: TestJournal) {
+  const environment = await renderApp(journal);
+  await pressByRole("tab", "Me");
+  await pressButton(name);
+  return environment;
+}
+
+async function pickArchive(environment: NodeEnvironment, bytes: Uint8Array) {
+  environment.pickedUris = [await environment.writeCacheFile(bytes)];
+  await pressAndAwaitOverlay("Restore from a backup");
+}
+
+/** Holds the next `openForReading` until the returned function is called. */
+function pauseNextRead({ fileStore }: NodeEnvironment) {
+  const { openForReading } = fileStore;
+  let resumeRead = () => {};
+  jest.spyOn(fileStore, "openForReading").mockImplementationOnce(async (uri) => {
+    await new Promise<void>((resolve) => (resumeRead = resolve));
+    return openForReading(uri);
+  });
+  return () => resumeRead();
+}
+
+describe("export", () => {
+  it("states that a backup carries exact locations and that there is no cloud backup", async () => {
+    await openSettingsRow(/^Backup/);
+
+    expect(screen.getByText(/carries the exact location/)).toBeOnTheScreen();
+    expect(screen.getByText(/left out of iCloud and Android cloud backup/)).toBeOnTheScreen();
+  });
+
+  it("shares one zip for a double press, and reports it as created on today's date", async () => {
+    const { outputs } = await openSettingsRow(/^Backup/);
+
+    fireEvent.press(screen.getByRole("button", { name: "Create backup" }));
+    await pressAndAwaitOverlay("Create backup");
+
+    expect(outputs.sharedFiles).toMatchObject([{ mimeType: "application/zip" }]);
+    expect(screen.getByText("Backup created")).toBeOnTheScreen();
+    expect(screen.getByText("9 January 2027")).toBeOnTheScreen();
+    expect(screen.queryByText(/saved/i)).toBeNull();
+  });
+
+  it("shows progress with the screen awake until Cancel stops it", async () => {
+    const environment = await openSettingsRow(/^Backup/, await createFilledJournal());
+    const resumeRead = pauseNextRead(environment);
+    await pressButton("Create backup");
+    await advanceTime(200);
+    expect(screen.getByText(/^Copying photos · \d+%$/)).toBeOnTheScreen();
+    expect(environment.outputs.isKeptAwake).toBe(true);
+
+    await pressButton("Cancel");
+    resumeRead();
+    await advanceTime(1000);
+
+    expect(environment.outputs).toMatchObject({ isKeptAwake: false, sharedFiles: [] });
+    expect(screen.getByText("None yet")).toBeOnTheScreen();
+  });
+
+  it("shares the stored archive again", async () => {
+    const journal = await createTestJournal();
+    const result = await journal.useCases.exportBackup();
+    const { outputs } = await openSettingsRow("Backup, Today", journal);
+
+    await pressButton("Share the last backup");
+
+    expect(outputs.sharedFiles).toMatchObject([{ uri: result!.archiveUri }]);
+  });
+});
+
+describe("restore", () => {
+  it("previews the date and counts, and changes nothing on Cancel", async () => {
+    const archive = await exportArchive(await createFilledJournal());
+    const journal = await createTestJournal();
+    await pickArchive(await openSettingsRow(/^Backup/, journal), archive);
+    expect(screen.getByText("Created on 9 January 2027 at 17:40")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Encounters: 0 now, 2 in the backup")).toBeOnTheScreen();
+
+    await pressButton("Cancel");
+
+    expect(screen.getByText("None yet")).toBeOnTheScreen();
+    expect(await listDocumentFiles(journal, "staging/")).toEqual([]);
+  });
+
+  it("inflates a rezipped archive on Expo's streams, and reports in the restored language", async () => {
+    const sourceJournal = await createFilledJournal();
+    await sourceJournal.useCases.updateThemeSettings({ language: "zh" });
+    const archive = await rezipLikeMacOs(await exportArchive(sourceJournal));
+    await pickArchive(await openSettingsRow(/^Backup/), archive);
+
+    await pressAndAwaitOverlay("Replace my journal");
+
+    expect(screen.getByText("2 次相遇都回来了。")).toBeOnTheScreen();
+  });
+
+  it("names the cause when the file is not a backup", async () => {
+    await pickArchive(await openSettingsRow(/^Backup/), Buffer.from("%PDF-1.7"));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/That file isn’t a backup/);
+  });
+});
+
+describe("erasure", () => {
+  it("asks for the word instead of erasing", async () => {
+    await openSettingsRow("Erase all data", await createFilledJournal());
+    await typeText("Type ERASE to confirm", "ERAS");
+
+    await pressAndAwaitOverlay("Erase everything");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Type ERASE first.");
+    expect(screen.getByLabelText("Encounters, 2")).toBeOnTheScreen();
+  });
+
+  it("offers an export first", async () => {
+    const { outputs } = await openSettingsRow("Erase all data");
+
+    await pressAndAwaitOverlay("Create a backup first");
+
+    expect(outputs.sharedFiles).toMatchObject([{ mimeType: "application/zip" }]);
+  });
+});
+
+describe("reminder on Collection", () => {
+  beforeEach(async () => {
+    const journal = await createTestJournal({ cutout: "reject" });
+    await addProfile(journal, "Ginger", 20);
+    journal.environment.now = new Date(2027, 1, 9);
+    await renderApp(journal);
+  });
+
+  it("opens the Backup screen", async () => {
+    await pressButton("Time for a backup, 20 encounters aren’t in a backup yet");
+
+    expect(screen.getByRole("button", { name: "Create backup" })).toBeOnTheScreen();
+  });
+
+  it("can be dismissed", async () => {
+    await pressButton("Remind me later");
+
+    expect(screen.queryByText("Time for a backup")).toBeNull();
+  });
+});
+
+it("shares the document directory when the database does not open", async () => {
+  const journal = await createFilledJournal();
+  journal.environment.settings.database = "unavailable";
+  const { outputs, reportedErrors } = await renderApp(journal);
+  expect(reportedErrors.splice(0)).toHaveLength(1);
+
+  await pressAndAwaitOverlay("Share my files");
+
+  const zip = await JSZip.loadAsync(outputs.sharedFiles[0]!.bytes);
+  expect(Object.keys(zip.files)).toContain("SQLite/oftmet.db");
+});
