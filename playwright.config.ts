@@ -11,6 +11,7 @@ export default defineConfig({
   use: { actionTimeout: 30_000 },
   projects: [
     { name: "e2e", testDir: "test/e2e" },
+    { name: "bench", testDir: "bench/rendered", timeout: 900_000 },
     { name: "screenshots", testDir: "test/screenshots" },
   ],
   webServer: {

@@ -1,10 +1,11 @@
 import type { Language, ThemeTrack } from "@oftmet/domain";
 import type { FakeEnvironment, FakeOutputs, FakeSettings } from "../fakes/fakeEnvironment";
 import { getSampleDirectoryUri } from "../sample/getSamplePicture";
+import type { GenerationRequest } from "../sample/loadGeneratedJournal";
 
 /** Applied once, at the next page load, before the app opens the database. */
 export interface LaunchRequest {
-  journal?: "empty" | "sample";
+  journal?: "empty" | "sample" | GenerationRequest;
   appearance?: { language: Language; track: ThemeTrack };
 }
 

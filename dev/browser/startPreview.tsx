@@ -1,4 +1,4 @@
-import { openJournal, type Ports } from "@oftmet/use-cases";
+import { openJournal, type Ports, resolveDocumentUri } from "@oftmet/use-cases";
 import { registerRootComponent } from "expo";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import type { ReactNode } from "react";
@@ -12,6 +12,8 @@ import type { Services } from "../../apps/mobile/src/services/Services";
 import { createFakeDevice } from "../fakes/createFakeDevice";
 import { createFakePorts } from "../fakes/createFakePorts";
 import type { FakeEnvironment } from "../fakes/fakeEnvironment";
+import { getSamplePicture } from "../sample/getSamplePicture";
+import { loadGeneratedJournal } from "../sample/loadGeneratedJournal";
 import { loadSampleJournal } from "../sample/loadSampleJournal";
 import { browserViewCapture } from "./browserViewCapture";
 import { createBrowserEnvironment } from "./createBrowserEnvironment";
@@ -42,6 +44,12 @@ async function applyLaunchRequest(environment: FakeEnvironment, ports: Ports): P
       await fileStore.deleteFile(uri);
   }
   if (request.journal === "sample") await loadSampleJournal(environment, ports);
+  if (typeof request.journal === "object") {
+    const picturePath = "media/generated.jpg";
+    const { photoUri } = await getSamplePicture(fileStore, "cat-01");
+    await fileStore.copyFile(photoUri, resolveDocumentUri(fileStore, picturePath));
+    await loadGeneratedJournal(ports, { ...request.journal, picturePath });
+  }
   if (request.appearance) {
     const journal = await openJournal(ports);
     await journal.useCases.updateThemeSettings(request.appearance);

@@ -1,13 +1,9 @@
 import {
-  milestoneDefRepository,
-  milestoneUnlockRepository,
   negativeRepository,
-  openDatabase,
   photoRepository,
   placeRepository,
   profileRepository,
   sightingRepository,
-  type SqlExecutor,
 } from "@oftmet/database";
 import {
   CUTOUT_PRIORITY,
@@ -18,12 +14,13 @@ import {
   type Profile,
   type Sighting,
 } from "@oftmet/domain";
-import { openJournal, type Ports, resolveDocumentUri } from "@oftmet/use-cases";
+import { type Ports, resolveDocumentUri } from "@oftmet/use-cases";
 import dayjs from "dayjs";
 import { uniqBy } from "es-toolkit";
 import { createFakeCutout } from "../fakes/FakeCutout";
 import { createFakeSettings, type FakeEnvironment } from "../fakes/fakeEnvironment";
 import { getSamplePicture, type PictureName } from "./getSamplePicture";
+import { populateDatabase } from "./populateDatabase";
 import {
   SAMPLE_DISTRICT,
   SAMPLE_NEGATIVES,
@@ -127,12 +124,6 @@ function createProfiles(sightings: Sighting[]): Profile[] {
   );
 }
 
-async function insertDueUnlocks({ createId }: Ports, executor: SqlExecutor): Promise<void> {
-  for (const milestone of await milestoneDefRepository.list(executor)) {
-    await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });
-  }
-}
-
 /** Fills an empty database. A sample place or profile has its name as its id. */
 export async function loadSampleJournal(environment: FakeEnvironment, ports: Ports): Promise<void> {
   const sightings: Sighting[] = [];
@@ -156,16 +147,11 @@ export async function loadSampleJournal(environment: FakeEnvironment, ports: Por
     isGeocoded: true,
   }));
 
-  const seededJournal = await openJournal(ports);
-  await seededJournal.close();
-  const database = await openDatabase(await ports.openSqlConnection());
-  await database.runTransaction(async (executor) => {
+  await populateDatabase(ports, async (executor) => {
     await placeRepository.insertMany(executor, places);
     await profileRepository.insertMany(executor, createProfiles(sightings));
     await sightingRepository.insertMany(executor, sightings);
     await photoRepository.insertMany(executor, photos);
     await negativeRepository.insertMany(executor, negatives);
-    await insertDueUnlocks(ports, executor);
   });
-  await database.close();
 }

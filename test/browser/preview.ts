@@ -25,7 +25,7 @@ export interface Variant extends NonNullable<LaunchRequest["appearance"]> {
 }
 
 interface PreviewOptions {
-  journal?: "empty" | "sample";
+  journal?: LaunchRequest["journal"];
   variant?: Variant;
   settings?: Partial<FakeSettings>;
 }
@@ -140,40 +140,41 @@ export const test = base.extend<{ openPreview: (options?: PreviewOptions) => Pro
   async openPreview({ actionTimeout }, provideFixture) {
     const sessions: { context: BrowserContext; profileDirectory: string; preview: Preview }[] = [];
 
-    await provideFixture(
-      async ({ journal = "empty", variant = VARIANTS.day, settings = {} } = {}) => {
-        const profileDirectory = createProfileDirectory();
-        if (journal === "sample") {
-          if (!fs.existsSync(SAMPLE_PROFILE_DIRECTORY)) await buildSampleProfile();
-          fs.cpSync(SAMPLE_PROFILE_DIRECTORY, profileDirectory, { recursive: true });
-        }
-        const context = await launchBrowser(profileDirectory, variant.viewport);
-        context.setDefaultTimeout(actionTimeout);
-        const page = await context.newPage();
-        const preview = createPreview(page, variant);
-        sessions.push({ context, profileDirectory, preview });
+    await provideFixture(async ({ journal, variant = VARIANTS.day, settings = {} } = {}) => {
+      const profileDirectory = createProfileDirectory();
+      if (journal === "sample") {
+        if (!fs.existsSync(SAMPLE_PROFILE_DIRECTORY)) await buildSampleProfile();
+        fs.cpSync(SAMPLE_PROFILE_DIRECTORY, profileDirectory, { recursive: true });
+      }
+      const context = await launchBrowser(profileDirectory, variant.viewport);
+      context.setDefaultTimeout(actionTimeout);
+      const page = await context.newPage();
+      const preview = createPreview(page, variant);
+      sessions.push({ context, profileDirectory, preview });
 
-        const protocolSession = await context.newCDPSession(page);
-        await protocolSession.send("Emulation.setSafeAreaInsetsOverride", {
-          insets: variant.insets,
-        });
-        await page.addInitScript(
-          (items) => {
-            if (sessionStorage.getItem("isInitialized")) return;
-            sessionStorage.setItem("isInitialized", "true");
-            for (const [key, value] of Object.entries(items))
-              localStorage.setItem(key, JSON.stringify(value));
+      const protocolSession = await context.newCDPSession(page);
+      await protocolSession.send("Emulation.setSafeAreaInsetsOverride", {
+        insets: variant.insets,
+      });
+      await page.addInitScript(
+        (items) => {
+          if (sessionStorage.getItem("isInitialized")) return;
+          sessionStorage.setItem("isInitialized", "true");
+          for (const [key, value] of Object.entries(items))
+            localStorage.setItem(key, JSON.stringify(value));
+        },
+        {
+          fakeSettings: settings,
+          launchRequest: {
+            journal: journal === "sample" ? undefined : journal,
+            appearance: { language: variant.language, track: variant.track },
           },
-          {
-            fakeSettings: settings,
-            launchRequest: { appearance: { language: variant.language, track: variant.track } },
-          },
-        );
-        await page.goto(PREVIEW_URL);
-        await page.getByRole("button").first().waitFor({ timeout: 60_000 });
-        return preview;
-      },
-    );
+        },
+      );
+      await page.goto(PREVIEW_URL);
+      await page.getByRole("button").first().waitFor({ timeout: 240_000 });
+      return preview;
+    });
 
     for (const { context, profileDirectory } of sessions) {
       await context.close();
