@@ -1,5 +1,6 @@
 import { EMPTY_DRAFT } from "@oftmet/domain";
 import { screen, within } from "@testing-library/react-native";
+import { delay } from "es-toolkit";
 import { interceptSteps } from "../support/faultInjection";
 import { importFromNegativeList, openNegativeList } from "../support/negativeListActions";
 import {
@@ -137,6 +138,9 @@ describe("list reloads", () => {
   it("reloads once for an import of several photos", async () => {
     const { environment, onListQuery } = await openListAndCountReloads();
     const sourceUris = await Promise.all([1, 2, 3].map((seed) => environment.writeJpeg({ seed })));
+    // Without latency, the whole import finishes before React renders once.
+    const { readBytes } = environment.ports.fileStore;
+    environment.ports.fileStore.readBytes = (uri) => delay(100).then(() => readBytes(uri));
 
     await importFromNegativeList(environment, sourceUris);
 
