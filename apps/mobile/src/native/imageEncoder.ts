@@ -11,7 +11,12 @@ export const imageEncoder: ImageEncoder = {
       image = await context.renderAsync();
       const { width, height } = image;
       if (Math.max(width, height) > maxEdgePixels) {
-        context.resize(width > height ? { width: maxEdgePixels } : { height: maxEdgePixels });
+        // Android resamples bilinearly, which aliases when one step shrinks by more than half.
+        let edgePixels = Math.max(width, height);
+        while (edgePixels > maxEdgePixels) {
+          edgePixels = Math.max(maxEdgePixels, Math.ceil(edgePixels / 2));
+          context.resize(width > height ? { width: edgePixels } : { height: edgePixels });
+        }
         const resizedImage = await context.renderAsync();
         image.release();
         image = resizedImage;

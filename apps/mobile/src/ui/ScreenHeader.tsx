@@ -1,6 +1,6 @@
 import { applyOpacity } from "@oftmet/color";
 import { BlurView } from "expo-blur";
-import type { ReactNode, RefObject } from "react";
+import { type ReactNode, type RefObject, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,6 +29,8 @@ export function ScreenHeader({
   const styles = useStyles();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  // BlurView reads `blurTarget` only when it mounts, and that later sibling is not yet attached.
+  const [hasLayout, setHasLayout] = useState(false);
   const largeTitleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(scrollOffset.get(), [0, 64], [1, 0.75], "clamp") }],
   }));
@@ -45,14 +47,16 @@ export function ScreenHeader({
   );
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
-      <BlurView
-        tint={scheme}
-        intensity={60}
-        blurMethod="dimezisBlurViewSdk31Plus"
-        blurTarget={blurTarget}
-        style={StyleSheet.absoluteFill}
-      />
+    <View style={[styles.header, { paddingTop: insets.top }]} onLayout={() => setHasLayout(true)}>
+      {hasLayout && (
+        <BlurView
+          tint={scheme}
+          intensity={60}
+          blurMethod="dimezisBlurViewSdk31Plus"
+          blurTarget={blurTarget}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View style={[StyleSheet.absoluteFill, styles.tint]} />
       {leadingButton ? (
         <View style={styles.row}>
