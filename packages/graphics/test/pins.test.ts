@@ -33,11 +33,8 @@ function renderTestPin(content: Partial<PinContent>, pixelRatio = 1) {
 
 function readPixel(content: Partial<PinContent>, x: number, y: number) {
   const offset = (y * PIN_SIZE.width + x) * 4;
-  return [
-    ...renderTestPin(content)
-      .readPixels()!
-      .slice(offset, offset + 4),
-  ];
+  const pixels = renderTestPin(content).readPixels()!;
+  return Array.from(pixels.subarray(offset, offset + 4));
 }
 
 it("renders at the screen's pixel ratio", () => {
