@@ -35,6 +35,12 @@ export function SightingPages({
 
   useEffect(() => fractionalIndex.set(withTiming(index, TRANSITION)), [index, fractionalIndex]);
 
+  function finishSwipe(nextIndex: number): void {
+    onIndexChange(nextIndex);
+    // A timer, because the animation ends at once under Reduce Motion.
+    setTimeout(() => setIsSwiping(false), TRANSITION.duration);
+  }
+
   const swipe = Gesture.Pan()
     .withTestId("pager-swipe")
     .activeOffsetX([-10, 10])
@@ -47,10 +53,8 @@ export function SightingPages({
       const distance = translationX + velocityX * FLICK_SECONDS;
       const step = Math.abs(distance) > pageWidth * PAGE_TURN_RATIO ? -Math.sign(distance) : 0;
       const nextIndex = clamp(index + step, 0, lastIndex);
-      fractionalIndex.set(
-        withTiming(nextIndex, TRANSITION, () => scheduleOnRN(setIsSwiping, false)),
-      );
-      scheduleOnRN(onIndexChange, nextIndex);
+      fractionalIndex.set(withTiming(nextIndex, TRANSITION));
+      scheduleOnRN(finishSwipe, nextIndex);
     });
 
   const stripStyle = useAnimatedStyle(() => ({
