@@ -102,18 +102,44 @@ describe("filters", () => {
     await pressButton("Clear filters");
     expect(await listPinLabels()).toHaveLength(2);
   });
+});
 
-  it("opens on a profile each time Trail is pressed on its bond card", async () => {
+describe("from a bond card", () => {
+  async function openGingerProfile() {
+    await pressByRole("tab", "Collection");
+    await pressButton(/^Cat/);
+    await pressButton(/^Ginger/);
+  }
+
+  it("opens on the profile each time Trail is pressed", async () => {
     await openMap();
     for (const _visit of range(2)) {
-      await pressByRole("tab", "Collection");
-      await pressButton(/^Cat/);
-      await pressButton(/^Ginger/);
+      await openGingerProfile();
       await pressButton("Trail");
       expect(await listPinLabels()).toEqual(["Bakery, 1 encounter", "Porch, 1 encounter"]);
       expect(screen.getByTestId("map-trail")).toBeOnTheScreen();
       await pressButton("Ginger’s trail");
     }
+  });
+
+  it("opens the pager of the favourite place", async () => {
+    await openMap();
+    await openGingerProfile();
+    await pressButton(/^Favourite place/);
+    expect(screen.getByRole("heading", { name: /^(Porch|Bakery)$/ })).toBeOnTheScreen();
+  });
+
+  it("drops the profile filter when the profile is deleted", async () => {
+    await openMap();
+    await openGingerProfile();
+    await pressButton("Trail");
+    await openGingerProfile();
+    await pressButton("Profile settings");
+    await pressButton("Delete profile");
+    await pressButton("Delete, keep sightings");
+    await pressButton("Back");
+    await pressByRole("tab", "Map");
+    expect(await listPinLabels()).toEqual(["Bakery, 1 encounter", "Porch, 2 encounters"]);
   });
 });
 
