@@ -5,7 +5,7 @@ import { Image, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Polyline } from "react-native-svg";
 import { type MapViewProps, TRAIL_WIDTH } from "../../apps/mobile/src/services/mapView";
-import { FakeMapGround } from "./FakeMapGround";
+import { FakeMapBackground } from "./FakeMapBackground";
 import {
   fitCamera,
   getVisibleRegion,
@@ -83,7 +83,7 @@ export function FakeMapView({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%">
-            <FakeMapGround camera={camera} size={size} colorScheme={colorScheme} />
+            <FakeMapBackground camera={camera} size={size} colorScheme={colorScheme} />
             {trail && trailPath.length > 1 && (
               <Polyline
                 testID="map-trail"

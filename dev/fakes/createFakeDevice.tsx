@@ -1,11 +1,11 @@
 import { noop } from "es-toolkit";
 import type { DeviceServices } from "../../apps/mobile/src/services/Services";
+import { createFakePermissions } from "./createFakePermissions";
+import { createFakePhotoPicker } from "./createFakePhotoPicker";
 import { FakeCameraPreview } from "./FakeCameraPreview";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import type { FakeEnvironment } from "./fakeEnvironment";
 import { FakeMapView } from "./FakeMapView";
-import { createFakePermissions } from "./FakePermissions";
-import { createFakePhotoPicker } from "./FakePhotoPicker";
 
 export function createFakeDevice(
   environment: FakeEnvironment,

@@ -1,8 +1,8 @@
 import { DomainError } from "@oftmet/domain";
 import type { Ports } from "@oftmet/use-cases";
-import { createFakeCutout } from "./FakeCutout";
+import { createFakeCutout } from "./createFakeCutout";
+import { createFakeGeocoder } from "./createFakeGeocoder";
 import { type FakeEnvironment, waitForever } from "./fakeEnvironment";
-import { createFakeGeocoder } from "./FakeGeocoder";
 
 type RealPorts = Pick<
   Ports,

@@ -88,7 +88,7 @@ async function insertRows(
   const profiles = range(isDaily ? 30 : sightingCount / 10).map((index) => ({
     id: crypto.randomUUID(),
     categoryId: "cat",
-    name: `Friend ${index}`,
+    name: `Profile ${index}`,
     coverPhotoId: null,
     coverFollowsLatest: true,
     createdAt: now.toISOString(),

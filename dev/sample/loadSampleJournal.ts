@@ -17,7 +17,7 @@ import {
 import { type Ports, resolveDocumentUri } from "@oftmet/use-cases";
 import dayjs from "dayjs";
 import { uniqBy } from "es-toolkit";
-import { createFakeCutout } from "../fakes/FakeCutout";
+import { createFakeCutout } from "../fakes/createFakeCutout";
 import { createFakeSettings, type FakeEnvironment } from "../fakes/fakeEnvironment";
 import { getSamplePicture, type PictureName } from "./getSamplePicture";
 import { populateDatabase } from "./populateDatabase";

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { pressButton, pressByRole, renderApp } from "../support/renderApp";
 import { addSighting, createTestJournal } from "../support/testJournal";
-import { getPointNorth, HOME } from "../support/testPlaces";
+import { getPointNorth, DEVICE_POSITION } from "../support/testPlaces";
 
 it("shows two sightings 10 m apart as one pin whose pager has 2 items", async () => {
   const journal = await createTestJournal();
   await addSighting(journal, {
-    coordinates: HOME,
+    coordinates: DEVICE_POSITION,
     profileName: "Ginger",
     takenAt: "2026-01-01T08:00:00",
   });

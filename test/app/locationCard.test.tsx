@@ -10,7 +10,7 @@ import {
   typeText,
 } from "../support/renderApp";
 import { addSighting, createTestJournal, type TestJournal } from "../support/testJournal";
-import { addSightingAt, HOME } from "../support/testPlaces";
+import { addSightingAt, DEVICE_POSITION } from "../support/testPlaces";
 
 async function openEntryForm(settings?: Partial<FakeSettings>) {
   await renderApp(await createTestJournal(settings));
@@ -20,7 +20,7 @@ async function openEntryForm(settings?: Partial<FakeSettings>) {
 /** Smoke is on the porch. */
 async function createPorchJournal(settings?: Partial<FakeSettings>) {
   const journal = await createTestJournal({ cutout: "reject", ...settings });
-  await addSightingAt(journal, HOME, { profileName: "Smoke", placeName: "Porch" });
+  await addSightingAt(journal, DEVICE_POSITION, { profileName: "Smoke", placeName: "Porch" });
   return journal;
 }
 
@@ -33,7 +33,7 @@ async function openGingerEditor(journal: TestJournal) {
 
 async function editGingerOnPorch() {
   const journal = await createPorchJournal();
-  await addSightingAt(journal, HOME, { profileName: "Ginger" });
+  await addSightingAt(journal, DEVICE_POSITION, { profileName: "Ginger" });
   await openGingerEditor(journal);
 }
 
@@ -49,7 +49,7 @@ describe("in the entry form", () => {
   it.each<[Partial<FakeSettings>, string]>([
     [{}, "Xuhui District"],
     [{ locationService: "hang" }, "Finding where you are…"],
-    [{ position: { ...HOME, accuracyMeters: 101 } }, "Approximate location"],
+    [{ position: { ...DEVICE_POSITION, accuracyMeters: 101 } }, "Approximate location"],
     [{ locationPermission: "denied" }, "Location access is off"],
     [{ locationService: "off" }, "No location"],
   ])("with the settings %j shows %j", async (settings, expectedText) => {
@@ -95,7 +95,7 @@ describe("in the editor", () => {
 
   it("takes the place and its name along with its only sighting, without asking", async () => {
     const journal = await createTestJournal({ cutout: "reject" });
-    await addSightingAt(journal, HOME, { profileName: "Ginger", placeName: "Porch" });
+    await addSightingAt(journal, DEVICE_POSITION, { profileName: "Ginger", placeName: "Porch" });
     await openGingerEditor(journal);
     await pressButton("Adjust point");
     await dragGesture("map-drag", 200);

@@ -11,12 +11,12 @@ import {
   setAppState,
 } from "../support/renderApp";
 import { createTestJournal } from "../support/testJournal";
-import { addSightingAt, getPointNorth, HOME } from "../support/testPlaces";
+import { addSightingAt, getPointNorth, DEVICE_POSITION } from "../support/testPlaces";
 
 /** Ginger was at the bakery and then on the porch, where a bird landed today. */
 async function openMap(settings?: Partial<FakeSettings>) {
   const journal = await createTestJournal({ cutout: "reject", ...settings });
-  const { profileId } = await addSightingAt(journal, HOME, {
+  const { profileId } = await addSightingAt(journal, DEVICE_POSITION, {
     profileName: "Ginger",
     placeName: "Porch",
   });
@@ -25,7 +25,10 @@ async function openMap(settings?: Partial<FakeSettings>) {
     placeName: "Bakery",
     takenAt: "2026-01-01T08:00:00",
   });
-  await addSightingAt(journal, HOME, { categoryId: "bird", takenAt: "2027-01-09T08:00:00" });
+  await addSightingAt(journal, DEVICE_POSITION, {
+    categoryId: "bird",
+    takenAt: "2027-01-09T08:00:00",
+  });
   const environment = await renderApp(journal);
   await pressByRole("tab", "Map");
   return environment;
@@ -186,7 +189,7 @@ describe("the geocoding retry", () => {
     ["on return to the foreground", () => setAppState("active")],
     ["after a permission grant", () => pressButton("Locate me")],
   ])("names a place %s", async (_description, triggerRetry) => {
-    const journal = await createPlacesJournal([HOME]);
+    const journal = await createPlacesJournal([DEVICE_POSITION]);
     journal.environment.settings.locationPermission = "undetermined";
     const { settings } = await renderApp(journal);
     await pressByRole("tab", "Map");

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import type { PhotoPicker } from "../../apps/mobile/src/services/photoPicker";
+import { createFakePhotoPicker } from "../../dev/fakes/createFakePhotoPicker";
 import { waitForever } from "../../dev/fakes/fakeEnvironment";
-import { createFakePhotoPicker } from "../../dev/fakes/FakePhotoPicker";
 import {
   importFromNegativeList,
   openNegativeList,

@@ -2,10 +2,10 @@ import { type Coordinates, getBoundingBox, type LocationDraft } from "@oftmet/do
 import { addSighting, type TestJournal } from "./testJournal";
 
 /** The position that the fake phone reports. */
-export const HOME = { lat: 31.2076, lng: 121.4381 };
+export const DEVICE_POSITION = { lat: 31.2076, lng: 121.4381 };
 
 export function getPointNorth(distanceMeters: number): Coordinates {
-  return { lat: getBoundingBox(HOME, distanceMeters).north, lng: HOME.lng };
+  return { lat: getBoundingBox(DEVICE_POSITION, distanceMeters).north, lng: DEVICE_POSITION.lng };
 }
 
 export function createLocation(

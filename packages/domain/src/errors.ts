@@ -9,7 +9,7 @@ export type ErrorCode =
   | "categoryRequired"
   | "dateRequired"
   | "duplicateOption"
-  | "erasureIncomplete"
+  | "deletionIncomplete"
   | "fieldTypeLocked"
   | "fileTooLarge"
   | "invalidNumber"
@@ -33,14 +33,12 @@ export type ErrorCode =
 export type ErrorDetails = Record<string, string | number>;
 
 /** `message` is for programmers. Users see the text of `code`, interpolated with `details`. */
-export class CodedError<Code extends string = string> extends Error {
+export class DomainError extends Error {
   constructor(
-    readonly code: Code,
+    readonly code: ErrorCode,
     message: string,
     readonly details: ErrorDetails = {},
   ) {
     super(message);
   }
 }
-
-export class DomainError extends CodedError<ErrorCode> {}

@@ -70,11 +70,11 @@ it("cancels a running cutout and geocoder lookup without waiting for their timeo
   expect(await takeJournalSnapshot(journal)).toEqual(freshSnapshot);
 });
 
-it("rejects with erasureIncomplete when a photo cannot be deleted", async () => {
+it("rejects with deletionIncomplete when a photo cannot be deleted", async () => {
   const { environment, useCases, waitUntilIdle } = await createFilledJournal();
   vi.spyOn(environment.fileStore, "deleteFile").mockRejectedValue(new Error("EPERM"));
 
-  await expect(useCases.deleteAllData()).rejects.toMatchObject({ code: "erasureIncomplete" });
+  await expect(useCases.deleteAllData()).rejects.toMatchObject({ code: "deletionIncomplete" });
 
   await waitUntilIdle();
   expect(environment.reportedErrors.splice(0)).toContainEqual(new Error("EPERM"));

@@ -14,7 +14,7 @@ import {
   createLocation,
   getPlace,
   getPointNorth,
-  HOME,
+  DEVICE_POSITION,
 } from "../../../test/support/testPlaces";
 
 const RESULT = { name: "Wukang Road", district: "Xuhui District" };
@@ -46,7 +46,7 @@ async function retryUntilIdle(journal: TestJournal) {
 async function countNamedPlaces({ useCases }: TestJournal) {
   const { places } = await useCases.getMapContent({
     filter: {},
-    region: getRegionAround(HOME, 20_000),
+    region: getRegionAround(DEVICE_POSITION, 20_000),
   });
   return places.filter(({ name }) => name !== "").length;
 }
@@ -65,9 +65,9 @@ describe("a lookup", () => {
     "leaves coordinates and an empty name on %s",
     async (geocoder) => {
       const journal = await createTestJournal({ geocoder });
-      const { sightingId } = await addSightingAt(journal, HOME);
+      const { sightingId } = await addSightingAt(journal, DEVICE_POSITION);
       await journal.waitUntilIdle();
-      expect(await getPlace(journal, sightingId)).toMatchObject({ ...HOME, name: "" });
+      expect(await getPlace(journal, sightingId)).toMatchObject({ ...DEVICE_POSITION, name: "" });
     },
   );
 
@@ -87,8 +87,8 @@ describe("a lookup", () => {
   it("fills only the district of a place that was renamed meanwhile", async () => {
     const journal = await createTestJournal();
     const answerLookup = deferNextLookup(journal);
-    const { sightingId } = await addSightingAt(journal, HOME);
-    await addSightingAt(journal, HOME, { placeName: "Red porch" });
+    const { sightingId } = await addSightingAt(journal, DEVICE_POSITION);
+    await addSightingAt(journal, DEVICE_POSITION, { placeName: "Red porch" });
     await answerLookup(RESULT);
     expect(await getPlace(journal, sightingId)).toMatchObject({ ...RESULT, name: "Red porch" });
   });
@@ -96,7 +96,7 @@ describe("a lookup", () => {
   it("is discarded when the place was moved meanwhile", async () => {
     const journal = await createTestJournal();
     const answerLookup = deferNextLookup(journal);
-    const { sightingId, placeId } = await addSightingAt(journal, HOME);
+    const { sightingId, placeId } = await addSightingAt(journal, DEVICE_POSITION);
     const location = createLocation(getPointNorth(5000), { movedPlaceId: placeId });
     await journal.useCases.updateSighting({ sightingId, changes: { location } });
     await answerLookup({ name: "Old Street", district: "Old District" });
@@ -107,7 +107,7 @@ describe("a lookup", () => {
     const journal = await createTestJournal();
     const lookup = spyOnLookup(journal).mockResolvedValue(RESULT);
     const sourceId = await addNegative(journal, {
-      coordinates: HOME,
+      coordinates: DEVICE_POSITION,
       dateTime: "2026:06:01 12:00:00",
     });
     const { lat, lng } = await journal.useCases.getNegative(sourceId);
@@ -125,7 +125,7 @@ describe("a lookup", () => {
 describe("the geocoding job", () => {
   it.each(["null", "reject"] as const)("retries at launch after %s", async (geocoder) => {
     const journal = await createTestJournal({ geocoder });
-    await addSightingAt(journal, HOME);
+    await addSightingAt(journal, DEVICE_POSITION);
     await journal.waitUntilIdle();
     journal.environment.settings.geocoder = "resolve";
     const restartedJournal = await restartJournal(journal);
@@ -149,9 +149,13 @@ describe("the geocoding job", () => {
   });
 
   it("names the other places when the newest one always fails", async () => {
-    const journal = await createPlacesJournal([getPointNorth(100), getPointNorth(200), HOME]);
+    const journal = await createPlacesJournal([
+      getPointNorth(100),
+      getPointNorth(200),
+      DEVICE_POSITION,
+    ]);
     spyOnLookup(journal).mockImplementation(async (lat) => {
-      if (lat === HOME.lat) throw new Error("isoCountryCode is null");
+      if (lat === DEVICE_POSITION.lat) throw new Error("isoCountryCode is null");
       return RESULT;
     });
     await retryUntilIdle(journal);

@@ -8,9 +8,9 @@ import {
   createTestJournal,
   type TestJournal,
 } from "../../../test/support/testJournal";
-import { addSightingAt, getPointNorth, HOME } from "../../../test/support/testPlaces";
+import { addSightingAt, getPointNorth, DEVICE_POSITION } from "../../../test/support/testPlaces";
 
-const CITY_REGION = getRegionAround(HOME, 20_000);
+const CITY_REGION = getRegionAround(DEVICE_POSITION, 20_000);
 const LONDON = { lat: 51.5, lng: -0.12 };
 
 function createPoints(pointCount: number) {
@@ -24,15 +24,15 @@ function getContent({ useCases }: TestJournal, filter: MapFilter = {}, region = 
 /** At home: Ginger in 2024 and 2025, then a bird in 2026. Up the road: a dog in 2023. */
 async function createMixedJournal() {
   const journal = await createTestJournal();
-  const bird = await addSightingAt(journal, HOME, {
+  const bird = await addSightingAt(journal, DEVICE_POSITION, {
     categoryId: "bird",
     takenAt: "2026-01-01T08:00:00",
   });
-  const ginger = await addSightingAt(journal, HOME, {
+  const ginger = await addSightingAt(journal, DEVICE_POSITION, {
     profileName: "Ginger",
     takenAt: "2025-01-01T08:00:00",
   });
-  await addSightingAt(journal, HOME, {
+  await addSightingAt(journal, DEVICE_POSITION, {
     profileId: ginger.profileId,
     takenAt: "2024-01-01T08:00:00",
   });
@@ -84,7 +84,9 @@ describe("getMapContent", () => {
 
   it("omits a renamed place without sightings", async () => {
     const journal = await createTestJournal();
-    const { sightingId } = await addSightingAt(journal, HOME, { placeName: "Red porch" });
+    const { sightingId } = await addSightingAt(journal, DEVICE_POSITION, {
+      placeName: "Red porch",
+    });
     await journal.useCases.deleteSighting(sightingId);
     expect((await getContent(journal)).places).toEqual([]);
   });
@@ -104,7 +106,7 @@ describe("getMapContent", () => {
 
   it("keeps the only place of a grid cell as a pin", async () => {
     const journal = await createPlacesJournal([
-      { ...HOME, lng: HOME.lng - 0.19 },
+      { ...DEVICE_POSITION, lng: DEVICE_POSITION.lng - 0.19 },
       ...createPoints(151),
     ]);
     expect((await getContent(journal)).places).toMatchObject([{ id: "place-0" }]);
@@ -112,7 +114,11 @@ describe("getMapContent", () => {
 
   it("splits a group in the region that encloses it", async () => {
     const journal = await createPlacesJournal(createPoints(400));
-    const { groups } = await getContent(journal, {}, { ...HOME, latSpan: 90, lngSpan: 90 });
+    const { groups } = await getContent(
+      journal,
+      {},
+      { ...DEVICE_POSITION, latSpan: 90, lngSpan: 90 },
+    );
     expect(groups).toMatchObject([{ placeCount: 400 }]);
     const region = await journal.useCases.getGroupRegion({ filter: {}, cell: groups[0]!.cell });
     const zoomedContent = await getContent(journal, {}, region!);
@@ -136,19 +142,19 @@ describe("getPlacesRegion", () => {
   });
 
   it("contains every place", async () => {
-    const { useCases } = await createPlacesJournal([HOME, getPointNorth(9000)]);
+    const { useCases } = await createPlacesJournal([DEVICE_POSITION, getPointNorth(9000)]);
     const { south, north } = getRegionBounds((await useCases.getPlacesRegion({}))!);
-    expect(south).toBeLessThan(HOME.lat);
+    expect(south).toBeLessThan(DEVICE_POSITION.lat);
     expect(north).toBeGreaterThan(getPointNorth(9000).lat);
   });
 
   it("frames one place by its id", async () => {
-    const { useCases } = await createPlacesJournal([LONDON, HOME]);
+    const { useCases } = await createPlacesJournal([LONDON, DEVICE_POSITION]);
     expect(await useCases.getPlacesRegion({ placeId: "place-0" })).toMatchObject(LONDON);
   });
 
   it("frames the newest place when no view can show them all", async () => {
-    const { useCases } = await createPlacesJournal([HOME, LONDON]);
+    const { useCases } = await createPlacesJournal([DEVICE_POSITION, LONDON]);
     expect(await useCases.getPlacesRegion({})).toMatchObject(LONDON);
   });
 
@@ -164,9 +170,11 @@ describe("getPlacesRegion", () => {
 describe("getPlaceSightings", () => {
   it("returns the sightings around an index, newest first", async () => {
     const journal = await createTestJournal();
-    const { placeId } = await addSightingAt(journal, HOME, { takenAt: "2026-01-09T08:00:00" });
+    const { placeId } = await addSightingAt(journal, DEVICE_POSITION, {
+      takenAt: "2026-01-09T08:00:00",
+    });
     for (const day of range(1, 9))
-      await addSightingAt(journal, HOME, { takenAt: `2026-01-0${day}T08:00:00` });
+      await addSightingAt(journal, DEVICE_POSITION, { takenAt: `2026-01-0${day}T08:00:00` });
     const result = await journal.useCases.getPlaceSightings({ placeId, filter: {}, index: 4 });
     expect(result?.startIndex).toBe(2);
     expect(result?.sightings.map(({ takenAt }) => takenAt.slice(8, 10))).toEqual([
@@ -208,7 +216,7 @@ describe("listPlaces", () => {
 
   it("filters by name", async () => {
     const journal = await createTestJournal();
-    await addSightingAt(journal, HOME, { placeName: "Red porch" });
+    await addSightingAt(journal, DEVICE_POSITION, { placeName: "Red porch" });
     await addSightingAt(journal, getPointNorth(500), { placeName: "Bakery" });
     const { items } = await journal.useCases.listPlaces({ searchText: "PORCH" });
     expect(items).toMatchObject([{ name: "Red porch" }]);
@@ -221,12 +229,16 @@ describe("listTrailPoints", () => {
     const { profileId } = ginger;
     await addSightingAt(journal, LONDON, { profileId, takenAt: "2024-06-01T08:00:00" });
     await addSighting(journal, { profileId });
-    expect(await journal.useCases.listTrailPoints({ profileId })).toEqual([HOME, LONDON, HOME]);
+    expect(await journal.useCases.listTrailPoints({ profileId })).toEqual([
+      DEVICE_POSITION,
+      LONDON,
+      DEVICE_POSITION,
+    ]);
   });
 
   it("starts at the beginning of the period", async () => {
     const { journal, ginger } = await createMixedJournal();
     const filter = { profileId: ginger.profileId, takenFrom: "2025-01-01" };
-    expect(await journal.useCases.listTrailPoints(filter)).toEqual([HOME]);
+    expect(await journal.useCases.listTrailPoints(filter)).toEqual([DEVICE_POSITION]);
   });
 });

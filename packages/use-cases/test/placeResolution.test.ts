@@ -11,7 +11,7 @@ import {
   createLocation,
   getPlace,
   getPointNorth,
-  HOME,
+  DEVICE_POSITION,
 } from "../../../test/support/testPlaces";
 
 async function updateLocation(journal: TestJournal, sightingId: string, location: LocationDraft) {
@@ -33,7 +33,7 @@ function moveWholePlace(
 
 describe("the 30 m rule", () => {
   it.each([
-    ["29 m apart", HOME, getPointNorth(29)],
+    ["29 m apart", DEVICE_POSITION, getPointNorth(29)],
     ["across the antimeridian", { lat: -16.8, lng: 179.9999 }, { lat: -16.8, lng: -179.9999 }],
     ["across the pole", { lat: 89.9999, lng: 10 }, { lat: 89.9999, lng: -170 }],
   ])("merges points %s", async (_description, firstPoint, secondPoint) => {
@@ -45,23 +45,23 @@ describe("the 30 m rule", () => {
 
   it("does not merge points 31 m apart", async () => {
     const journal = await createTestJournal();
-    const first = await addSightingAt(journal, HOME);
+    const first = await addSightingAt(journal, DEVICE_POSITION);
     const second = await addSightingAt(journal, getPointNorth(31));
     expect(second.placeId).not.toBe(first.placeId);
   });
 
   it("joins the nearest of two places in range", async () => {
     const journal = await createTestJournal();
-    await addSightingAt(journal, HOME);
+    await addSightingAt(journal, DEVICE_POSITION);
     const nearest = await addSightingAt(journal, getPointNorth(40));
     expect((await addSightingAt(journal, getPointNorth(25))).placeId).toBe(nearest.placeId);
   });
 
   it("keeps a place's position when a sighting joins it", async () => {
     const journal = await createTestJournal();
-    await addSightingAt(journal, HOME);
+    await addSightingAt(journal, DEVICE_POSITION);
     const { sightingId } = await addSightingAt(journal, getPointNorth(25));
-    expect(await getPlace(journal, sightingId)).toMatchObject(HOME);
+    expect(await getPlace(journal, sightingId)).toMatchObject(DEVICE_POSITION);
   });
 });
 
@@ -73,7 +73,7 @@ describe("an imported photo", () => {
       "getCurrentPosition",
     );
     await addSighting(journal);
-    await addSighting(journal, { coordinates: HOME });
+    await addSighting(journal, { coordinates: DEVICE_POSITION });
     await journal.waitUntilIdle();
     expect(getCurrentPosition).not.toHaveBeenCalled();
   });
@@ -94,16 +94,18 @@ describe("an imported photo", () => {
   it("falls back to its coordinates when its draft names a deleted place", async () => {
     const journal = await createTestJournal();
     const location = { point: { kind: "place", placeId: "deleted" }, placeName: null } as const;
-    const { sightingId } = await addSighting(journal, { coordinates: HOME, location });
-    expect(getDistanceMeters((await getPlace(journal, sightingId))!, HOME)).toBeLessThan(1);
+    const { sightingId } = await addSighting(journal, { coordinates: DEVICE_POSITION, location });
+    expect(getDistanceMeters((await getPlace(journal, sightingId))!, DEVICE_POSITION)).toBeLessThan(
+      1,
+    );
   });
 });
 
 describe("editing a sighting's place", () => {
   it("applies a new name to every sighting there", async () => {
     const journal = await createTestJournal();
-    const { sightingId } = await addSightingAt(journal, HOME);
-    await addSightingAt(journal, HOME, { placeName: " Red porch " });
+    const { sightingId } = await addSightingAt(journal, DEVICE_POSITION);
+    await addSightingAt(journal, DEVICE_POSITION, { placeName: " Red porch " });
     expect(await getPlace(journal, sightingId)).toMatchObject({
       name: "Red porch",
       userRenamed: true,
@@ -112,7 +114,7 @@ describe("editing a sighting's place", () => {
 
   it("gives a sighting a saved place", async () => {
     const journal = await createTestJournal();
-    const { placeId } = await addSightingAt(journal, HOME);
+    const { placeId } = await addSightingAt(journal, DEVICE_POSITION);
     const { sightingId } = await addSighting(journal);
     await updateLocation(journal, sightingId, {
       point: { kind: "place", placeId },
@@ -123,28 +125,28 @@ describe("editing a sighting's place", () => {
 
   it("removes the place from a sighting", async () => {
     const journal = await createTestJournal();
-    const { sightingId } = await addSightingAt(journal, HOME);
+    const { sightingId } = await addSightingAt(journal, DEVICE_POSITION);
     await updateLocation(journal, sightingId, { point: { kind: "none" }, placeName: null });
     expect(await getPlace(journal, sightingId)).toBeNull();
   });
 
   it("moves one sighting without the others", async () => {
     const journal = await createTestJournal();
-    const other = await addSightingAt(journal, HOME);
-    const moved = await addSightingAt(journal, HOME);
+    const other = await addSightingAt(journal, DEVICE_POSITION);
+    const moved = await addSightingAt(journal, DEVICE_POSITION);
     await updateLocation(journal, moved.sightingId, createLocation(getPointNorth(200)));
     expect(await getPlace(journal, moved.sightingId)).toMatchObject(getPointNorth(200));
-    expect(await getPlace(journal, other.sightingId)).toMatchObject(HOME);
+    expect(await getPlace(journal, other.sightingId)).toMatchObject(DEVICE_POSITION);
   });
 });
 
 describe("moving a whole place", () => {
   it.each([10, 200])("takes its other sightings along by %d m", async (distanceMeters) => {
     const journal = await createTestJournal();
-    const other = await addSightingAt(journal, HOME);
+    const other = await addSightingAt(journal, DEVICE_POSITION);
     await moveWholePlace(
       journal,
-      await addSightingAt(journal, HOME),
+      await addSightingAt(journal, DEVICE_POSITION),
       getPointNorth(distanceMeters),
     );
     expect(await getPlace(journal, other.sightingId)).toMatchObject(getPointNorth(distanceMeters));
@@ -155,7 +157,7 @@ describe("moving a whole place", () => {
     ["keeps the user's name and looks up only the district", "Red porch", "Red porch"],
   ])("%s", async (_title, placeName, expectedName) => {
     const journal = await createTestJournal();
-    const sighting = await addSightingAt(journal, HOME, { placeName });
+    const sighting = await addSightingAt(journal, DEVICE_POSITION, { placeName });
     await journal.waitUntilIdle();
     vi.spyOn(journal.environment.ports.geocoder, "lookup").mockResolvedValue({
       name: "New Street",
@@ -171,8 +173,12 @@ describe("moving a whole place", () => {
   it("merges into a place within 30 m", async () => {
     const journal = await createTestJournal();
     const target = await addSightingAt(journal, getPointNorth(200));
-    await addSightingAt(journal, HOME);
-    await moveWholePlace(journal, await addSightingAt(journal, HOME), getPointNorth(180));
+    await addSightingAt(journal, DEVICE_POSITION);
+    await moveWholePlace(
+      journal,
+      await addSightingAt(journal, DEVICE_POSITION),
+      getPointNorth(180),
+    );
     expect((await journal.useCases.listPlaces({})).items).toMatchObject([
       { id: target.placeId, sightingCount: 3, ...getPointNorth(200) },
     ]);
@@ -184,7 +190,7 @@ describe("moving a whole place", () => {
   ])("%s", async (_title, targetName, expectedName) => {
     const journal = await createTestJournal();
     const target = await addSightingAt(journal, getPointNorth(200), { placeName: targetName });
-    const moved = await addSightingAt(journal, HOME, { placeName: "Red porch" });
+    const moved = await addSightingAt(journal, DEVICE_POSITION, { placeName: "Red porch" });
     await moveWholePlace(journal, moved, getPointNorth(200));
     expect((await getPlace(journal, target.sightingId))?.name).toBe(expectedName);
   });
@@ -193,8 +199,8 @@ describe("moving a whole place", () => {
     const journal = await createTestJournal();
     const { useCases } = journal;
     await addSightingAt(journal, getPointNorth(200));
-    const { placeId: movedPlaceId } = await addSightingAt(journal, HOME);
-    const photo = { coordinates: HOME, dateTime: "2026:06:01 12:00:00" };
+    const { placeId: movedPlaceId } = await addSightingAt(journal, DEVICE_POSITION);
+    const photo = { coordinates: DEVICE_POSITION, dateTime: "2026:06:01 12:00:00" };
     const earlierId = await addNegative(journal, photo);
     const laterId = await addNegative(journal, photo);
     const { draft } = await useCases.getNegative(laterId);
@@ -213,7 +219,7 @@ describe("moving a whole place", () => {
 describe("previewPlace", () => {
   it("shows a move without applying it", async () => {
     const journal = await createTestJournal();
-    const { sightingId, placeId } = await addSightingAt(journal, HOME);
+    const { sightingId, placeId } = await addSightingAt(journal, DEVICE_POSITION);
     const { point } = createLocation(getPointNorth(200), { movedPlaceId: placeId });
     const preview = await journal.useCases.previewPlace({
       point,
@@ -221,13 +227,13 @@ describe("previewPlace", () => {
       sourceId: sightingId,
     });
     expect(preview).toMatchObject(getPointNorth(200));
-    expect(await getPlace(journal, sightingId)).toMatchObject(HOME);
+    expect(await getPlace(journal, sightingId)).toMatchObject(DEVICE_POSITION);
   });
 
   it("excludes the edited sighting from otherSightingCount", async () => {
     const journal = await createTestJournal();
-    await addSightingAt(journal, HOME);
-    const { sightingId, placeId } = await addSightingAt(journal, HOME);
+    await addSightingAt(journal, DEVICE_POSITION);
+    const { sightingId, placeId } = await addSightingAt(journal, DEVICE_POSITION);
     const request = {
       point: { kind: "original" },
       origin: { placeId },

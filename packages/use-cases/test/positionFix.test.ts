@@ -3,9 +3,14 @@ import type { PositionFix } from "@oftmet/use-cases";
 import { delay } from "es-toolkit";
 import { expect, it, vi } from "vitest";
 import { createTestJournal, type TestJournal } from "../../../test/support/testJournal";
-import { createLocation, getPlace, getPointNorth, HOME } from "../../../test/support/testPlaces";
+import {
+  createLocation,
+  getPlace,
+  getPointNorth,
+  DEVICE_POSITION,
+} from "../../../test/support/testPlaces";
 
-const FIX = { ...HOME, accuracyMeters: 12 };
+const FIX = { ...DEVICE_POSITION, accuracyMeters: 12 };
 
 async function takeShot({ environment, useCases }: TestJournal) {
   return useCases.createNegativeFromCamera({ sourceUri: await environment.writeJpeg() });
@@ -44,7 +49,7 @@ it("saves at the position of the shutter after the phone has moved", async () =>
   await deliverFix();
   journal.environment.settings.position = { ...FIX, ...getPointNorth(5000) };
   await saveShot();
-  expect(await getPlace(journal, id)).toMatchObject(HOME);
+  expect(await getPlace(journal, id)).toMatchObject(DEVICE_POSITION);
 });
 
 it("gives a saved sighting its place when the fix arrives after Save", async () => {
@@ -52,7 +57,7 @@ it("gives a saved sighting its place when the fix arrives after Save", async () 
   await saveShot();
   expect(await getPlace(journal, id)).toBeNull();
   await deliverFix();
-  expect(await getPlace(journal, id)).toMatchObject(HOME);
+  expect(await getPlace(journal, id)).toMatchObject(DEVICE_POSITION);
 });
 
 it("keeps the point that the user set when a late fix arrives", async () => {

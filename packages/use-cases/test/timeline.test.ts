@@ -87,5 +87,5 @@ it("ranks a first meeting above a more recent anniversary", async () => {
   const journal = await createJournalWithTimes("2026-01-09T10:00:00");
   await addSighting(journal, { profileName: "Biscuit", takenAt: "2024-01-09T10:00:00" });
   const [sighting] = await journal.useCases.listAnniversarySightings("2027-01-09");
-  expect(sighting).toMatchObject({ isFirstMeeting: true, profile: { name: "Biscuit" } });
+  expect(sighting).toMatchObject({ isFirstSighting: true, profile: { name: "Biscuit" } });
 });

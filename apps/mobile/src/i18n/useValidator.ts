@@ -1,4 +1,4 @@
-import { CodedError } from "@oftmet/domain";
+import { DomainError } from "@oftmet/domain";
 import { attempt } from "es-toolkit";
 import { useFormatter } from "./useFormatter";
 
@@ -7,6 +7,6 @@ export function useValidator(): (parseInput: () => unknown) => string | null {
   const { formatError } = useFormatter();
   return (parseInput) => {
     const [error] = attempt(parseInput);
-    return error instanceof CodedError ? formatError(error) : null;
+    return error instanceof DomainError ? formatError(error) : null;
   };
 }

@@ -1,10 +1,10 @@
-import { CodedError, type ErrorDetails } from "@oftmet/domain";
+import { DomainError, type ErrorDetails } from "@oftmet/domain";
 import { TABLE_NAMES, type UseCases } from "@oftmet/use-cases";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 import type { Permissions } from "../services/permissions";
 
 export interface ApiError {
-  /** The code of a `CodedError`, or `unexpected`. */
+  /** The code of a `DomainError`, or `unexpected`. */
   code: string;
   details: ErrorDetails;
 }
@@ -33,7 +33,7 @@ export const api = createApi({
 });
 
 export function convertToApiError(error: unknown): ApiError {
-  return error instanceof CodedError
+  return error instanceof DomainError
     ? { code: error.code, details: error.details }
     : { code: "unexpected", details: {} };
 }
@@ -48,7 +48,7 @@ export function createQueryFn<Result, Argument = void>(
       // RTK Query rejects undefined data, which a use case without a result returns.
       return { data: ((await run(dependencies, argument)) ?? null) as Result };
     } catch (error) {
-      if (!(error instanceof CodedError)) dependencies.reportError(error);
+      if (!(error instanceof DomainError)) dependencies.reportError(error);
       return { error: convertToApiError(error) };
     }
   };

@@ -35,7 +35,7 @@ export function Seal({
         <Polygon points={OUTLINE_POINTS} fill={FIXED_COLORS.seal} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>
-        <SealIcon size={size * 0.44} weight="fill" color={FIXED_COLORS.sealInk} />
+        <SealIcon size={size * 0.44} weight="fill" color={FIXED_COLORS.textOnSeal} />
       </View>
     </Animated.View>
   );

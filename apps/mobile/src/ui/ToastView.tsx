@@ -28,7 +28,7 @@ export function ToastView({
       {toast.kind === "celebration" ? (
         <Seal icon={toast.icon} size={42} isAnimated />
       ) : (
-        <StatusIcon size={24} weight="fill" color={FIXED_COLORS.filmAccent} />
+        <StatusIcon size={24} weight="fill" color={FIXED_COLORS.accentOnDark} />
       )}
       <View accessible role="alert" style={styles.body}>
         {toast.kind === "celebration" && (
@@ -70,15 +70,15 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderColor: FIXED_COLORS.filmOutline,
+    borderColor: FIXED_COLORS.darkOutline,
     borderRadius: RADIUS.card,
-    backgroundColor: FIXED_COLORS.film,
+    backgroundColor: FIXED_COLORS.darkSurface,
     boxShadow: SHADOWS.floating,
   },
   passThrough: { pointerEvents: "none" },
   body: { flex: 1, paddingVertical: 12 },
   emphasis: { color: FIXED_COLORS.seal },
-  message: { color: FIXED_COLORS.textOnFilm },
+  message: { color: FIXED_COLORS.textOnDark },
   action: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,

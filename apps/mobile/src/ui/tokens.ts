@@ -12,14 +12,14 @@ export const FIXED_COLORS = {
   white: "#ffffff",
   scrim: "#00000080",
   seal: "#e9b949",
-  sealInk: "#6b4708",
+  textOnSeal: "#6b4708",
   sealBackground: "#f8e7b4",
   /** Film strips, toasts and the viewfinder. */
-  film: "#221c17",
-  filmControl: "#ffffff24",
-  filmOutline: "#6b6158",
-  filmAccent: "#f4ad66",
-  textOnFilm: "#f4efe7",
+  darkSurface: "#221c17",
+  darkControl: "#ffffff24",
+  darkOutline: "#6b6158",
+  accentOnDark: "#f4ad66",
+  textOnDark: "#f4efe7",
 };
 
 export const SHADOWS = { sticker: "0 2px 6px #221c1733", floating: "0 6px 20px #221c1738" };

@@ -17,7 +17,7 @@ export interface DaySummary {
 export interface AnniversarySighting extends SightingSummary {
   yearCount: number;
   /** True for the earliest sighting of its profile. */
-  isFirstMeeting: boolean;
+  isFirstSighting: boolean;
 }
 
 const MAX_ANNIVERSARY_COUNT = 100;
@@ -55,14 +55,14 @@ export function selectAnniversarySightings(
        FROM anniversary WHERE date > (SELECT min(takenAt) FROM sightings)),
      candidate AS MATERIALIZED (
        SELECT id, yearCount, hasPhoto, takenAt, id IS (SELECT id FROM sightings
-         WHERE profileId = sighting.profileId ORDER BY takenAt, id LIMIT 1) AS isFirstMeeting
+         WHERE profileId = sighting.profileId ORDER BY takenAt, id LIMIT 1) AS isFirstSighting
        FROM anniversary CROSS JOIN sightings sighting ON takenAt BETWEEN date AND date || 'T23:59:59'
        WHERE yearCount > 0
-       ORDER BY isFirstMeeting DESC, hasPhoto DESC, takenAt DESC LIMIT ${MAX_ANNIVERSARY_COUNT})
+       ORDER BY isFirstSighting DESC, hasPhoto DESC, takenAt DESC LIMIT ${MAX_ANNIVERSARY_COUNT})
      SELECT json_set(${SIGHTING_SUMMARY_JSON}, '$.yearCount', yearCount,
-       '$.isFirstMeeting', json(iif(isFirstMeeting, 'true', 'false'))) AS item
+       '$.isFirstSighting', json(iif(isFirstSighting, 'true', 'false'))) AS item
      FROM candidate CROSS JOIN sightings sighting ON sighting.id = candidate.id
-     ORDER BY isFirstMeeting DESC, candidate.hasPhoto DESC, candidate.takenAt DESC`,
+     ORDER BY isFirstSighting DESC, candidate.hasPhoto DESC, candidate.takenAt DESC`,
     [today],
   );
 }

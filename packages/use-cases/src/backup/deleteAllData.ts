@@ -44,7 +44,7 @@ async function purgeDeletedData(context: UseCaseContext): Promise<void> {
     await clearDirectory(context, "media/");
   } catch (error) {
     context.reportError(error);
-    throw new DomainError("erasureIncomplete", `purging deleted data failed: ${String(error)}`);
+    throw new DomainError("deletionIncomplete", `purging deleted data failed: ${String(error)}`);
   }
 }
 

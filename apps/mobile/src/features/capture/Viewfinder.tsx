@@ -150,7 +150,7 @@ const useStyles = createThemedStyles((palette) => ({
     aspectRatio: PREVIEW_ASPECT_RATIO,
     overflow: "hidden",
     borderRadius: RADIUS.hero,
-    backgroundColor: FIXED_COLORS.film,
+    backgroundColor: FIXED_COLORS.darkSurface,
   },
   flashButton: { position: "absolute", top: 12, right: 12, backgroundColor: FIXED_COLORS.scrim },
   busyScrim: { justifyContent: "center", backgroundColor: FIXED_COLORS.scrim },

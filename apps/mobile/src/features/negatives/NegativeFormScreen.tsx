@@ -108,7 +108,7 @@ function NegativeForm({
           icon={FilmStripIcon}
           weight="fill"
           size={28}
-          color={FIXED_COLORS.filmAccent}
+          color={FIXED_COLORS.accentOnDark}
           label={t("negatives.keep")}
           onPress={keepNegative}
           style={styles.keepButton}
@@ -159,8 +159,8 @@ const styles = StyleSheet.create({
     width: 54,
     height: 54,
     borderWidth: 1,
-    borderColor: FIXED_COLORS.filmControl,
-    backgroundColor: FIXED_COLORS.film,
+    borderColor: FIXED_COLORS.darkControl,
+    backgroundColor: FIXED_COLORS.darkSurface,
     boxShadow: SHADOWS.floating,
   },
 });

@@ -25,7 +25,7 @@ function Perforation(): ReactNode {
           x2="100%"
           y1="50%"
           y2="50%"
-          stroke={FIXED_COLORS.textOnFilm}
+          stroke={FIXED_COLORS.textOnDark}
           strokeWidth={6}
           strokeDasharray={[9, 11]}
         />
@@ -66,7 +66,7 @@ function NegativeCell({
       {selection.isActive && <CheckIndicator isChecked={isSelected} isRound isOverImage />}
       {hasDraft && (
         <View style={styles.draftBadge}>
-          <PencilSimpleIcon size={13} weight="fill" color={FIXED_COLORS.filmAccent} />
+          <PencilSimpleIcon size={13} weight="fill" color={FIXED_COLORS.accentOnDark} />
         </View>
       )}
     </PressTarget>
@@ -101,9 +101,9 @@ const styles = StyleSheet.create({
   row: {
     marginBottom: 8,
     borderWidth: 1,
-    borderColor: FIXED_COLORS.filmControl,
+    borderColor: FIXED_COLORS.darkControl,
     borderRadius: 8,
-    backgroundColor: FIXED_COLORS.film,
+    backgroundColor: FIXED_COLORS.darkSurface,
   },
   perforation: { marginHorizontal: 8 },
   cells: { flexDirection: "row", paddingHorizontal: 3 },
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   image: { aspectRatio: 1.15, borderRadius: CELL_RADIUS },
   selectionOutline: {
     borderWidth: 3,
-    borderColor: FIXED_COLORS.filmAccent,
+    borderColor: FIXED_COLORS.accentOnDark,
     borderRadius: CELL_RADIUS,
   },
   draftBadge: {
@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
     bottom: 6,
     padding: 5,
     borderRadius: RADIUS.round,
-    backgroundColor: FIXED_COLORS.film,
+    backgroundColor: FIXED_COLORS.darkSurface,
   },
 });

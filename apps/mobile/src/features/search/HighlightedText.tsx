@@ -36,5 +36,5 @@ export function HighlightedText({ texts, searchText, variant }: HighlightedTextP
 }
 
 const styles = StyleSheet.create({
-  match: { color: FIXED_COLORS.film, backgroundColor: FIXED_COLORS.sealBackground },
+  match: { color: FIXED_COLORS.darkSurface, backgroundColor: FIXED_COLORS.sealBackground },
 });

@@ -76,6 +76,6 @@ export function PhotoButton({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  viewer: { backgroundColor: FIXED_COLORS.film },
+  viewer: { backgroundColor: FIXED_COLORS.darkSurface },
   closeButton: { position: "absolute", left: 10, backgroundColor: FIXED_COLORS.scrim },
 });

@@ -22,7 +22,7 @@ export function SightingBadge({
   if (!unlock && !hasFilledSlot) return null;
   return (
     <View style={styles.badge}>
-      <SealCheckIcon size={13} weight="fill" color={FIXED_COLORS.sealInk} />
+      <SealCheckIcon size={13} weight="fill" color={FIXED_COLORS.textOnSeal} />
       <AppText variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
         {unlock ? formatName(unlock) : t("timeline.newSlot")}
       </AppText>
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     backgroundColor: FIXED_COLORS.sealBackground,
   },
-  label: { flexShrink: 1, color: FIXED_COLORS.sealInk },
+  label: { flexShrink: 1, color: FIXED_COLORS.textOnSeal },
 });

@@ -102,7 +102,7 @@ export function MaskCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, backgroundColor: FIXED_COLORS.film },
+  canvas: { flex: 1, backgroundColor: FIXED_COLORS.darkSurface },
   photoLayer: { position: "absolute", inset: PHOTO_MARGIN, pointerEvents: "none" },
   strokeLayer: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

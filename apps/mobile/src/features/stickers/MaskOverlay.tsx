@@ -20,7 +20,7 @@ export function MaskOverlay({
     <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
       <Path
         d={`M0 0H${width}V${height}H0Z${maskPath}`}
-        fill={FIXED_COLORS.film}
+        fill={FIXED_COLORS.darkSurface}
         fillOpacity={0.65}
         fillRule="evenodd"
       />

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import Svg, { G, Path } from "react-native-svg";
 import { FIXED_COLORS } from "../../ui/tokens";
 
-const STROKE_COLORS = { add: FIXED_COLORS.white, remove: FIXED_COLORS.filmAccent };
+const STROKE_COLORS = { add: FIXED_COLORS.white, remove: FIXED_COLORS.accentOnDark };
 
 /** The stroke under the finger. Its dark edge keeps it visible on a white subject. */
 export function StrokeOverlay({

@@ -24,7 +24,7 @@ export function AnniversaryCard(): ReactNode {
 
   const label = t("timeline.anniversary", { count: sighting.yearCount });
   const name = formatSightingTitle(sighting, formatter);
-  const profileKey = sighting.isFirstMeeting ? "timeline.firstMet" : "timeline.met";
+  const profileKey = sighting.isFirstSighting ? "timeline.firstMet" : "timeline.met";
   const value = sighting.profile ? t(profileKey, { name }) : name;
 
   const openSightings = (): void => {

@@ -69,8 +69,8 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: 4,
     paddingVertical: 1,
     borderBottomRightRadius: 8,
-    backgroundColor: FIXED_COLORS.film,
+    backgroundColor: FIXED_COLORS.darkSurface,
   },
-  textOverImage: { color: FIXED_COLORS.textOnFilm },
+  textOverImage: { color: FIXED_COLORS.textOnDark },
   todayOutline: { borderWidth: 2, borderColor: palette.accentText, borderRadius: RADIUS.control },
 }));

@@ -11,7 +11,7 @@ export const errors = {
   categoryRequired: "Choose a category first.",
   dateRequired: "This photo has no date. Set when it was taken.",
   duplicateOption: "That option is already on the list.",
-  erasureIncomplete:
+  deletionIncomplete:
     "Your records are erased, but some files couldn’t be removed. Erase again to finish.",
   fieldTypeLocked: "This field already holds values, so its type can’t change.",
   fileTooLarge: "That file is larger than {{limit}} MB.",

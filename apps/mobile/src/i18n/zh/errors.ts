@@ -11,7 +11,7 @@ export const errors: Translation<typeof en.errors> = {
   categoryRequired: "请先选一个分类。",
   dateRequired: "这张照片没有日期，请设定拍摄时间。",
   duplicateOption: "列表里已经有这个选项了。",
-  erasureIncomplete: "记录已清除，但还有文件没删掉。请再清除一次。",
+  deletionIncomplete: "记录已清除，但还有文件没删掉。请再清除一次。",
   fieldTypeLocked: "这个字段已有记录，不能再改类型。",
   fileTooLarge: "文件超过了 {{limit}} MB。",
   invalidNumber: "请输入数字，比如 3 或 2.5。",

@@ -11,7 +11,7 @@ import { useFormValues } from "./useFormValues";
 interface BilingualNameSheetProps {
   title: string;
   initialName: BilingualName;
-  /** Throws a `CodedError` for a well-formed name that cannot be saved. */
+  /** Throws a `DomainError` for a well-formed name that cannot be saved. */
   validateName?: (name: BilingualName) => unknown;
   onSubmit: (name: BilingualName) => Promise<void>;
   onClose: () => void;

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: FIXED_COLORS.sealBackground,
   },
-  unlockName: { flexShrink: 1, color: FIXED_COLORS.sealInk },
+  unlockName: { flexShrink: 1, color: FIXED_COLORS.textOnSeal },
 });

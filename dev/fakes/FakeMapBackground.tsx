@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
 import type { MapCamera, Size } from "./mapCamera";
 
-interface FakeMapGroundProps {
+interface FakeMapBackgroundProps {
   camera: MapCamera;
   size: Size;
   colorScheme: keyof typeof COLORS;
@@ -23,7 +23,11 @@ const AVENUES =
 const LANES =
   "M0 170 L190 162 M410 160 L600 170 M0 400 L600 400 M185 0 L205 300 L185 600 M300 285 V400 M510 0 V275 M510 400 V600";
 
-export function FakeMapGround({ camera, size, colorScheme }: FakeMapGroundProps): ReactNode {
+export function FakeMapBackground({
+  camera,
+  size,
+  colorScheme,
+}: FakeMapBackgroundProps): ReactNode {
   const colors = COLORS[colorScheme];
   // A small view takes a smaller tile, so that it still shows streets.
   const targetTilePoints = size.width + TILE_SIZE / 3;
