@@ -6,6 +6,11 @@ export interface SqlCondition {
   parameters: SqlValue[];
 }
 
+/** Converts the 0 or 1 of `conditionSql` to a JSON boolean. */
+export function buildBooleanJson(conditionSql: string): string {
+  return `json(iif(${conditionSql}, 'true', 'false'))`;
+}
+
 /** A `PhotoPreview` as JSON, from a table aliased `photo`. */
 export const PHOTO_PREVIEW_JSON = `json_object('id', photo.id, 'sightingId', photo.sightingId,
   'thumbnailUri', photo.thumbnailUri, 'stickerUri', photo.stickerUri)`;

@@ -37,6 +37,13 @@ export function decodeImage(skia: SkiaApi, source: EncodedImage): SkImage {
   return image;
 }
 
+export function readImageSize(skia: SkiaApi, source: EncodedImage): SkSize {
+  return runWithResources((trackResource) => {
+    const image = trackResource(decodeImage(skia, source));
+    return { width: image.width(), height: image.height() };
+  });
+}
+
 /** Runs `draw` on a transparent raster surface. The caller disposes the image. */
 export function renderImage(
   skia: SkiaApi,

@@ -1,5 +1,6 @@
-import type { LocalDateTime } from "@oftmet/domain";
+import type { LocalDateTime, ProfileChoice } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
+import { buildBooleanJson } from "../sqlFragments";
 
 /** What a list cell shows of a negative. */
 export interface NegativeSummary {
@@ -9,7 +10,13 @@ export interface NegativeSummary {
   takenAt: LocalDateTime | null;
   /** True when the draft has a category or a note. */
   hasDraft: boolean;
+  /** The draft's category. */
+  categoryId: string | null;
+  /** The draft's profile. */
+  profile: ProfileChoice;
 }
+
+const HAS_DRAFT_SQL = "draft ->> '$.categoryId' IS NOT NULL OR draft ->> '$.note' != ''";
 
 /** Newest first, with undated negatives last. */
 export function selectNegativeSummaries(executor: SqlExecutor): Promise<NegativeSummary[]> {
@@ -17,8 +24,8 @@ export function selectNegativeSummaries(executor: SqlExecutor): Promise<Negative
     executor,
     `SELECT json_object('id', id, 'thumbnailUri', thumbnailUri,
        'takenAt', nullif(effectiveTakenAt, ''),
-       'hasDraft', json(iif(draft ->> 'categoryId' IS NOT NULL OR draft ->> 'note' != '',
-         'true', 'false'))) AS item
+       'categoryId', draft ->> '$.categoryId', 'profile', draft -> '$.profile',
+       'hasDraft', ${buildBooleanJson(HAS_DRAFT_SQL)}) AS item
      FROM negatives ORDER BY effectiveTakenAt DESC, id DESC`,
   );
 }

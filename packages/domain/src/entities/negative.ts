@@ -1,9 +1,9 @@
 import * as z from "zod";
 import { sightingDraftSchema } from "../draft";
-import { latitudeSchema, longitudeSchema } from "../geometry";
+import { type Coordinates, latitudeSchema, longitudeSchema, parseCoordinates } from "../geometry";
 import { localDateTimeSchema, timestampSchema, utcOffsetSchema } from "../time";
 import { idSchema } from "./id";
-import { placeLookupSchema } from "./place";
+import { type PlaceLookup, placeLookupSchema } from "./place";
 
 /** Each `…Uri` is a path relative to the document directory. */
 export const negativeSchema = z.object({
@@ -24,3 +24,11 @@ export const negativeSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Negative = z.infer<typeof negativeSchema>;
+
+/** Returns what `{ kind: "original" }` refers to in the draft of `negative`. */
+export function getNegativeOrigin(negative: Negative): {
+  coordinates: Coordinates | null;
+  placeLookup: PlaceLookup | null;
+} {
+  return { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+}

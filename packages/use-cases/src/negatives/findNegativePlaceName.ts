@@ -1,11 +1,11 @@
 import { negativeRepository, type SqlExecutor } from "@oftmet/database";
-import { type Negative, parseCoordinates } from "@oftmet/domain";
+import { getNegativeOrigin, type Negative } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
 import { planPlace } from "../places/resolvePlace";
 
 async function getPlaceName(executor: SqlExecutor, negative: Negative): Promise<string> {
   const { point, placeName } = negative.draft.location;
-  const origin = { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+  const origin = getNegativeOrigin(negative);
   const plan = await planPlace(executor, point, origin);
   return plan ? (placeName ?? plan.place.name) : "";
 }

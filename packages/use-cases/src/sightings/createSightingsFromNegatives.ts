@@ -10,9 +10,9 @@ import {
   CUTOUT_PRIORITY,
   DomainError,
   type FieldDef,
+  getNegativeOrigin,
   type LocalDateTime,
   type Negative,
-  parseCoordinates,
   parseText,
   type Photo,
   type Sighting,
@@ -93,7 +93,7 @@ export function createSightingsFromNegatives(
       const takenAt = draft.takenAt ?? negative.takenAt ?? fallbackTakenAt;
       if (!takenAt)
         throw new DomainError("dateRequired", `negativeId "${negative.id}" has no takenAt`);
-      const origin = { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+      const origin = getNegativeOrigin(negative);
       const isPlaceUserSet = draft.location.point.kind !== "original";
 
       await sightingRepository.insert(executor, {
