@@ -1,7 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { openCategoryEditor, openCategoryList } from "../support/categoryEditor";
+import {
+  closeCategoryEditor,
+  openCategoryEditor,
+  openCategoryList,
+} from "../support/categoryEditor";
 import { pressButton, pressByRole, renderApp, typeText } from "../support/renderApp";
-import { addProfile, createTestJournal } from "../support/testJournal";
+import { addProfile, addSighting, createTestJournal } from "../support/testJournal";
 
 describe("a new category", () => {
   beforeEach(async () => {
@@ -156,4 +160,19 @@ it("shows a moved category in its new position on Collection", async () => {
 
   const [firstTile] = screen.getAllByRole("button", { name: /, 0 encounters$/ });
   expect(firstTile).toHaveAccessibleName("Bird, 0 encounters");
+});
+
+it("lists the sightings of a box category as unassigned after a switch to bond mode", async () => {
+  const journal = await createTestJournal();
+  await addSighting(journal, { categoryId: "bird" });
+  await renderApp(journal);
+  await openCategoryEditor("Bird");
+
+  await pressByRole("radio", "Bond cards");
+  await pressButton("Switch");
+
+  await closeCategoryEditor();
+  await pressByRole("tab", "Collection");
+  await pressButton(/^Bird/);
+  expect(screen.getByRole("button", { name: /^Not assigned yet/ })).toBeOnTheScreen();
 });

@@ -52,3 +52,28 @@ it("offers the library but no shutter when the camera is denied", async () => {
   expect(screen.getByRole("button", { name: "Choose from library" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
 });
+
+it("keeps the name of a new profile when the category changes", async () => {
+  await renderApp();
+  await takePhoto();
+  await pressByRole("radio", "Cat");
+  await pressByRole("radio", "New");
+  await typeText("Name", "Rex");
+
+  await pressByRole("radio", "Dog");
+  await pressButton("Save");
+
+  expect(screen.getByRole("heading", { name: "Rex" })).toBeOnTheScreen();
+});
+
+it("creates no profile after a change to a box category", async () => {
+  await renderApp();
+  await takePhoto();
+  await pressByRole("radio", "Cat");
+  await pressByRole("radio", "New");
+
+  await pressByRole("radio", "Bird");
+  await pressButton("Save");
+
+  expect(screen.getByRole("heading", { name: "Bird" })).toBeOnTheScreen();
+});

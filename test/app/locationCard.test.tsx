@@ -1,8 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { getRegionAround } from "@oftmet/domain";
+import { fireEvent, screen } from "@testing-library/react-native";
 import type { FakeSettings } from "../../dev/fakes/fakeEnvironment";
+import { FakeMapView } from "../../dev/fakes/FakeMapView";
 import { dragGesture } from "../support/dragGesture";
 import {
   advanceTime,
+  flushUpdates,
   pressButton,
   pressByRole,
   renderApp,
@@ -101,6 +104,28 @@ describe("in the editor", () => {
     await dragGesture("map-drag", 200);
     await pressButton("Use this point");
     expect(await saveAndListPinLabels()).toEqual(["Porch, 1 encounter"]);
+  });
+
+  it("keeps the name of the place that the only sighting of another place joins", async () => {
+    const journal = await createTestJournal({ cutout: "reject" });
+    const otherPoint = { ...DEVICE_POSITION, lat: DEVICE_POSITION.lat + 0.002 };
+    await addSightingAt(journal, otherPoint, { profileName: "Smoke" });
+    await addSightingAt(journal, DEVICE_POSITION, { profileName: "Ginger", placeName: "Porch" });
+    await openGingerEditor(journal);
+    await pressButton("Adjust point");
+    const region = getRegionAround(otherPoint, 150);
+    fireEvent(screen.UNSAFE_getAllByType(FakeMapView).at(-1)!, "regionChange", region);
+    await flushUpdates();
+    await pressButton("Use this point");
+    expect(await saveAndListPinLabels()).toEqual([expect.stringMatching(/ Road, 2 encounters$/)]);
+  });
+
+  it("asks for a confirmation before it discards a typed place name", async () => {
+    await editGingerOnPorch();
+    await pressButton("Rename place");
+    await typeText("Place name", "Red porch");
+    await pressButton("Close");
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 
   it("removes the place", async () => {

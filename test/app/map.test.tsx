@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import type { FakeSettings } from "../../dev/fakes/fakeEnvironment";
+import { closeCategoryEditor, openCategoryEditor } from "../support/categoryEditor";
 import { createPlacesJournal } from "../support/createPlacesJournal";
 import { dragGesture } from "../support/dragGesture";
 import {
@@ -9,9 +10,10 @@ import {
   pressByRole,
   renderApp,
   setAppState,
+  typeText,
 } from "../support/renderApp";
 import { createTestJournal } from "../support/testJournal";
-import { addSightingAt, getPointNorth, DEVICE_POSITION } from "../support/testPlaces";
+import { addSightingAt, DEVICE_POSITION, getPointNorth } from "../support/testPlaces";
 
 /** Ginger was at the bakery and then on the porch, where a bird landed today. */
 async function openMap(settings?: Partial<FakeSettings>) {
@@ -59,6 +61,22 @@ describe("pins and the pager", () => {
     expect(screen.queryByTestId("map-trail")).toBeNull();
     await pressButton("Older encounter");
     expect(screen.getByTestId("map-trail")).toBeOnTheScreen();
+  });
+
+  it("shows a milestone that was added while the pager was open", async () => {
+    await openMap();
+    await pressButton("Porch, 2 encounters");
+    await pressButton("Older encounter");
+
+    await openCategoryEditor("Cat");
+    await pressButton("Add a milestone");
+    await typeText("English name", "Twice");
+    await typeText("Meetings needed", "2");
+    await pressButton("Save");
+    await closeCategoryEditor();
+    await pressByRole("tab", "Map");
+
+    expect(screen.getByText("Twice")).toBeOnTheScreen();
   });
 
   it("zooms into a group on a press", async () => {
@@ -152,6 +170,15 @@ describe("the place list", () => {
     await pressButton("Place list");
     await pressButton("Porch, Xuhui District · 2 encounters");
     expect(screen.getByText("1 of 2")).toBeOnTheScreen();
+  });
+
+  it("omits the dates while a category filter is set", async () => {
+    await openMap();
+    await pressButton("Place list");
+    expect(screen.getByText("Today, 08:00")).toBeOnTheScreen();
+    await pressButton("All categories");
+    await pressByRole("radio", "Bird");
+    expect(screen.getByRole("button", { name: /^Porch/ })).not.toHaveTextContent(/Today/);
   });
 
   it("replaces an unavailable map", async () => {

@@ -178,6 +178,27 @@ describe("Quick develop", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/New in your box.*Owl/);
   });
 
+  it.each([
+    ["category", "dog"],
+    ["profile", "cat"],
+  ])("warns before it replaces the %s of a draft", async (_description, categoryId) => {
+    const journal = await createTestJournal();
+    await addNegative(journal, { dateTime: EXIF_TIMES[1] });
+    await journal.useCases.updateNegativeDraft({
+      negativeId: await addNegative(journal, { dateTime: EXIF_TIMES[0] }),
+      draft: { ...EMPTY_DRAFT, categoryId, profile: { kind: "new", name: "Rex" } },
+    });
+    await renderApp(journal);
+    await openNegativeList();
+    await pressButton("Select all, Today");
+    await pressButton("Quick develop 2");
+
+    await pressByRole("radio", "Cat");
+    await pressByRole("radio", "New");
+
+    expect(screen.getByText("1 of these is already filled in for someone else.")).toBeOnTheScreen();
+  });
+
   it("requires one date for the undated negatives", async () => {
     await openListWith([undefined, undefined]);
     await pressButton("Select all, No date");

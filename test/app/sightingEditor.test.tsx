@@ -1,6 +1,7 @@
 import { readPhotoMetadata, writePhotoMetadata } from "@oftmet/exif";
 import { screen } from "@testing-library/react-native";
 import { ZoomableView } from "../../apps/mobile/src/ui/ZoomableView";
+import { interceptSteps } from "../support/faultInjection";
 import { pressButton, pressByRole, renderApp, selectOption, typeText } from "../support/renderApp";
 import { createJpeg } from "../support/testImages";
 import { addSighting, createTestJournal, type TestJournal } from "../support/testJournal";
@@ -90,6 +91,23 @@ describe("detail screen", () => {
     await pressByRole("radio", "Ginger");
 
     expect(screen.getByText("Level 2 · 2 meetings")).toBeOnTheScreen();
+  });
+
+  it("keeps the name of a new profile when its assignment fails", async () => {
+    await addSighting(journal);
+    const { environment } = journal;
+    environment.ports = interceptSteps(environment.ports, (stepName) => {
+      if (stepName.includes("INSERT INTO profiles")) throw new Error("injected write failure");
+    });
+    await openSighting("Cat");
+    await pressButton("Not assigned yet");
+    await pressButton("New profile");
+    await typeText("Name", "Tom");
+
+    await pressButton("Done");
+
+    expect(environment.reportedErrors.splice(0)).toHaveLength(1);
+    expect(screen.getByDisplayValue("Tom")).toBeOnTheScreen();
   });
 });
 

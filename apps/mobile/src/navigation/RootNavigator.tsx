@@ -50,7 +50,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Acknowledgements" component={AcknowledgementsScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="BoxCompletion" component={BoxCompletionScreen} />
+      <Stack.Screen
+        name="BoxCompletion"
+        component={BoxCompletionScreen}
+        getId={({ params }) => params.categoryId}
+      />
       <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
       <Stack.Screen name="CategoryList" component={CategoryListScreen} />
@@ -60,7 +64,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="NegativeForm" component={NegativeFormScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="NegativeList" component={NegativeListScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
+      <Stack.Screen
+        name="ProfileDetail"
+        component={ProfileDetailScreen}
+        getId={({ params }) => params.profileId}
+      />
       <Stack.Screen name="ProfileList" component={ProfileListScreen} />
       <Stack.Screen name="ProfileMerge" component={ProfileMergeScreen} />
       <Stack.Screen name="ProfileSettings" component={ProfileSettingsScreen} />

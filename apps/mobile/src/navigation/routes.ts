@@ -47,7 +47,12 @@ export type StackParamList = {
   Share: { sightingId: string };
   SightingDetail: { sightingId: string };
   SightingEditor: { sightingId: string };
-  SightingList: { title: string; subtitle?: string; filter: SightingFilter };
+  /** `slot` adds the first date and the sighting count of that box slot. */
+  SightingList: {
+    title: string;
+    slot?: { categoryId: string; optionId: string };
+    filter: SightingFilter;
+  };
   Sticker: { sightingId: string };
   ThemeEditor: undefined;
 };

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useValidator } from "../i18n/useValidator";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
-import { BottomSheet } from "./BottomSheet";
+import { FormSheet } from "./FormSheet";
 import { LabeledInput } from "./LabeledInput";
 
 interface NameSheetProps {
@@ -31,8 +31,9 @@ export function NameSheet({
   const [name, setName] = useState(initialName);
 
   return (
-    <BottomSheet
+    <FormSheet
       title={title}
+      isDirty={name !== initialName}
       onClose={onClose}
       footer={
         <ActionButton
@@ -54,6 +55,6 @@ export function NameSheet({
         onChangeText={setName}
         errorMessage={getErrorMessage(() => parseOptionalName(name))}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

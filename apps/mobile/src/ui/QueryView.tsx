@@ -23,8 +23,10 @@ export function QueryView<Data>({
   const { formatError } = useFormatter();
   // A screen that deleted its own row keeps its content during the closing transition.
   const isFocused = useIsFocused();
+  const isDeleted = error?.code === "notFound" && isFocused;
 
-  if (data !== undefined && !(error && isFocused)) return children(data);
+  // Loaded content stays mounted after a failed refetch, because it can hold unsaved input.
+  if (data !== undefined && !isDeleted) return children(data);
 
   return (
     <ScreenScrollView>

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useValidator } from "../../i18n/useValidator";
 import { ActionButton } from "../../ui/ActionButton";
+import { FormSheet } from "../../ui/FormSheet";
 import { useUpdateCategoryMutation } from "./categoryEndpoints";
 import { CategoryIconGrid } from "./CategoryIconGrid";
 import { CategoryPreviewTile } from "./CategoryPreviewTile";
 import { BilingualNameInputs } from "./form/BilingualNameInputs";
-import { FormSheet } from "./form/FormSheet";
 import { useFormValues } from "./form/useFormValues";
 
 interface CategoryAppearanceSheetProps {

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../i18n/useFormatter";
 import { useStackNavigation } from "../../navigation/routes";
+import { DeletionRow } from "../../ui/DeletionRow";
 import { useListCategoryOverviewsQuery } from "../collection/collectionEndpoints";
 import { useDeleteCategoryMutation } from "./categoryEndpoints";
-import { DeletionRow } from "./form/DeletionRow";
 
 /** Renders nothing until the sighting count for the confirmation has loaded. */
 export function CategoryDeletionRow({ category }: { category: Category }): ReactNode {

@@ -8,6 +8,7 @@ import { type StackScreenProps, useStackNavigation } from "../../navigation/rout
 import { ActionButton } from "../../ui/ActionButton";
 import { RowGroup } from "../../ui/Card";
 import { EmptyListView } from "../../ui/EmptyListView";
+import { HintText } from "../../ui/HintText";
 import { ListRow } from "../../ui/ListRow";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
@@ -19,7 +20,6 @@ import { useListCategoryOverviewsQuery } from "../collection/collectionEndpoints
 import { getCategoryAppearance } from "./categoryAppearance";
 import { useMoveCategoryMutation } from "./categoryEndpoints";
 import { EditorSection } from "./form/EditorSection";
-import { HintText } from "./form/HintText";
 import { ReorderButton } from "./reorder/ReorderButton";
 
 function CategoryRow({ overview }: { overview: CategoryOverview }): ReactNode {

@@ -4,8 +4,8 @@ import { SquaresFourIcon } from "phosphor-react-native/src/icons/SquaresFour";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { HintText } from "../../ui/HintText";
 import { SegmentedControl } from "../../ui/SegmentedControl";
-import { HintText } from "./form/HintText";
 
 interface CategoryModeControlProps {
   mode: Category["mode"];

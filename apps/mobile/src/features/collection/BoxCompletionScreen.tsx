@@ -27,7 +27,7 @@ function isSlot(item: BoxSlot | SightingSummary): item is BoxSlot {
 /** The slots, followed by the sightings that fill none. */
 function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatOption } = useFormatter();
+  const { formatOption } = useFormatter();
   const navigation = useStackNavigation();
   const { category, slots } = completion;
   const fieldId = completion.setFieldId ?? "";
@@ -44,10 +44,7 @@ function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
     } else {
       navigation.navigate("SightingList", {
         title: formatOption(slot),
-        subtitle: t("common.detailPair", {
-          first: t("collection.firstSeen", { date: formatDate(slot.firstSeenAt) }),
-          second: t("common.sightingCount", { count: slot.sightingCount }),
-        }),
+        slot: { categoryId: category.id, optionId: slot.optionId },
         filter: { option: { fieldId, id: slot.optionId } },
       });
     }

@@ -1,10 +1,13 @@
 import type { CategoryOverview } from "@oftmet/use-cases";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { PawPrintIcon } from "phosphor-react-native/src/icons/PawPrint";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { TabScreenProps } from "../../navigation/routes";
+import { type TabScreenProps, useStackNavigation } from "../../navigation/routes";
+import { ActionButton } from "../../ui/ActionButton";
+import { EmptyListView } from "../../ui/EmptyListView";
 import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
@@ -15,6 +18,25 @@ import { AnniversaryCard } from "../timeline/AnniversaryCard";
 import { CategoryTile } from "./CategoryTile";
 import { useListCategoryOverviewsQuery } from "./collectionEndpoints";
 import { FirstCaptureCard } from "./FirstCaptureCard";
+
+function NoCategoriesView(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyListView
+        icon={PawPrintIcon}
+        title={t("categories.emptyTitle")}
+        message={t("categories.listHint")}
+      >
+        <ActionButton
+          label={t("categories.create")}
+          onPress={() => navigation.navigate("CategoryEditor", {})}
+        />
+      </EmptyListView>
+    </ScreenScrollView>
+  );
+}
 
 function CategoryGrid({ overviews }: { overviews: CategoryOverview[] }): ReactNode {
   const isJournalEmpty = overviews.every(({ sightingCount }) => sightingCount === 0);
@@ -53,7 +75,11 @@ export function CollectionScreen({ navigation }: TabScreenProps<"Collection">): 
         </>
       }
     >
-      <QueryView query={query}>{(overviews) => <CategoryGrid overviews={overviews} />}</QueryView>
+      <QueryView query={query}>
+        {(overviews) =>
+          overviews.length === 0 ? <NoCategoriesView /> : <CategoryGrid overviews={overviews} />
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -27,7 +27,13 @@ interface PlaceListProps {
   onClearFilters: (() => void) | null;
 }
 
-function PlaceRow({ place, onPress }: { place: PlaceSummary; onPress: () => void }): ReactNode {
+interface PlaceRowProps {
+  place: PlaceSummary;
+  showsDate: boolean;
+  onPress: () => void;
+}
+
+function PlaceRow({ place, showsDate, onPress }: PlaceRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatter();
@@ -47,9 +53,11 @@ function PlaceRow({ place, onPress }: { place: PlaceSummary; onPress: () => void
         <AppText variant="caption" color="secondaryText">
           {detail}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {formatRelativeDateTime(place.lastTakenAt)}
-        </AppText>
+        {showsDate && (
+          <AppText variant="caption" color="secondaryText">
+            {formatRelativeDateTime(place.lastTakenAt)}
+          </AppText>
+        )}
       </View>
     </PressTarget>
   );
@@ -82,6 +90,8 @@ export function PlaceList({
   const styles = useStyles();
   const query = useListPlacesInfiniteQuery(filter);
   const [pagerHeight, setPagerHeight] = useState(0);
+  // Places are sorted by their newest sighting of any subject, so filtered dates would be unordered.
+  const showsDates = !filter.categoryId && !filter.profileId;
   return (
     <View style={styles.list}>
       <QueryView query={query}>
@@ -90,7 +100,9 @@ export function PlaceList({
             {...getPagingProps(query)}
             data={getPagedItems(data)}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <PlaceRow place={item} onPress={() => onSelectPlace(item)} />}
+            renderItem={({ item }) => (
+              <PlaceRow place={item} showsDate={showsDates} onPress={() => onSelectPlace(item)} />
+            )}
             ListHeaderComponent={<View style={styles.filterBar}>{filterBar}</View>}
             ListFooterComponent={<View style={{ height: pagerHeight }} />}
             ListEmptyComponent={<EmptyPlaceList onClearFilters={onClearFilters} />}

@@ -36,7 +36,10 @@ export const {
     }),
     getPlaceSightings: build.query<PlaceSightings | null, PlaceSightingsRequest>({
       queryFn: createQueryFn(({ useCases }, request) => useCases.getPlaceSightings(request)),
-      providesTags: [...PLACE_SUMMARY_TAGS, ...getTableTags("field_defs", "field_options")],
+      providesTags: [
+        ...PLACE_SUMMARY_TAGS,
+        ...getTableTags("field_defs", "field_options", "milestone_unlocks"),
+      ],
     }),
     listTrailPoints: build.query<Coordinates[], TrailFilter>({
       queryFn: createQueryFn(({ useCases }, filter) => useCases.listTrailPoints(filter)),

@@ -1,5 +1,6 @@
 import type { SightingDraft } from "@oftmet/domain";
 import type { NegativeSummary, SightingCreationResult } from "@oftmet/use-cases";
+import { isEqual } from "es-toolkit";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,8 +12,8 @@ import { AppText } from "../../ui/AppText";
 import { BottomSheet } from "../../ui/BottomSheet";
 import { RowGroup } from "../../ui/Card";
 import { useToast } from "../../ui/useToast";
-import { CategoryChips } from "../categories/CategoryChips";
 import { ProfilePicker } from "../profiles/ProfilePicker";
+import { CategoryInput } from "../sightings/form/CategoryInput";
 import { DateTimeRow } from "../sightings/form/DateTimeRow";
 import { FieldRow } from "../sightings/form/FieldRow";
 import { useDraftValidation } from "../sightings/form/useDraftValidation";
@@ -26,6 +27,15 @@ interface BatchSaveSheetProps {
   onChange: (changes: Partial<SightingDraft>) => void;
   onSaved: () => void;
   onClose: () => void;
+}
+
+/** True when `draft` replaces a category or a profile that the negative's own draft has. */
+function isOverriddenBy({ categoryId, profile }: NegativeSummary, draft: SightingDraft): boolean {
+  if (categoryId === null || draft.categoryId === null) return false;
+  if (categoryId !== draft.categoryId) return true;
+  return (
+    profile.kind !== "none" && draft.profile.kind !== "none" && !isEqual(profile, draft.profile)
+  );
 }
 
 /** Saves all `negatives` with one category, and one profile or set option. */
@@ -51,9 +61,11 @@ export function BatchSaveSheet({
   });
   const isBoxMode = definition?.category.mode === "box";
   const setField = isBoxMode ? definition.fields.find((field) => field.isSetField) : undefined;
+  const overriddenCount = negatives.filter((negative) => isOverriddenBy(negative, draft)).length;
 
-  function selectCategory(categoryId: string | null): void {
-    if (categoryId !== draft.categoryId) onChange({ categoryId, profile: { kind: "none" } });
+  function openCategoryEditor(): void {
+    onClose();
+    navigation.navigate("CategoryEditor", {});
   }
 
   function showSuccess({ achievements }: SightingCreationResult): void {
@@ -92,18 +104,25 @@ export function BatchSaveSheet({
       title={t("negatives.batchSave")}
       onClose={onClose}
       footer={
-        <ActionButton
-          icon={LightningIcon}
-          label={isLoading ? t("negatives.batchSaving") : t("negatives.batchConfirm", { count })}
-          blockedReason={blockedReason}
-          onPress={saveBatch}
-        />
+        <>
+          {overriddenCount > 0 && (
+            <AppText aria-live="polite" variant="caption" color="dangerText" isCentered>
+              {t("negatives.batchOverride", { count: overriddenCount })}
+            </AppText>
+          )}
+          <ActionButton
+            icon={LightningIcon}
+            label={isLoading ? t("negatives.batchSaving") : t("negatives.batchConfirm", { count })}
+            blockedReason={blockedReason}
+            onPress={saveBatch}
+          />
+        </>
       }
     >
       <AppText variant="detail" color="secondaryText">
         {t("negatives.batchMessage")}
       </AppText>
-      <CategoryChips selectedId={draft.categoryId} onSelect={selectCategory} />
+      <CategoryInput draft={draft} onChange={onChange} onCreateCategory={openCategoryEditor} />
       {definition?.category.mode === "bond" && (
         <ProfilePicker
           category={definition.category}

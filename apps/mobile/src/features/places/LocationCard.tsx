@@ -39,15 +39,15 @@ export function LocationCard({ source, value, onChange }: LocationCardProps): Re
     closeSheet();
   }
 
-  function movePoint(
-    { coordinates, nearbyPlaceId }: PickedPoint,
-    movedPlaceId: string | null,
-  ): void {
+  function joinsOtherPlace({ nearbyPlaceId }: PickedPoint): boolean {
+    return nearbyPlaceId !== null && nearbyPlaceId !== place?.id;
+  }
+
+  function movePoint(pickedPoint: PickedPoint, movedPlaceId: string | null): void {
     // A name typed for this place must not rename another place that the point joins.
-    const joinsOtherPlace = nearbyPlaceId !== null && nearbyPlaceId !== place?.id;
     updateLocation(
-      { kind: "coordinates", coordinates, movedPlaceId },
-      joinsOtherPlace ? null : value.placeName,
+      { kind: "coordinates", coordinates: pickedPoint.coordinates, movedPlaceId },
+      joinsOtherPlace(pickedPoint) ? null : value.placeName,
     );
   }
 
@@ -56,9 +56,10 @@ export function LocationCard({ source, value, onChange }: LocationCardProps): Re
       setSheet({ kind: "moveScope", pickedPoint });
       return;
     }
-    // The only sighting of a place takes the place along.
+    // The only sighting of a place moves the place, unless that would rename another one.
     const ownPlaceId = source.kind === "sighting" ? source.sighting.placeId : null;
-    movePoint(pickedPoint, place?.id === ownPlaceId ? ownPlaceId : null);
+    const movesPlace = place?.id === ownPlaceId && !joinsOtherPlace(pickedPoint);
+    movePoint(pickedPoint, movesPlace ? ownPlaceId : null);
   }
 
   return (

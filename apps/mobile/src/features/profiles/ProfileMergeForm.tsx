@@ -52,7 +52,7 @@ export function ProfileMergeForm({
       profileIds: [source.id, targetId],
       includesSightings: false,
     });
-    navigation.navigate("ProfileDetail", { profileId: targetId });
+    navigation.navigate("ProfileDetail", { profileId: targetId }, { pop: true });
   }
 
   return (

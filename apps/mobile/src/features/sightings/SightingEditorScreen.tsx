@@ -52,7 +52,8 @@ function SightingEditor({ detail }: { detail: SightingDetail }): ReactNode {
 
   function updateDraft(update: Partial<SightingDraft>): void {
     // Returning to the stored category restores the profile that the category change cleared.
-    const restoresProfile = update.categoryId === sighting.categoryId;
+    const restoresProfile =
+      update.categoryId === sighting.categoryId && update.profile?.kind === "none";
     setChanges({ ...changes, ...update, ...(restoresProfile && { profile: storedDraft.profile }) });
   }
 

@@ -1,20 +1,19 @@
 import { WindIcon } from "phosphor-react-native/src/icons/Wind";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import type { StackScreenProps } from "../../navigation/routes";
 import { getPagedItems, getPagingProps } from "../../store/paging";
-import { AppText } from "../../ui/AppText";
 import { EmptyListView } from "../../ui/EmptyListView";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
+import { BoxSlotSummary } from "../collection/BoxSlotSummary";
 import { useListSightingsInfiniteQuery } from "./sightingEndpoints";
 import { SightingRow } from "./SightingRow";
 
 export function SightingListScreen({ route }: StackScreenProps<"SightingList">): ReactNode {
   const { t } = useTranslation();
-  const { title, subtitle, filter } = route.params;
+  const { title, slot, filter } = route.params;
   const query = useListSightingsInfiniteQuery(filter);
   return (
     <Screen title={title}>
@@ -25,13 +24,7 @@ export function SightingListScreen({ route }: StackScreenProps<"SightingList">):
             data={getPagedItems(data)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SightingRow sighting={item} />}
-            ListHeaderComponent={
-              subtitle ? (
-                <AppText variant="detail" color="secondaryText" style={styles.subtitle}>
-                  {subtitle}
-                </AppText>
-              ) : null
-            }
+            ListHeaderComponent={slot && <BoxSlotSummary {...slot} />}
             ListEmptyComponent={
               <EmptyListView
                 icon={WindIcon}
@@ -45,5 +38,3 @@ export function SightingListScreen({ route }: StackScreenProps<"SightingList">):
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ subtitle: { marginBottom: 8 } });

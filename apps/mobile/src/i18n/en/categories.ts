@@ -24,10 +24,6 @@ export const categories = {
     nameZh: "Chinese name",
     namePlaceholder: "Either is enough",
     optional: "Optional",
-    discardTitle: "Discard your changes?",
-    discardMessage: "What you entered hasn’t been saved.",
-    discard: "Discard",
-    deleting: "Deleting…",
   },
   modes: {
     bond: {

@@ -58,6 +58,8 @@ export const negatives = {
   batchDate_other: "Date for {{count, number}} undated photos",
   batchDateRequired_one: "{{count, number}} photo has no date. Set when it was taken.",
   batchDateRequired_other: "{{count, number}} photos have no date. Set when they were taken.",
+  batchOverride_one: "{{count, number}} of these is already filled in for someone else.",
+  batchOverride_other: "{{count, number}} of these are already filled in for someone else.",
   batchConfirm_one: "Develop {{count, number}} negative",
   batchConfirm_other: "Develop {{count, number}} negatives",
   batchSaving: "Developing…",

@@ -22,10 +22,6 @@ export const categories: Translation<typeof en.categories> = {
     nameZh: "中文名",
     namePlaceholder: "填一种就行",
     optional: "选填",
-    discardTitle: "放弃修改？",
-    discardMessage: "刚才填写的内容还没有保存。",
-    discard: "放弃",
-    deleting: "正在删除…",
   },
   modes: {
     bond: {

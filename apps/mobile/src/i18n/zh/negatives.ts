@@ -47,6 +47,7 @@ export const negatives: Translation<typeof en.negatives> = {
   batchMessage: "每张底片都会保留各自的时间、地点和笔记。",
   batchDate_other: "为 {{count, number}} 张无日期的照片设定时间",
   batchDateRequired_other: "有 {{count, number}} 张照片没有日期，请设定拍摄时间。",
+  batchOverride_other: "其中 {{count, number}} 张已经选过别的分类或朋友。",
   batchConfirm_other: "冲洗 {{count, number}} 张底片",
   batchSaving: "正在冲洗…",
   batchSaved_other: "已记下 {{count, number}} 次相遇",

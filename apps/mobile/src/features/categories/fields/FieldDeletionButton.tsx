@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { useStackNavigation } from "../../../navigation/routes";
 import { BlockableIconButton } from "../../../ui/BlockableIconButton";
-import { DeletionSheet } from "../form/DeletionSheet";
+import { DeletionSheet } from "../../../ui/DeletionSheet";
 import { useDeleteFieldMutation } from "./fieldEndpoints";
 
 export function FieldDeletionButton({ definition }: { definition: FieldDefinition }): ReactNode {

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useValidator } from "../../../i18n/useValidator";
 import { ActionButton } from "../../../ui/ActionButton";
+import { FormSheet } from "../../../ui/FormSheet";
 import { InputError } from "../../../ui/InputError";
 import { BilingualNameInputs } from "./BilingualNameInputs";
-import { FormSheet } from "./FormSheet";
 import { useFormValues } from "./useFormValues";
 
 interface BilingualNameSheetProps {

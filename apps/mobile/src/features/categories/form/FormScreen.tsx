@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import type { useCloseGuard } from "../../../navigation/useCloseGuard";
+import { DiscardSheet } from "../../../ui/DiscardSheet";
 import { Screen } from "../../../ui/Screen";
 import { ScreenFooter } from "../../../ui/ScreenFooter";
 import { ScreenScrollView } from "../../../ui/ScreenScrollView";
-import { DiscardSheet } from "./DiscardSheet";
 
 interface FormScreenProps {
   title: string;

@@ -3,13 +3,13 @@ import type { CategoryDefinition } from "@oftmet/use-cases";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
+import { AdditionRow } from "../../../ui/AdditionRow";
 import { RowGroup } from "../../../ui/Card";
+import { HintText } from "../../../ui/HintText";
 import { ListRow } from "../../../ui/ListRow";
 import { Seal } from "../../../ui/Seal";
 import { getMilestoneIcon } from "../../profiles/getMilestoneIcon";
-import { AdditionRow } from "../form/AdditionRow";
 import { EditorSection } from "../form/EditorSection";
-import { HintText } from "../form/HintText";
 import { MilestoneSheet } from "./MilestoneSheet";
 
 export function MilestoneSection({ definition }: { definition: CategoryDefinition }): ReactNode {

@@ -9,10 +9,10 @@ import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { useValidator } from "../../../i18n/useValidator";
 import { ActionButton } from "../../../ui/ActionButton";
+import { DeletionRow } from "../../../ui/DeletionRow";
+import { FormSheet } from "../../../ui/FormSheet";
+import { HintText } from "../../../ui/HintText";
 import { BilingualNameInputs } from "../form/BilingualNameInputs";
-import { DeletionRow } from "../form/DeletionRow";
-import { FormSheet } from "../form/FormSheet";
-import { HintText } from "../form/HintText";
 import { useFormValues } from "../form/useFormValues";
 import {
   useCreateMilestoneMutation,

@@ -5,9 +5,9 @@ import { useFormatter } from "../../../i18n/useFormatter";
 import { useValidator } from "../../../i18n/useValidator";
 import { Card, RowGroup } from "../../../ui/Card";
 import { ChoiceRow } from "../../../ui/ChoiceRow";
+import { HintText } from "../../../ui/HintText";
 import { InputRow } from "../../../ui/InputRow";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
-import { HintText } from "../form/HintText";
 
 interface TriggerInputProps {
   values: MilestoneInput;

@@ -2,7 +2,7 @@ import type { BilingualLabel, FieldOption } from "@oftmet/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
-import { DeletionRow } from "../form/DeletionRow";
+import { DeletionRow } from "../../../ui/DeletionRow";
 import { useDeleteOptionsMutation, useRenameOptionMutation } from "./optionEndpoints";
 import { OptionLabelSheet } from "./OptionLabelSheet";
 

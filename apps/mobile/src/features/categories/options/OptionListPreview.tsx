@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../ui/AppText";
+import { HintText } from "../../../ui/HintText";
+import { ListCardCell } from "../../../ui/ListCardCell";
 import { rowStyles } from "../../../ui/rowStyles";
 import { SheetList } from "../../../ui/SheetList";
-import { HintText } from "../form/HintText";
-import { ListCardCell } from "../form/ListCardCell";
 
 function EntryRow({ entry }: { entry: OptionListEntry }): ReactNode {
   const { t } = useTranslation();

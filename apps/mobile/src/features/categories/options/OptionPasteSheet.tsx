@@ -3,11 +3,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../../ui/ActionButton";
+import { FormSheet } from "../../../ui/FormSheet";
+import { HintText } from "../../../ui/HintText";
 import { InputError } from "../../../ui/InputError";
 import { LabeledInput } from "../../../ui/LabeledInput";
 import { TextButton } from "../../../ui/TextButton";
-import { FormSheet } from "../form/FormSheet";
-import { HintText } from "../form/HintText";
 import { useCreateOptionsMutation } from "./optionEndpoints";
 import { OptionListPreview } from "./OptionListPreview";
 

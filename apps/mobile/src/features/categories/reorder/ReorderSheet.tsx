@@ -8,9 +8,9 @@ import { AppText } from "../../../ui/AppText";
 import { BottomSheet } from "../../../ui/BottomSheet";
 import { ChoiceRow } from "../../../ui/ChoiceRow";
 import { FilterInput } from "../../../ui/FilterInput";
+import { isLongList } from "../../../ui/isLongList";
+import { ListCardCell } from "../../../ui/ListCardCell";
 import { useToast } from "../../../ui/useToast";
-import { isLongList } from "../form/isLongList";
-import { ListCardCell } from "../form/ListCardCell";
 import { MoveButtons } from "./MoveButtons";
 
 export interface ReorderSheetProps {

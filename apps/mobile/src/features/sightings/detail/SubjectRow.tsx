@@ -57,9 +57,10 @@ function UnassignedRow({ sighting }: { sighting: SightingSummary }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function assignProfile(profile: ProfileChoice): Promise<void> {
-    setIsSheetOpen(false);
     const { data: achievements } = await reassignSighting({ sightingId: sighting.id, profile });
-    if (achievements) showAchievements(achievements, { message: t("sightings.updated") });
+    if (!achievements) return;
+    setIsSheetOpen(false);
+    showAchievements(achievements, { message: t("sightings.updated") });
   }
 
   return (

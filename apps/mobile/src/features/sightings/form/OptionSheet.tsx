@@ -11,10 +11,10 @@ import { BottomSheet } from "../../../ui/BottomSheet";
 import { Card } from "../../../ui/Card";
 import { ChoiceRow } from "../../../ui/ChoiceRow";
 import { FilterInput } from "../../../ui/FilterInput";
+import { isLongList } from "../../../ui/isLongList";
 import { SheetList } from "../../../ui/SheetList";
 import { createThemedStyles, useTheme } from "../../../ui/theme";
 import { TEXT_VARIANTS } from "../../../ui/tokens";
-import { isLongList } from "../../categories/form/isLongList";
 import { OptionCreationSheet } from "../../categories/options/OptionCreationSheet";
 
 /** An empty `selectedId` means no option. */

@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useValidator } from "../../../i18n/useValidator";
+import { useStackNavigation } from "../../../navigation/routes";
 import { AppTextInput } from "../../../ui/AppTextInput";
 import { RowGroup } from "../../../ui/Card";
 import { InputError } from "../../../ui/InputError";
-import { CategoryChips } from "../../categories/CategoryChips";
+import { CategoryInput } from "./CategoryInput";
 import { DateTimeRow } from "./DateTimeRow";
 import { FieldRow } from "./FieldRow";
 
@@ -32,14 +33,15 @@ export function SightingForm({
 }: SightingFormProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useValidator();
-
-  function selectCategory(categoryId: string | null): void {
-    if (categoryId !== draft.categoryId) onChange({ categoryId, profile: { kind: "none" } });
-  }
+  const navigation = useStackNavigation();
 
   return (
     <>
-      <CategoryChips selectedId={draft.categoryId} onSelect={selectCategory} />
+      <CategoryInput
+        draft={draft}
+        onChange={onChange}
+        onCreateCategory={() => navigation.navigate("CategoryEditor", {})}
+      />
       {children}
       <RowGroup>
         {definition?.fields.map((field) => (

@@ -36,11 +36,12 @@ export function useDraftValidation(
 
   function findBlockedReason(): string | null {
     if (!definition) return t("errors.categoryRequired");
-    if (requiresProfile && definition.category.mode === "bond" && draft.profile.kind === "none")
+    const isBondMode = definition.category.mode === "bond";
+    if (requiresProfile && isBondMode && draft.profile.kind === "none")
       return t("sightingForm.profileRequired");
     if (!draft.takenAt && !originalTakenAt) return missingDateMessage ?? t("errors.dateRequired");
     return getErrorMessage(() => {
-      if (draft.profile.kind === "new") parseOptionalName(draft.profile.name);
+      if (isBondMode && draft.profile.kind === "new") parseOptionalName(draft.profile.name);
       parseFieldValues(definition.fields, draft.values);
       parseText(draft.note);
     });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../../../ui/ConfirmSheet";
+import { ConfirmSheet } from "./ConfirmSheet";
 
 interface DiscardSheetProps {
   onDiscard: () => void;
@@ -11,9 +11,9 @@ export function DiscardSheet({ onDiscard, onClose }: DiscardSheetProps): ReactNo
   const { t } = useTranslation();
   return (
     <ConfirmSheet
-      title={t("categories.form.discardTitle")}
-      message={t("categories.form.discardMessage")}
-      actions={[{ variant: "danger", label: t("categories.form.discard"), onPress: onDiscard }]}
+      title={t("common.discardTitle")}
+      message={t("common.discardMessage")}
+      actions={[{ variant: "danger", label: t("common.discard"), onPress: onDiscard }]}
       onClose={onClose}
     />
   );

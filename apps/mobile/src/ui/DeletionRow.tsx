@@ -1,8 +1,8 @@
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
-import { Card } from "../../../ui/Card";
-import { ListRow } from "../../../ui/ListRow";
+import { Card } from "./Card";
 import { DeletionSheet, type DeletionSheetProps } from "./DeletionSheet";
+import { ListRow } from "./ListRow";
 
 interface DeletionRowProps extends Omit<DeletionSheetProps, "onClose"> {
   label: string;

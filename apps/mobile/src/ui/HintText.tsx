@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../../ui/AppText";
+import { AppText } from "./AppText";
 
 export function HintText({ children }: { children: string }): ReactNode {
   return (

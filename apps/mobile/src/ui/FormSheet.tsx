@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
-import { BottomSheet } from "../../../ui/BottomSheet";
+import { BottomSheet } from "./BottomSheet";
 import { DiscardSheet } from "./DiscardSheet";
 
 interface FormSheetProps extends ComponentProps<typeof BottomSheet> {

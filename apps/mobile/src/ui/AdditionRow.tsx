@@ -1,9 +1,9 @@
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
-import { AppText } from "../../../ui/AppText";
-import { type PressHandler, PressTarget } from "../../../ui/PressTarget";
-import { rowStyles } from "../../../ui/rowStyles";
-import { useTheme } from "../../../ui/theme";
+import { AppText } from "./AppText";
+import { type PressHandler, PressTarget } from "./PressTarget";
+import { rowStyles } from "./rowStyles";
+import { useTheme } from "./theme";
 
 /** The last row of a `RowGroup`, which adds an item to it. */
 export function AdditionRow({

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../../../ui/ConfirmSheet";
+import { ConfirmSheet } from "./ConfirmSheet";
 
 export interface DeletionSheetProps {
   title: string;
@@ -23,7 +23,7 @@ export function DeletionSheet({
 }: DeletionSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const label = isDeleting ? t("categories.form.deleting") : (confirmLabel ?? t("common.delete"));
+  const label = isDeleting ? t("common.deleting") : (confirmLabel ?? t("common.delete"));
 
   async function confirmDeletion(): Promise<void> {
     setIsDeleting(true);

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { createThemedStyles } from "../../../ui/theme";
-import { RADIUS } from "../../../ui/tokens";
+import { createThemedStyles } from "./theme";
+import { RADIUS } from "./tokens";
 
 interface ListCardCellProps {
   index: number;
