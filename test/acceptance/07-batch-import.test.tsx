@@ -13,7 +13,7 @@ it("turns a film roll of 3 photos into 3 Bird sightings and empties the Darkroom
   await importFromNegativeList(environment, sourceUris);
   await pressButton("Done");
 
-  await pressButton("Select all, 10 Apr 2024");
+  await pressButton("Select day, 10 Apr 2024");
   await pressButton("Quick develop 3");
   await pressByRole("radio", "Bird");
   await pressButton("Develop 3 negatives");

@@ -135,7 +135,7 @@ describe("a saved category", () => {
   it("states its sighting count before it is deleted", async () => {
     await pressButton("Delete category");
 
-    expect(screen.getByText(/^2 sightings and their photos will be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 encounters and their photos will be deleted/)).toBeOnTheScreen();
   });
 
   it("leaves the list when it is deleted", async () => {

@@ -157,7 +157,7 @@ describe("from a bond card", () => {
     await openGingerProfile();
     await pressButton("Profile settings");
     await pressButton("Delete profile");
-    await pressButton("Delete, keep sightings");
+    await pressButton("Delete, keep encounters");
     await pressButton("Back");
     await pressByRole("tab", "Map");
     expect(await listPinLabels()).toEqual(["Bakery, 1 encounter", "Porch, 2 encounters"]);

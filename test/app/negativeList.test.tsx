@@ -97,7 +97,7 @@ describe("list", () => {
 
   it("deletes the selected day after a confirmation", async () => {
     await openListWith(EXIF_TIMES);
-    await pressButton("Select all, Today");
+    await pressButton("Select day, Today");
 
     await pressButton("Delete");
     expect(screen.getByText("Delete 2 negatives?")).toBeOnTheScreen();
@@ -167,7 +167,7 @@ describe("Quick develop", () => {
 
   it("offers the set option in place of the profile for a box category", async () => {
     await openListWith(EXIF_TIMES);
-    await pressButton("Select all, Today");
+    await pressButton("Select day, Today");
     await pressButton("Quick develop 2");
 
     await pressByRole("radio", "Bird");
@@ -190,7 +190,7 @@ describe("Quick develop", () => {
     });
     await renderApp(journal);
     await openNegativeList();
-    await pressButton("Select all, Today");
+    await pressButton("Select day, Today");
     await pressButton("Quick develop 2");
 
     await pressByRole("radio", "Cat");
@@ -201,7 +201,7 @@ describe("Quick develop", () => {
 
   it("requires one date for the undated negatives", async () => {
     await openListWith([undefined, undefined]);
-    await pressButton("Select all, No date");
+    await pressButton("Select day, No date");
     await pressButton("Quick develop 2");
     await pressByRole("radio", "Bird");
 
@@ -223,7 +223,7 @@ describe("Quick develop", () => {
     });
     await renderApp(journal);
     await openNegativeList();
-    await pressButton("Select all, Today");
+    await pressButton("Select day, Today");
     await pressButton("Quick develop 1");
     await pressByRole("radio", "Bird");
 

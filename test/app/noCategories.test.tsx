@@ -30,7 +30,7 @@ it("offers a category that was created from the entry form", async () => {
 
 it("opens the category editor from the batch save sheet", async () => {
   await openNegativeList();
-  await pressButton("Select all, No date");
+  await pressButton("Select day, No date");
   await pressButton("Quick develop 1");
 
   await pressButton("New category");

@@ -111,9 +111,9 @@ describe("ProfileSettingsScreen", () => {
   it("deletes the profile and keeps its sightings under Not assigned yet", async () => {
     await openProfileSettings();
     await pressButton("Delete profile");
-    expect(screen.getByText(/Its 2 sightings can stay/)).toBeOnTheScreen();
+    expect(screen.getByText(/Its 2 encounters can stay/)).toBeOnTheScreen();
 
-    await pressButton("Delete, keep sightings");
+    await pressButton("Delete, keep encounters");
     await pressButton("Not assigned yet");
 
     expect(screen.getAllByRole("button", { name: /2026, 12:00/ })).toHaveLength(2);
@@ -123,7 +123,7 @@ describe("ProfileSettingsScreen", () => {
     await openProfileSettings();
 
     await pressButton("Delete profile");
-    await pressButton("Delete sightings too");
+    await pressButton("Delete encounters too");
 
     expect(screen.getByText("No one here yet")).toBeOnTheScreen();
     expect(screen.queryByText("Not assigned yet")).not.toBeOnTheScreen();
@@ -139,7 +139,7 @@ describe("ProfileSettingsScreen", () => {
     await pressButton("Profile settings");
 
     await pressButton("Delete profile");
-    await pressButton("Delete sightings too");
+    await pressButton("Delete encounters too");
 
     expect(screen.getByRole("heading", { name: "Timeline" })).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe("ProfileMergeScreen", () => {
     await addProfileOnDates(journal, "Stray", ["2019-05-01"]);
     await openProfile(journal, "Stray");
     await pressButton("Profile settings");
-    await pressButton("Merge with another profile");
+    await pressButton("Merge with another bond card");
     await pressButton("Choose the other card");
     await pressByRole("radio", "Ginger");
   }
@@ -194,7 +194,7 @@ describe("ProfileMergeScreen", () => {
   it("explains that a category's only profile cannot be merged", async () => {
     await openProfileSettings();
 
-    await pressButton("Merge with another profile");
+    await pressButton("Merge with another bond card");
 
     expect(screen.getByText("No one to merge with")).toBeOnTheScreen();
   });

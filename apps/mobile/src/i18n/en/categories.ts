@@ -14,11 +14,11 @@ export const categories = {
   delete: "Delete category",
   deleteTitle: "Delete “{{name}}”?",
   deleteMessage_one:
-    "{{count, number}} sighting and its photo will be deleted for good, along with this category’s bond cards, fields and milestones. Darkroom negatives are kept.",
+    "{{count, number}} encounter and its photo will be deleted for good, along with this category’s bond cards, fields and milestones. Darkroom negatives are kept.",
   deleteMessage_other:
-    "{{count, number}} sightings and their photos will be deleted for good, along with this category’s bond cards, fields and milestones. Darkroom negatives are kept.",
+    "{{count, number}} encounters and their photos will be deleted for good, along with this category’s bond cards, fields and milestones. Darkroom negatives are kept.",
   deleteEmptyMessage:
-    "It has no sightings. Its bond cards, fields and milestones will be deleted for good. Darkroom negatives are kept.",
+    "It has no encounters. Its bond cards, fields and milestones will be deleted for good. Darkroom negatives are kept.",
   form: {
     nameEn: "English name",
     nameZh: "Chinese name",
@@ -31,7 +31,7 @@ export const categories = {
       description: "Each individual gets a card that levels up.",
       confirmTitle: "Switch to bond cards?",
       confirmMessage:
-        "Sightings without a card will wait under “Not assigned yet”. Nothing is lost, and you can switch back.",
+        "Encounters without a card will wait under “Not assigned yet”. Nothing is lost, and you can switch back.",
     },
     box: {
       name: "Collect box",
@@ -91,11 +91,11 @@ export const categories = {
     remove: "Remove option",
     removeTitle: "Remove “{{label}}”?",
     removeMessage:
-      "Sightings that have it will read “{{label}} (removed)”. Add the same name again to bring it back.",
+      "Encounters that have it will read “{{label}} (removed)”. Add the same name again to bring it back.",
     removeAll: "Remove all options",
     removeAllTitle: "Remove all {{optionCount, number}} options?",
     removeAllMessage:
-      "Sightings keep their option, marked “(removed)”. Add the same name again to bring one back.",
+      "Encounters keep their option, marked “(removed)”. Add the same name again to bring one back.",
     confirmRemoval: "Remove",
   },
   paste: {

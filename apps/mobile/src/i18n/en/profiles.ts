@@ -11,8 +11,8 @@ export const profiles = {
   milestones: "Milestones",
   milestoneProgress: "{{meetCount, number}} of {{threshold, number}}",
   milestoneLocked: "Not yet",
-  sightings: "Sightings",
-  noSightings: "No sightings on this card right now.",
+  sightings: "Encounters",
+  noSightings: "No encounters on this card right now.",
   emptyTitle: "No one here yet",
   emptyMessage: "Everyone you meet gets a bond card that grows each time you meet again.",
   name: "Name",
@@ -24,11 +24,11 @@ export const profiles = {
   deleteTitle: "Delete {{name}}?",
   deleteEmptyMessage: "The bond card and its milestones will be removed for good.",
   deleteMessage_one:
-    "The bond card and its milestones will be removed for good. Its {{count, number}} sighting can stay under “Not assigned yet”.",
+    "The bond card and its milestones will be removed for good. Its {{count, number}} encounter can stay under “Not assigned yet”.",
   deleteMessage_other:
-    "The bond card and its milestones will be removed for good. Its {{count, number}} sightings can stay under “Not assigned yet”.",
-  deleteKeepingSightings: "Delete, keep sightings",
-  deleteWithSightings: "Delete sightings too",
+    "The bond card and its milestones will be removed for good. Its {{count, number}} encounters can stay under “Not assigned yet”.",
+  deleteKeepingSightings: "Delete, keep encounters",
+  deleteWithSightings: "Delete encounters too",
   sort: "Sort by",
   sortOrders: { lastMet: "Last met", level: "Level", name: "Name" },
   statistics: {
@@ -55,11 +55,11 @@ export const profiles = {
     undone_other: "{{count, number}} meetings removed",
   },
   merge: {
-    open: "Merge with another profile",
-    title: "Merge profiles",
+    open: "Merge with another bond card",
+    title: "Merge bond cards",
     introductionTitle: "Two cards, one friend?",
     introductionMessage:
-      "If {{name}} has a second bond card, bring their sightings and milestones together. You’ll see the result first.",
+      "If {{name}} has a second bond card, bring their encounters and milestones together. You’ll see the result first.",
     chooseOther: "Choose the other card",
     changeOther: "Change card",
     emptyTitle: "No one to merge with",
@@ -69,8 +69,8 @@ export const profiles = {
     submit: "Merge",
     confirmTitle: "Merge these two cards?",
     confirmMessage:
-      "Every sighting and milestone of “{{sourceName}}” will move to “{{targetName}}”, leaving one bond card. This can’t be undone.",
+      "Every encounter and milestone of “{{sourceName}}” will move to “{{targetName}}”, leaving one bond card. This can’t be undone.",
     confirm: "Merge for good",
-    done: "Profiles merged",
+    done: "Bond cards merged",
   },
 };

@@ -23,9 +23,10 @@ export const settings = {
       denied: "Denied",
     },
     descriptions: {
-      undetermined: "Allow it, and each photo you take in Oftmet gets a pin on your map.",
+      undetermined:
+        "Allow it, and each photo you take and each “+1” you log gets a pin on your map.",
       granted:
-        "Used when you take a photo, log a meeting or look for yourself on the map. Never in the background, and never for imported photos.",
+        "Used when you take a photo, log a meeting with “+1” or look for yourself on the map. Never in the background, and never for imported photos.",
       approximate:
         "Pins can be off by a kilometre or more. Turn on precise location in Settings so that repeat meetings land on the same spot.",
       denied:
@@ -47,7 +48,7 @@ export const settings = {
       },
       cloudBackup: {
         title: "No cloud backup",
-        text: "The journal is left out of iCloud and Android cloud backup. Export a backup now and then, so that a lost phone isn’t a lost journal.",
+        text: "The journal is left out of iCloud and Android cloud backup. Create a backup now and then, so that a lost phone isn’t a lost journal.",
       },
       maps: {
         title: "Maps",

@@ -23,9 +23,9 @@ export const sharing = {
   cardLabels: {
     tagline: "Keep everyone you meet",
     receiptHeading: "Encounter receipt",
-    category: "Kind",
+    category: "Category",
     date: "Date",
-    district: "Area",
+    district: "District",
     checked: "Yes",
     total: "Total meetings",
     thanks: "Thank you.",

@@ -20,9 +20,9 @@ export const sightings = {
   discard: "Discard changes",
   delete: "Delete encounter",
   deleteTitle: "Delete this encounter?",
-  deleteMessage: "It will be removed for good, with its photo, sticker and note.",
+  deleteMessage: "It will be removed for good, with any photo and note.",
   deleteMessageWithProfile:
-    "It will be removed for good, with its photo, sticker and note. {{name}} loses one meeting but keeps every milestone.",
+    "It will be removed for good, with any photo and note. {{name}} loses one meeting but keeps every milestone.",
   deleted: "Encounter deleted",
   library: {
     title: "Save to Photos",

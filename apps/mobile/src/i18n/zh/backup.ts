@@ -17,7 +17,7 @@ export const backup: Translation<typeof en.backup> = {
   restoreHint: "会替换这部手机上的手账",
   contentsTitle: "一个文件，全都带上",
   contentsText: "相遇、照片、贴纸、里程碑和暗房都在里面，还附一份能用 Excel 打开的表格。",
-  cloudTitle: "这是你唯一的副本",
+  cloudTitle: "手账不会自动备份",
   cloudText: "手账不会进入 iCloud 或 Android 的云备份，请把备份存到电脑或信得过的网盘。",
 
   exportTitle: "正在创建备份",

@@ -19,7 +19,7 @@ export const capture: Translation<typeof en.capture> = {
     "又见只会读取你选中的照片，照片也只留在这部手机上。请在系统设置里开启相册权限。",
   mediaLocationDeniedTitle: "照片将不带地点",
   mediaLocationDeniedMessage:
-    "没有照片权限时，Android 会隐去照片的拍摄地点。在系统设置里开启后就能保留，你也可以之后自己补上。",
+    "没有相册权限时，Android 会隐去照片的拍摄地点。在系统设置里开启后就能保留，你也可以之后自己补上。",
   pickWithoutLocation: "不带地点，继续",
   duplicateTitle: "这张照片已经有了",
   duplicateMessage: "它已经在手账或暗房里，所以没有再次导入。",

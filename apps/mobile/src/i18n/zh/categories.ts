@@ -28,7 +28,7 @@ export const categories: Translation<typeof en.categories> = {
       name: "羁绊卡",
       description: "每位朋友一张卡，见得越多，等级越高。",
       confirmTitle: "改用羁绊卡？",
-      confirmMessage: "还没有卡片的相遇记录会放在“尚未归属”里。内容不会丢失，随时可以改回来。",
+      confirmMessage: "还没有卡片的相遇记录会放在“待认领”里。内容不会丢失，随时可以改回来。",
     },
     box: {
       name: "收集盒",

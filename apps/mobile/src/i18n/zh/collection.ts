@@ -13,7 +13,7 @@ export const collection: Translation<typeof en.collection> = {
   emptySlot: "{{label}}，尚未收集",
   firstSeen: "初见于 {{date}}",
   slotCount: "×{{sightingCount, number}}",
-  noOptionsTitle: "还没有可收集的条目",
+  noOptionsTitle: "还没有可收集的种类",
   noOptionsMessage: "列出你想遇见的种类，每一种都会在盒子里有个位置。",
   addOptions: "添加选项",
   unfilledHeading: "未放入格子",

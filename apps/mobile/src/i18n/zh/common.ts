@@ -30,7 +30,7 @@ export const common: Translation<typeof en.common> = {
   detailPair: "{{first}} · {{second}}",
   labelAndValue: "{{label}}，{{value}}",
   removedOption: "{{label}}（已移除）",
-  notAssigned: "尚未归属",
+  notAssigned: "待认领",
   photoMissing: "照片缺失",
   sightingCount_other: "{{count, number}} 次相遇",
   loadErrorTitle: "没能加载出来",

@@ -26,7 +26,7 @@ export const errors: Translation<typeof en.errors> = {
   photoLibraryDenied: "又见还没有相册权限，可以在系统设置里开启。",
   photoMissing: "手机上找不到这张照片的文件。",
   profileCategoryMismatch: "这位朋友属于另一个分类。",
-  setFieldRequired: "收集盒需要一个用来收集的选项字段。",
+  setFieldRequired: "收集盒需要一个用来收集的“列表”字段。",
   storageFull: "手机存储空间不足，请清理后重试。",
   textTooLong: "最多可以写 {{limit, number}} 个字。",
   tooManyOptions: "一个字段最多 {{limit, number}} 个选项。",

@@ -2,7 +2,7 @@ import type { en } from "../en";
 import type { Translation } from "../Translation";
 
 export const map: Translation<typeof en.map> = {
-  locateMe: "定位到我",
+  locateMe: "我的位置",
   showList: "地点列表",
   showMap: "显示地图",
   emptyTitle: "还没有地点",
@@ -31,11 +31,11 @@ export const map: Translation<typeof en.map> = {
   problems: {
     denied: {
       title: "定位权限未开启",
-      message: "在设置中开启后就能看到你的位置。不开启也可以照常浏览地图。",
+      message: "在系统设置里开启后就能看到你的位置。不开启也可以照常浏览地图。",
     },
     serviceOff: {
       title: "手机的定位服务已关闭",
-      message: "在设置中打开定位服务，就能看到你的位置。",
+      message: "在系统设置里打开定位服务，就能看到你的位置。",
     },
     noFix: {
       title: "暂时无法定位",

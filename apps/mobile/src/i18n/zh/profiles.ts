@@ -3,11 +3,11 @@ import type { Translation } from "../Translation";
 
 export const profiles: Translation<typeof en.profiles> = {
   detailTitle: "羁绊卡",
-  settingsTitle: "档案设置",
+  settingsTitle: "羁绊卡设置",
   level: "{{level}} 级",
   shortLevel: "{{level}} 级",
   meetCount_other: "相遇 {{count, number}} 次",
-  nextLevel: "再见 {{remainingCount, number}} 次升到 {{level}} 级",
+  nextLevel: "再相遇 {{remainingCount, number}} 次升到 {{level}} 级",
   metAgain: "又见面了",
   trail: "足迹",
   milestones: "里程碑",
@@ -22,12 +22,12 @@ export const profiles: Translation<typeof en.profiles> = {
   cover: "封面",
   coverFollowsLatest: "封面跟随最新照片",
   coverChoice: "{{date}} 的照片",
-  delete: "删除档案",
+  delete: "删除羁绊卡",
   deleteTitle: "删除“{{name}}”？",
   deleteEmptyMessage: "羁绊卡和里程碑将被永久删除。",
   deleteMessage_other:
-    "羁绊卡和里程碑将被永久删除。{{count, number}} 条相遇记录可以留在“尚未归属”里。",
-  deleteKeepingSightings: "删除档案，保留记录",
+    "羁绊卡和里程碑将被永久删除。{{count, number}} 条相遇记录可以留在“待认领”里。",
+  deleteKeepingSightings: "删除羁绊卡，保留记录",
   deleteWithSightings: "连同记录一起删除",
   sort: "排序方式",
   sortOrders: { lastMet: "最近相遇", level: "等级", name: "名字" },
@@ -51,14 +51,14 @@ export const profiles: Translation<typeof en.profiles> = {
     undone_other: "已撤销 {{count, number}} 次相遇",
   },
   merge: {
-    open: "与另一份档案合并",
-    title: "合并档案",
+    open: "与另一张羁绊卡合并",
+    title: "合并羁绊卡",
     introductionTitle: "原来是同一位？",
     introductionMessage:
       "如果“{{name}}”还有另一张羁绊卡，可以把两边的相遇记录和里程碑合到一起。合并前会先给你看结果。",
     chooseOther: "选择另一张卡",
     changeOther: "换一张卡",
-    emptyTitle: "没有可合并的档案",
+    emptyTitle: "没有可合并的羁绊卡",
     emptyMessage: "这个分类里只有这一张羁绊卡。",
     targetHeading: "保留哪个名字",
     previewHeading: "合并之后",
@@ -67,6 +67,6 @@ export const profiles: Translation<typeof en.profiles> = {
     confirmMessage:
       "“{{sourceName}}”的相遇记录和里程碑将全部并入“{{targetName}}”，只留下一张羁绊卡。合并后无法撤销。",
     confirm: "确认合并",
-    done: "档案已合并",
+    done: "羁绊卡已合并",
   },
 };

@@ -13,9 +13,9 @@ export const settings: Translation<typeof en.settings> = {
   noBackup: "还没备份",
   daysAgo: "{{dayCount, number}} 天前",
   eraseAllData: "清除全部数据",
-  localStorageNote: "你的手账只留在这台手机上。",
+  localStorageNote: "你的手账只留在这部手机上。",
   locationAccess: {
-    title: "位置权限",
+    title: "定位权限",
     statuses: {
       undetermined: "尚未询问",
       granted: "已允许",
@@ -23,9 +23,9 @@ export const settings: Translation<typeof en.settings> = {
       denied: "已拒绝",
     },
     descriptions: {
-      undetermined: "允许之后，在又见里拍的每张照片都会标在你的地图上。",
+      undetermined: "允许之后，在又见里拍的每张照片、记下的每次“+1”都会标在你的地图上。",
       granted:
-        "只在你拍照、记录相遇或在地图上找自己时使用。不会在后台定位，也不会用在导入的照片上。",
+        "只在你拍照、用“+1”记录相遇或查看自己的位置时使用。不会在后台定位，也不会用在导入的照片上。",
       approximate: "标记可能偏差一公里以上。到系统设置里打开精确位置，同一处的相遇才能归到一起。",
       denied: "在又见里拍的照片不会带上地点。你仍然可以在地图上自己选，或到系统设置里开启权限。",
     },
@@ -34,7 +34,7 @@ export const settings: Translation<typeof en.settings> = {
   privacy: {
     title: "隐私与位置",
     sections: {
-      local: "只留在这台手机上",
+      local: "只留在这部手机上",
       systemServices: "Apple 或 Google 会收到什么",
       exports: "由你决定是否发出",
     },
@@ -45,7 +45,7 @@ export const settings: Translation<typeof en.settings> = {
       },
       cloudBackup: {
         title: "不参与云备份",
-        text: "手账不会进入 iCloud 或 Android 的云备份。记得隔段时间导出一份备份，手机丢了，回忆还在。",
+        text: "手账不会进入 iCloud 或 Android 的云备份。记得隔段时间创建一份备份，手机丢了，回忆还在。",
       },
       maps: {
         title: "地图",

@@ -12,7 +12,7 @@ export const timeline: Translation<typeof en.timeline> = {
   nextYear: "下一年",
   backToToday: "回到今天",
   tooEarlyTitle: "那时故事还没开始",
-  tooEarlyMessage: "那一天以及更早，都还没有记录。",
+  tooEarlyMessage: "那天及之前还没有记录。",
   newSlot: "新收集",
   anniversaryTitle: "那年今日",
   anniversary_other: "{{count}} 年前的今天",
