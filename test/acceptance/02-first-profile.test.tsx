@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { pressButton, pressByRole, renderApp, takePhoto, typeText } from "../support/renderApp";
 
-it("shows a new profile at Level 2 with its first meeting dated today", async () => {
+it("shows a new profile at Level 2 with its first sighting dated today", async () => {
   await renderApp();
 
   await takePhoto();

@@ -17,7 +17,7 @@ async function replaceCloudOptions(labels: string[]) {
   await closeCategoryEditor();
 }
 
-async function logCloud(genus: string) {
+async function saveCloudSighting(genus: string) {
   await takePhoto();
   await pressByRole("radio", "Cloud");
   await selectOption("Genus", genus);
@@ -28,9 +28,9 @@ it("shows 50% after 2 of the 4 options set up in the editor are logged", async (
   await renderApp();
   await replaceCloudOptions(["Wispy", "Fluffy", "Flat", "Stormy"]);
 
-  await logCloud("Wispy");
+  await saveCloudSighting("Wispy");
   await pressButton("Back");
-  await logCloud("Stormy");
+  await saveCloudSighting("Stormy");
 
   expect(screen.getByText("50%")).toBeOnTheScreen();
 });

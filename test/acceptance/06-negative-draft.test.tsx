@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { pressButton, pressByRole, renderApp, takePhoto, typeText } from "../support/renderApp";
 
-it("restores the draft of an entry that was kept in the Darkroom", async () => {
+it("restores the draft of an entry that was kept as a negative", async () => {
   await renderApp();
   await takePhoto();
   await pressByRole("radio", "Cat");

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { importFromNegativeList, openNegativeList } from "../support/negativeListActions";
 import { pressButton, pressByRole, renderApp } from "../support/renderApp";
 
-it("turns a film roll of 3 photos into 3 Bird sightings and empties the Darkroom", async () => {
+it("saves 3 imported photos as 3 Bird sightings and leaves no negative", async () => {
   const environment = await renderApp();
   const sourceUris = await Promise.all(
     ["08", "09", "10"].map((hour) =>

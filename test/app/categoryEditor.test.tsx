@@ -21,7 +21,7 @@ describe("a new category", () => {
     expect(screen.getByRole("button", { name: "野花, 0 encounters" })).toBeOnTheScreen();
   });
 
-  it("invites options to its empty box, and opens their editor", async () => {
+  it("prompts for options, and opens their editor", async () => {
     await typeText("English name", "Flowers");
     await pressByRole("radio", "Collect box");
     await pressButton("Create category");

@@ -21,7 +21,7 @@ async function openEntryForm(settings?: Partial<FakeSettings>) {
 }
 
 /** Smoke is on the porch. */
-async function createPorchJournal(settings?: Partial<FakeSettings>) {
+async function createJournalWithNamedPlace(settings?: Partial<FakeSettings>) {
   const journal = await createTestJournal({ cutout: "reject", ...settings });
   await addSightingAt(journal, DEVICE_POSITION, { profileName: "Smoke", placeName: "Porch" });
   return journal;
@@ -34,8 +34,8 @@ async function openGingerEditor(journal: TestJournal) {
   await pressButton("Edit");
 }
 
-async function editGingerOnPorch() {
-  const journal = await createPorchJournal();
+async function openEditorAtNamedPlace() {
+  const journal = await createJournalWithNamedPlace();
   await addSightingAt(journal, DEVICE_POSITION, { profileName: "Ginger" });
   await openGingerEditor(journal);
 }
@@ -68,7 +68,7 @@ describe("in the entry form", () => {
   });
 
   it("shows the saved place within 30 m", async () => {
-    await renderApp(await createPorchJournal());
+    await renderApp(await createJournalWithNamedPlace());
     await takePhoto();
     expect(await screen.findByText("Porch")).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe("in the entry form", () => {
 
 describe("in the editor", () => {
   it("renames the place for every sighting, as its sheet says", async () => {
-    await editGingerOnPorch();
+    await openEditorAtNamedPlace();
     await pressButton("Rename place");
     expect(screen.getByText(/applies to every encounter/)).toBeOnTheScreen();
     await typeText("Place name", "Red porch");
@@ -88,7 +88,7 @@ describe("in the editor", () => {
     ["This encounter only", [expect.stringMatching(/ Road, 1 encounter$/), "Porch, 1 encounter"]],
     ["The whole place", ["Porch, 2 encounters"]],
   ])("adjusts the point of %j", async (scopeLabel, expectedLabels) => {
-    await editGingerOnPorch();
+    await openEditorAtNamedPlace();
     await pressButton("Adjust point");
     await dragGesture("map-drag", 200);
     await pressButton("Use this point");
@@ -121,7 +121,7 @@ describe("in the editor", () => {
   });
 
   it("asks for a confirmation before it discards a typed place name", async () => {
-    await editGingerOnPorch();
+    await openEditorAtNamedPlace();
     await pressButton("Rename place");
     await typeText("Place name", "Red porch");
     await pressButton("Close");
@@ -129,14 +129,14 @@ describe("in the editor", () => {
   });
 
   it("removes the place", async () => {
-    await editGingerOnPorch();
+    await openEditorAtNamedPlace();
     await pressButton("Adjust point");
     await pressButton("Remove place");
     expect(await saveAndListPinLabels()).toEqual(["Porch, 1 encounter"]);
   });
 
   it("adds a saved place to a sighting without one", async () => {
-    const journal = await createPorchJournal();
+    const journal = await createJournalWithNamedPlace();
     await addSighting(journal, { profileName: "Ginger" });
     await openGingerEditor(journal);
     await pressButton("Add place");
@@ -146,7 +146,7 @@ describe("in the editor", () => {
   });
 
   it("adds a place on the map to a sighting without one", async () => {
-    const journal = await createPorchJournal();
+    const journal = await createJournalWithNamedPlace();
     await addSighting(journal, { profileName: "Ginger" });
     await openGingerEditor(journal);
     await pressButton("Add place");

@@ -125,7 +125,7 @@ describe("filters", () => {
   });
 });
 
-describe("from a bond card", () => {
+describe("from a profile screen", () => {
   async function openGingerProfile() {
     await pressByRole("tab", "Collection");
     await pressButton(/^Cat/);

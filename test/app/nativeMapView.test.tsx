@@ -129,7 +129,7 @@ describe("the trail", () => {
   });
 });
 
-it("follows the Night track", () => {
+it("follows track B", () => {
   render(createMap({ colorScheme: "dark" }));
   expect(getProps("map").userInterfaceStyle).toBe("dark");
 });

@@ -56,7 +56,7 @@ describe("closing the entry form", () => {
     expect(screen.getByText("The Darkroom is empty")).toBeOnTheScreen();
   });
 
-  it("counts a kept shot on the Darkroom badge", async () => {
+  it("counts a kept negative on the badge", async () => {
     await renderApp();
     await takePhoto();
 
@@ -68,7 +68,7 @@ describe("closing the entry form", () => {
     ).toBeOnTheScreen();
   });
 
-  it("closes a reopened negative without a question", async () => {
+  it("closes a reopened negative without a confirmation", async () => {
     await openListWith(EXIF_TIMES);
     await pressButton("Negative, Today, 11:02");
 
@@ -148,7 +148,7 @@ describe("list reloads", () => {
   });
 });
 
-describe("Quick develop", () => {
+describe("batch save", () => {
   it("puts the negatives selected one by one on one new profile", async () => {
     await openListWith(EXIF_TIMES);
     await pressButton("Select");

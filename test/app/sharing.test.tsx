@@ -90,15 +90,23 @@ it("shares once when the button is pressed twice", async () => {
   expect(outputs.sharedFiles).toHaveLength(1);
 });
 
-it("remembers the template and the hidden district after a restart", async () => {
+it("remembers the template after a restart", async () => {
   const environment = await renderShareScreen();
   await pressByRole("radio", "Stamp");
-  await pressByRole("checkbox", "Show “Xuhui District”");
 
   await restartApp(environment);
   await openShareScreen();
 
   expect(screen.getByRole("radio", { name: "Stamp" })).toBeChecked();
+});
+
+it("remembers the hidden district after a restart", async () => {
+  const environment = await renderShareScreen();
+  await pressByRole("checkbox", "Show “Xuhui District”");
+
+  await restartApp(environment);
+  await openShareScreen();
+
   expect(screen.getByRole("checkbox", { name: "Show “Xuhui District”" })).not.toBeChecked();
 });
 
@@ -126,17 +134,29 @@ it("offers no district choice when the place has no district", async () => {
   expect(screen.queryByRole("checkbox")).toBeNull();
 });
 
-it("says that the photo is missing and still shares a card", async () => {
-  const { journal } = await createJournalWithPrivateDetails();
-  for (const uri of await listMediaFiles(journal))
-    await journal.environment.fileStore.deleteFile(uri);
-  const { outputs } = await renderApp(journal);
+describe("with a missing photo", () => {
+  async function openShareScreenWithoutFiles() {
+    const { journal } = await createJournalWithPrivateDetails();
+    for (const uri of await listMediaFiles(journal))
+      await journal.environment.fileStore.deleteFile(uri);
+    const environment = await renderApp(journal);
+    await openShareScreen();
+    return environment;
+  }
 
-  await openShareScreen();
-  await shareSelectedCard();
+  it("shows a notice", async () => {
+    await openShareScreenWithoutFiles();
 
-  expect(screen.getByText(/^The photo is missing/)).toBeOnTheScreen();
-  expect(outputs.sharedFiles).toHaveLength(1);
+    expect(screen.getByText(/^The photo is missing/)).toBeOnTheScreen();
+  });
+
+  it("shares a card", async () => {
+    const { outputs } = await openShareScreenWithoutFiles();
+
+    await shareSelectedCard();
+
+    expect(outputs.sharedFiles).toHaveLength(1);
+  });
 });
 
 it("shows an error and offers the button again when the capture fails", async () => {

@@ -193,11 +193,18 @@ describe("editor", () => {
 });
 
 describe("Save to Photos", () => {
-  it("states that the copy carries the exact location, and saves it", async () => {
+  it("states that the copy carries the exact location", async () => {
     await openEditor();
 
     await pressButton("Save to Photos");
+
     expect(screen.getByText(/carries the exact location/)).toBeOnTheScreen();
+  });
+
+  it("saves a copy with the coordinates", async () => {
+    await openEditor();
+
+    await pressButton("Save to Photos");
     await pressButton("Save a copy");
 
     expect(journal.environment.outputs.savedImages.map(readPhotoMetadata)).toMatchObject([

@@ -132,7 +132,7 @@ describe("the sticker view", () => {
   });
 });
 
-describe("Cut by hand", () => {
+describe("mask editor", () => {
   async function openMaskEditor() {
     const { environment } = await openStickerView("reject");
     await pressButton("Cut by hand");
@@ -146,7 +146,7 @@ describe("Cut by hand", () => {
   async function drawCircle(radius: number, endState: State = State.END) {
     const points = createCirclePoints(CANVAS_CENTER, radius);
     await act(async () =>
-      fireGestureHandler(getByGestureTestId("strokeGesture"), [
+      fireGestureHandler(getByGestureTestId("mask-stroke"), [
         ...points,
         { ...points[0], state: endState },
       ]),

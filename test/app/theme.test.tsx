@@ -44,7 +44,7 @@ async function dragSlider(name: string, ratio: number) {
   await flushUpdates();
 }
 
-async function applyNight9() {
+async function applyTrackBSlot() {
   await pressByRole("radio", "Night");
   await pressByRole("radio", "Night 9");
   await pressButton("Use this colour");
@@ -117,7 +117,7 @@ describe("slots", () => {
 
   it("applies the selected slot to other screens", async () => {
     await renderThemeEditor();
-    await applyNight9();
+    await applyTrackBSlot();
 
     await expectAppliedAccent(NIGHT_9_PALETTE.accent);
   });
@@ -125,7 +125,7 @@ describe("slots", () => {
   it("applies track B to the status bar and the system controls", async () => {
     const applySystemAppearance = jest.fn();
     await renderThemeEditor(undefined, { applySystemAppearance });
-    await applyNight9();
+    await applyTrackBSlot();
 
     expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe("light");
     expect(applySystemAppearance).toHaveBeenLastCalledWith("dark", NIGHT_9_PALETTE.background);

@@ -79,7 +79,7 @@ it("highlights the match in a note", async () => {
   expect(screen.getByText("bench")).toHaveStyle({ backgroundColor: "#f8e7b4" });
 });
 
-it("opens the bond card of a profile found by search", async () => {
+it("opens the screen of a profile found by search", async () => {
   await renderSampleApp();
   await pressButton("Search");
   await typeText("Search", "map");

@@ -10,7 +10,7 @@ export async function openCategoryEditor(categoryName: string) {
   await pressButton(categoryName);
 }
 
-/** Goes back from a category's editor to the Me tab. */
+/** Goes back from a category's editor to the Settings tab. */
 export async function closeCategoryEditor() {
   await pressButton("Back");
   await pressButton("Back");

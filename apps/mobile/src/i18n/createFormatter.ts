@@ -35,6 +35,8 @@ export interface Formatter {
   localeTag: string;
   today: LocalDate;
   formatName: (name: BilingualName) => string;
+  /** "Unnamed place" for an empty name. */
+  formatPlaceName: (place: { name: string }) => string;
   /** Marks a removed option. */
   formatOption: (option: BilingualLabel & { deletedAt?: string | null }) => string;
   formatNumber: (value: number) => string;
@@ -80,6 +82,7 @@ export function createFormatter(t: TFunction, language: Language, today: LocalDa
     formatTime,
     formatRelativeDate,
     formatName: (name) => getLocalizedName(name, language),
+    formatPlaceName: ({ name }) => name || t("places.unnamed"),
     formatNumber: (value) => numberFormat.format(value),
     formatOption(option) {
       const label = getLocalizedLabel(option, language);

@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useFormatter } from "../i18n/useFormatter";
 import type { DateTimePickerProps } from "../services/Services";
-import { RowGroup } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
 import { useTheme } from "../ui/theme";
 
 export function DateTimePicker({ value, onChange }: DateTimePickerProps): ReactNode {

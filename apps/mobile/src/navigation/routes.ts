@@ -1,15 +1,8 @@
 import type { SightingDraft } from "@oftmet/domain";
 import type { SightingFilter } from "@oftmet/use-cases";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import {
-  type CompositeScreenProps,
-  type NavigatorScreenParams,
-  useNavigation,
-} from "@react-navigation/native";
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from "@react-navigation/native-stack";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Collection: undefined;
@@ -66,7 +59,3 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
   BottomTabScreenProps<TabParamList, Name>,
   NativeStackScreenProps<StackParamList>
 >;
-
-export function useStackNavigation(): NativeStackNavigationProp<StackParamList> {
-  return useNavigation();
-}

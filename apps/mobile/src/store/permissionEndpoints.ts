@@ -1,8 +1,16 @@
 import type { PermissionKind, PermissionStatus } from "../services/permissions";
 import { api, createQueryFn } from "./api";
 
-export const { useGetPermissionStatusQuery, useRequestPermissionMutation } = api.injectEndpoints({
+export const {
+  useGetLocationServiceEnabledQuery,
+  useGetPermissionStatusQuery,
+  useRequestPermissionMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
+    getLocationServiceEnabled: build.query<boolean, void>({
+      queryFn: createQueryFn(({ permissions }) => permissions.isLocationServiceEnabled()),
+      providesTags: ["permissions"],
+    }),
     getPermissionStatus: build.query<PermissionStatus, PermissionKind>({
       queryFn: createQueryFn(({ permissions }, kind) => permissions.getStatus(kind)),
       providesTags: ["permissions"],

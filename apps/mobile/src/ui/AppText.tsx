@@ -1,3 +1,4 @@
+import { containsChinese } from "@oftmet/domain";
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 import { useTheme } from "./theme";
@@ -8,8 +9,6 @@ interface AppTextProps extends TextProps {
   color?: "text" | "secondaryText" | "accentText" | "dangerText" | "textOnAccent";
   isCentered?: boolean;
 }
-
-const HAN_PATTERN = /[\u3400-\u9fff]/;
 
 export function AppText({
   variant = "body",
@@ -24,7 +23,7 @@ export function AppText({
   const usesChineseSerif =
     variantStyle.fontFamily === TEXT_VARIANTS.title.fontFamily &&
     typeof children === "string" &&
-    HAN_PATTERN.test(children);
+    containsChinese(children);
 
   return (
     <Text

@@ -1,6 +1,5 @@
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
-import { Card } from "./Card";
 import { DeletionSheet, type DeletionSheetProps } from "./DeletionSheet";
 import { ListRow } from "./ListRow";
 
@@ -8,13 +7,13 @@ interface DeletionRowProps extends Omit<DeletionSheetProps, "onClose"> {
   label: string;
 }
 
-/** A row that opens a `DeletionSheet`. */
+/** A row for a `Card` or a `RowGroup`, which opens a `DeletionSheet`. */
 export function DeletionRow({ label, ...sheetProps }: DeletionRowProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Card>
+    <>
       <ListRow icon={TrashIcon} label={label} isDestructive onPress={() => setIsConfirming(true)} />
       {isConfirming && <DeletionSheet {...sheetProps} onClose={() => setIsConfirming(false)} />}
-    </Card>
+    </>
   );
 }

@@ -4,11 +4,14 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { type PressHandler, PressTarget } from "./PressTarget";
 import { useTheme } from "./theme";
 import { MIN_TARGET_SIZE, RADIUS } from "./tokens";
+import { useToast } from "./useToast";
 
 interface IconButtonProps {
   icon: Icon;
   label: string;
   onPress: PressHandler;
+  /** When set, the button fades and a press shows this text instead of calling `onPress`. */
+  blockedReason?: string | null;
   color?: string;
   weight?: IconWeight;
   size?: number;
@@ -19,14 +22,21 @@ export function IconButton({
   icon: ButtonIcon,
   label,
   onPress,
+  blockedReason,
   color,
   weight,
   size = 24,
   style,
 }: IconButtonProps): ReactNode {
   const { palette } = useTheme();
+  const showToast = useToast();
   return (
-    <PressTarget label={label} onPress={onPress} style={[styles.button, style]}>
+    <PressTarget
+      label={label}
+      accessibilityHint={blockedReason ?? undefined}
+      onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
+      style={[styles.button, Boolean(blockedReason) && styles.blocked, style]}
+    >
       <ButtonIcon size={size} color={color ?? palette.accentText} weight={weight} />
     </PressTarget>
   );
@@ -40,4 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.round,
   },
+  blocked: { opacity: 0.4 },
 });

@@ -2,14 +2,13 @@ import {
   createContext,
   type ReactNode,
   useCallback,
-  useEffect,
-  useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
 } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useRequiredContext } from "../services/useRequiredContext";
+import { useHardwareBackPress } from "./useHardwareBackPress";
 
 type OverlaySetter = (id: string, content: ReactNode) => void;
 
@@ -58,18 +57,10 @@ export function Overlay({
 }): ReactNode {
   const id = useId();
   const setOverlay = useRequiredContext(OverlayContext, "OverlayProvider");
-  const closeOverlay = useEffectEvent(onClose);
 
   useLayoutEffect(() => setOverlay(id, children), [id, children, setOverlay]);
   useLayoutEffect(() => () => setOverlay(id, null), [id, setOverlay]);
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      closeOverlay();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBackPress(true, onClose);
 
   return null;
 }

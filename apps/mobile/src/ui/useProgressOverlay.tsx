@@ -1,20 +1,6 @@
 import { delay, throttle } from "es-toolkit";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import Spinner from "react-native-loading-spinner-overlay";
-import { AppText } from "./AppText";
-import { Card } from "./Card";
-import { ProgressBar } from "./ProgressBar";
-import { TextButton } from "./TextButton";
-import { useTheme } from "./theme";
-import { FIXED_COLORS, RADIUS } from "./tokens";
-
-interface TaskProgress {
-  /** From 0 to 1. */
-  ratio: number;
-  text: string;
-}
+import { ProgressOverlayView, type TaskProgress } from "./ProgressOverlayView";
 
 interface TaskControls {
   /** Aborts when the user presses Cancel. */
@@ -45,8 +31,6 @@ const MODAL_TRANSITION_MS = 350;
 
 /** Blocks the screen during a long task, with its progress and a Cancel button. */
 export function useProgressOverlay(): ProgressOverlay {
-  const { t } = useTranslation();
-  const { palette } = useTheme();
   const [activeTask, setActiveTask] = useState<ActiveTask | null>(null);
   const [isCancelling, setIsCancelling] = useState(false);
   const [progress, setProgress] = useState<TaskProgress | null>(null);
@@ -70,43 +54,15 @@ export function useProgressOverlay(): ProgressOverlay {
     setIsCancelling(true);
   }
 
-  const progressText = isCancelling ? t("backup.stopping") : progress?.text;
   const overlay = activeTask && (
-    <Spinner visible overlayColor={FIXED_COLORS.scrim}>
-      <View style={styles.backdrop}>
-        <Card style={styles.card}>
-          <ActivityIndicator size="large" color={palette.accentText} />
-          <AppText role="heading" variant="title" isCentered>
-            {activeTask.title}
-          </AppText>
-          {activeTask.controller && (
-            <>
-              <ProgressBar ratio={progress?.ratio ?? 0} />
-              <AppText variant="caption" color="secondaryText" isCentered>
-                {progressText ?? t("common.loading")}
-              </AppText>
-              <TextButton
-                label={t("common.cancel")}
-                onPress={cancelTask}
-                style={styles.cancelButton}
-              />
-            </>
-          )}
-        </Card>
-      </View>
-    </Spinner>
+    <ProgressOverlayView
+      title={activeTask.title}
+      progress={progress}
+      isCancellable={activeTask.controller !== null}
+      isCancelling={isCancelling}
+      onCancel={cancelTask}
+    />
   );
 
   return { overlay, runWithProgress };
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: "center", padding: 40 },
-  card: {
-    gap: 12,
-    paddingHorizontal: 24,
-    paddingVertical: 28,
-    borderRadius: RADIUS.hero,
-  },
-  cancelButton: { marginBottom: -16 },
-});

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
-import { RowGroup } from "../../ui/Card";
+import { RowGroup } from "../../ui/RowGroup";
 
 interface CountTableProps {
   currentCounts: JournalCounts;

@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
-import { RowGroup } from "../../ui/Card";
-import { NoticeRow } from "./NoticeRow";
+import { NoticeRow } from "../../ui/NoticeRow";
+import { RowGroup } from "../../ui/RowGroup";
 
 /** Says "created", never "saved": the share sheet does not report whether it was cancelled. */
 export function ExportOutcome({ result }: { result: BackupExport }): ReactNode {

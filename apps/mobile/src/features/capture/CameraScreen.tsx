@@ -14,7 +14,7 @@ export function CameraScreen({ route, navigation }: StackScreenProps<"Camera">):
   }
 
   return (
-    <Screen title={t(draft.profile ? "profiles.metAgain" : "common.tabs.Capture")}>
+    <Screen title={t(draft.profile ? "profiles.repeat.withPhoto" : "common.tabs.Capture")}>
       <CaptureView draft={draft} onNegativeCreated={openForm} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { ActionButton } from "../../ui/ActionButton";
 
 /** Opens the Capture tab, or the camera with `categoryId` preselected. */

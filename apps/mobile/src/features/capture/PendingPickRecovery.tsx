@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { useDevice } from "../../services/DeviceContext";
 import { useErrorToast } from "../../ui/useErrorToast";
 import { useBatchImport } from "../negatives/useBatchImport";

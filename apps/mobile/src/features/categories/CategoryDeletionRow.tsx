@@ -2,7 +2,8 @@ import type { Category } from "@oftmet/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
+import { Card } from "../../ui/Card";
 import { DeletionRow } from "../../ui/DeletionRow";
 import { useListCategoryOverviewsQuery } from "../collection/collectionEndpoints";
 import { useDeleteCategoryMutation } from "./categoryEndpoints";
@@ -17,16 +18,18 @@ export function CategoryDeletionRow({ category }: { category: Category }): React
 
   if (!overview) return null;
   return (
-    <DeletionRow
-      label={t("categories.delete")}
-      title={t("categories.deleteTitle", { name: formatName(category) })}
-      message={
-        overview.sightingCount === 0
-          ? t("categories.deleteEmptyMessage")
-          : t("categories.deleteMessage", { count: overview.sightingCount })
-      }
-      onConfirm={() => deleteCategory(category.id)}
-      onDeleted={() => navigation.goBack()}
-    />
+    <Card>
+      <DeletionRow
+        label={t("categories.delete")}
+        title={t("categories.deleteTitle", { name: formatName(category) })}
+        message={
+          overview.sightingCount === 0
+            ? t("categories.deleteEmptyMessage")
+            : t("categories.deleteMessage", { count: overview.sightingCount })
+        }
+        onConfirm={() => deleteCategory(category.id)}
+        onDeleted={() => navigation.goBack()}
+      />
+    </Card>
   );
 }

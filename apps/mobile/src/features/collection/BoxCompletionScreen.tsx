@@ -4,7 +4,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
+import type { StackScreenProps } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
@@ -31,7 +32,7 @@ function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
   const navigation = useStackNavigation();
   const { category, slots } = completion;
   const fieldId = completion.setFieldId ?? "";
-  const unfilledQuery = useListSightingsInfiniteQuery({
+  const sightingsWithoutOptionQuery = useListSightingsInfiniteQuery({
     categoryId: category.id,
     hasSetOption: false,
   });
@@ -73,8 +74,8 @@ function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
 
   return (
     <ScreenList
-      {...getPagingProps(unfilledQuery)}
-      data={[...slots, ...getPagedItems(unfilledQuery.data)]}
+      {...getPagingProps(sightingsWithoutOptionQuery)}
+      data={[...slots, ...getPagedItems(sightingsWithoutOptionQuery.data)]}
       numColumns={COLUMN_COUNT}
       cellPadding={GRID_CELL_PADDING}
       keyExtractor={(item) => (isSlot(item) ? item.optionId : item.id)}

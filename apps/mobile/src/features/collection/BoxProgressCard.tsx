@@ -3,7 +3,7 @@ import { CrownIcon } from "phosphor-react-native/src/icons/Crown";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";

@@ -1,7 +1,7 @@
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { MapBanner } from "./MapBanner";
 
 /** `onClearFilters` is null when no filter is set. */

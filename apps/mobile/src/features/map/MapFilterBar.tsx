@@ -4,10 +4,8 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../i18n/useFormatter";
-import { BottomSheet } from "../../ui/BottomSheet";
-import { RowGroup } from "../../ui/Card";
 import { Chip } from "../../ui/Chip";
-import { ChoiceRow } from "../../ui/ChoiceRow";
+import { ChoiceSheet } from "../../ui/ChoiceSheet";
 import { HorizontalScrollRow } from "../../ui/HorizontalScrollRow";
 import { getCategoryAppearance } from "../categories/categoryAppearance";
 import { useListCategoriesQuery } from "../categories/categoryEndpoints";
@@ -26,8 +24,13 @@ export function MapFilterBar({
 }: MapFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const { formatName } = useFormatter();
-  const { data: categories } = useListCategoriesQuery();
+  const { data: categories = [] } = useListCategoriesQuery();
   const [sheet, setSheet] = useState<"category" | "profile" | "period" | null>(null);
+  const categoryChoices = categories.map((choice) => ({
+    value: choice.id,
+    label: formatName(choice),
+    leading: <Thumbnail photo={null} category={choice} size={34} isRound />,
+  }));
 
   function closeSheet(): void {
     setSheet(null);
@@ -78,26 +81,13 @@ export function MapFilterBar({
         />
       </HorizontalScrollRow>
       {sheet === "category" && (
-        <BottomSheet title={t("map.category")} onClose={closeSheet}>
-          <RowGroup>
-            <ChoiceRow
-              role="radio"
-              label={t("map.allCategories")}
-              isChecked={!category}
-              onPress={() => applyChanges({ categoryId: undefined })}
-            />
-            {categories?.map((choice) => (
-              <ChoiceRow
-                key={choice.id}
-                role="radio"
-                label={formatName(choice)}
-                leading={<Thumbnail photo={null} category={choice} size={34} isRound />}
-                isChecked={choice.id === category?.id}
-                onPress={() => applyChanges({ categoryId: choice.id })}
-              />
-            ))}
-          </RowGroup>
-        </BottomSheet>
+        <ChoiceSheet
+          title={t("map.category")}
+          choices={[{ value: undefined, label: t("map.allCategories") }, ...categoryChoices]}
+          selectedValue={category?.id}
+          onSelect={(categoryId) => applyChanges({ categoryId })}
+          onClose={closeSheet}
+        />
       )}
       {sheet === "profile" && category && (
         <ProfileSheet
@@ -109,19 +99,13 @@ export function MapFilterBar({
         />
       )}
       {sheet === "period" && (
-        <BottomSheet title={t("map.period")} onClose={closeSheet}>
-          <RowGroup>
-            {PERIODS.map((choice) => (
-              <ChoiceRow
-                key={choice}
-                role="radio"
-                label={t(`map.periods.${choice}`)}
-                isChecked={choice === period}
-                onPress={() => applyChanges({ period: choice })}
-              />
-            ))}
-          </RowGroup>
-        </BottomSheet>
+        <ChoiceSheet
+          title={t("map.period")}
+          choices={PERIODS.map((value) => ({ value, label: t(`map.periods.${value}`) }))}
+          selectedValue={period}
+          onSelect={(value) => applyChanges({ period: value })}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

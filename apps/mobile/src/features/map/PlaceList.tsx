@@ -36,8 +36,8 @@ interface PlaceRowProps {
 function PlaceRow({ place, showsDate, onPress }: PlaceRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useFormatter();
-  const name = place.name || t("places.unnamed");
+  const { formatPlaceName, formatRelativeDateTime } = useFormatter();
+  const name = formatPlaceName(place);
   const detail = formatPlaceDetail(place, t);
   return (
     <PressTarget

@@ -66,7 +66,7 @@ export function PlaceMap({
   const { topInset } = useScreenLayout();
   const { openSystemSettings } = useDevice();
   const isFocused = useIsFocused();
-  const { position, problem, locateUser, dismissProblem } = useUserPosition();
+  const { position, locationError, locateUser, dismissError } = useUserPosition();
   const [getGroupRegion] = useGetGroupRegionMutation();
   const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
   const region = visibleRegion ?? targetRegion;
@@ -111,21 +111,21 @@ export function PlaceMap({
       />
       <View style={styles.header}>
         {filterBar}
-        {problem && (
+        {locationError && (
           <MapBanner
             icon={NavigationArrowIcon}
-            title={t(`map.problems.${problem}.title`)}
-            message={t(`map.problems.${problem}.message`)}
+            title={t(`map.locationErrors.${locationError}.title`)}
+            message={t(`map.locationErrors.${locationError}.message`)}
             action={
-              problem === "noFix"
+              locationError === "noFix"
                 ? { label: t("common.retry"), onPress: showUserPosition }
                 : { label: t("common.openSettings"), onPress: openSystemSettings }
             }
-            onClose={dismissProblem}
+            onClose={dismissError}
           />
         )}
-        {!problem && isEmpty && <EmptyMapBanner onClearFilters={onClearFilters} />}
-        {!problem && contentQuery.error && (
+        {!locationError && isEmpty && <EmptyMapBanner onClearFilters={onClearFilters} />}
+        {!locationError && contentQuery.error && (
           <MapBanner
             icon={WarningCircleIcon}
             title={t("common.loadErrorTitle")}

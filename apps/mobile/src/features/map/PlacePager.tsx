@@ -1,16 +1,18 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
+import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { PressTarget } from "../../ui/PressTarget";
 import { createThemedStyles, useTheme } from "../../ui/theme";
 import { MIN_TARGET_SIZE, RADIUS, SHADOWS } from "../../ui/tokens";
+import { useHardwareBackPress } from "../../ui/useHardwareBackPress";
 import { SightingPages } from "./SightingPages";
 import type { PagerContent } from "./usePagerContent";
 
@@ -24,20 +26,13 @@ interface PlacePagerProps {
 export function PlacePager({ content, onIndexChange, onClose }: PlacePagerProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
   const { palette } = useTheme();
   const { place, index } = content;
   const lastIndex = place.sightingCount - 1;
+  const isFocused = useIsFocused();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBackPress(isFocused, onClose);
 
   return (
     <View onAccessibilityEscape={onClose} style={styles.container}>
@@ -45,7 +40,7 @@ export function PlacePager({ content, onIndexChange, onClose }: PlacePagerProps)
         <View style={styles.header}>
           <View style={styles.names}>
             <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-              {place.name || t("places.unnamed")}
+              {formatPlaceName(place)}
             </AppText>
             {place.district ? (
               <AppText variant="caption" color="secondaryText" numberOfLines={1}>

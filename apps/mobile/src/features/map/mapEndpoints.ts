@@ -47,11 +47,7 @@ export const {
     }),
     // An unreadable file gives null, so its pin shows a placeholder instead of an error toast.
     readPinPhotos: build.mutation<(Uint8Array | null)[], (string | null)[]>({
-      queryFn: createQueryFn(({ useCases }, paths) =>
-        Promise.all(
-          paths.map(async (path) => (path ? useCases.readMediaFile(path).catch(() => null) : null)),
-        ),
-      ),
+      queryFn: createQueryFn(({ useCases }, paths) => useCases.readOptionalMediaFiles(paths)),
     }),
     requestPositionFix: build.mutation<PositionFix | null, void>({
       queryFn: createQueryFn(({ useCases }) => useCases.requestPositionFix()),

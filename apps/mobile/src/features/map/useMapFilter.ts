@@ -1,7 +1,6 @@
-import type { Category } from "@oftmet/domain";
+import { addDays, type Category } from "@oftmet/domain";
 import type { MapFilter, ProfileDetail } from "@oftmet/use-cases";
 import { skipToken } from "@reduxjs/toolkit/query";
-import dayjs from "dayjs";
 import { useFormatter } from "../../i18n/useFormatter";
 import { useListCategoriesQuery } from "../categories/categoryEndpoints";
 import { useGetProfileDetailQuery } from "../profiles/profileEndpoints";
@@ -32,12 +31,7 @@ export function useMapFilter({ categoryId, profileId, period }: FilterSelection)
   const category = useListCategoriesQuery().data?.find(({ id }) => id === categoryId);
   const { currentData: profile, error } = useGetProfileDetailQuery(profileId ?? skipToken);
   const isProfileAvailable = !error && profile?.category.mode !== "box";
-  const takenFrom =
-    period === "all"
-      ? undefined
-      : dayjs(today)
-          .subtract(PERIOD_DAY_COUNTS[period] - 1, "day")
-          .format("YYYY-MM-DD");
+  const takenFrom = period === "all" ? undefined : addDays(today, 1 - PERIOD_DAY_COUNTS[period]);
 
   return {
     filter: {

@@ -1,6 +1,7 @@
 import { rankPlaces } from "@oftmet/domain";
 import type { MapContent, PlaceGroup, PlaceSummary } from "@oftmet/use-cases";
 import { useTranslation } from "react-i18next";
+import { useFormatter } from "../../i18n/useFormatter";
 import type { MapPin } from "../../services/mapView";
 import { type PinAppearance, usePinImages } from "./usePinImages";
 
@@ -25,6 +26,7 @@ export function useMapPins(
   { selectedPlaceId, onPlacePress, onGroupPress }: MapPinOptions,
 ): MapPin[] {
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
 
   function describePlace(place: PlaceSummary & { rank: number }): PinDescription {
     return {
@@ -32,7 +34,7 @@ export function useMapPins(
       coordinates: place,
       rank: place.rank,
       label: t("common.labelAndValue", {
-        label: place.name || t("places.unnamed"),
+        label: formatPlaceName(place),
         value: t("common.sightingCount", { count: place.sightingCount }),
       }),
       appearance: {

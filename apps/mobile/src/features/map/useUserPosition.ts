@@ -6,15 +6,15 @@ import { useRequestPermissionMutation } from "../../store/permissionEndpoints";
 import { isLocationAllowed } from "../places/isLocationAllowed";
 import { useRequestPositionFixMutation } from "./mapEndpoints";
 
-type LocationProblem = "denied" | "serviceOff" | "noFix";
+type LocationErrorCode = "denied" | "serviceOff" | "noFix";
 
 interface UserPosition {
   position: Coordinates | null;
   /** Why the last `locateUser` gave no position. */
-  problem: LocationProblem | null;
+  locationError: LocationErrorCode | null;
   /** Asks for permission if needed, and resolves to the position. */
   locateUser: () => Promise<Coordinates | null>;
-  dismissProblem: () => void;
+  dismissError: () => void;
 }
 
 export function useUserPosition(): UserPosition {
@@ -22,30 +22,30 @@ export function useUserPosition(): UserPosition {
   const [requestPermission] = useRequestPermissionMutation();
   const [requestPositionFix] = useRequestPositionFixMutation();
   const [position, setPosition] = useState<Coordinates | null>(null);
-  const [problem, setProblem] = useState<LocationProblem | null>(null);
+  const [locationError, setLocationError] = useState<LocationErrorCode | null>(null);
 
-  async function findAccessProblem(): Promise<LocationProblem | null> {
+  async function findAccessError(): Promise<LocationErrorCode | null> {
     // iOS reports the permission as denied while location services are off, so they come first.
     if (!(await permissions.isLocationServiceEnabled())) return "serviceOff";
     return isLocationAllowed(await permissions.getStatus("location")) ? null : "denied";
   }
 
   async function locateUser(): Promise<Coordinates | null> {
-    if ((await findAccessProblem()) === "denied") await requestPermission("location");
-    const accessProblem = await findAccessProblem();
-    setProblem(accessProblem);
-    if (accessProblem) return null;
+    if ((await findAccessError()) === "denied") await requestPermission("location");
+    const accessError = await findAccessError();
+    setLocationError(accessError);
+    if (accessError) return null;
 
     const { data: fix = null } = await requestPositionFix();
     setPosition(fix);
-    if (!fix) setProblem("noFix");
+    if (!fix) setLocationError("noFix");
     return fix;
   }
 
   // The banner clears when the user returns from the system settings with access allowed.
   useAppStateChange((isForeground) => {
-    if (isForeground && problem) findAccessProblem().then(setProblem, reportError);
+    if (isForeground && locationError) findAccessError().then(setLocationError, reportError);
   });
 
-  return { position, problem, locateUser, dismissProblem: () => setProblem(null) };
+  return { position, locationError, locateUser, dismissError: () => setLocationError(null) };
 }

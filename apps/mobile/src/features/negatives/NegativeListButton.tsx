@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { AppText } from "../../ui/AppText";
 import { PressTarget } from "../../ui/PressTarget";
 import { createThemedStyles, useTheme } from "../../ui/theme";

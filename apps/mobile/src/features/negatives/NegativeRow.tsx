@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { CheckIndicator } from "../../ui/CheckIndicator";
 import { MediaImage } from "../../ui/MediaImage";
 import { PressTarget } from "../../ui/PressTarget";

@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
-import { BlockableIconButton } from "../../ui/BlockableIconButton";
-import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { DeletionSheet } from "../../ui/DeletionSheet";
+import { IconButton } from "../../ui/IconButton";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { TextButton } from "../../ui/TextButton";
 import { createThemedStyles } from "../../ui/theme";
@@ -39,9 +39,7 @@ export function NegativeSelectionFooter({
   const count = selectedNegatives.length;
   const blockedReason = count === 0 ? t("negatives.selectionRequired") : null;
 
-  async function deleteSelectedNegatives(): Promise<void> {
-    const { error } = await deleteNegatives(selectedNegatives.map(({ id }) => id));
-    if (error) return;
+  function handleDeleted(): void {
     showToast({ kind: "success", message: t("negatives.deleted", { count }) });
     selection.endSelection();
   }
@@ -60,7 +58,7 @@ export function NegativeSelectionFooter({
       </View>
       <View style={styles.row}>
         <View style={styles.deleteButton}>
-          <BlockableIconButton
+          <IconButton
             icon={TrashIcon}
             label={t("common.delete")}
             blockedReason={blockedReason}
@@ -89,12 +87,11 @@ export function NegativeSelectionFooter({
         />
       )}
       {openSheet === "delete" && (
-        <ConfirmSheet
+        <DeletionSheet
           title={t("negatives.deleteTitle", { count })}
           message={t("negatives.deleteMessage", { count })}
-          actions={[
-            { variant: "danger", label: t("common.delete"), onPress: deleteSelectedNegatives },
-          ]}
+          onConfirm={() => deleteNegatives(selectedNegatives.map(({ id }) => id))}
+          onDeleted={handleDeleted}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
+import { useHardwareBackPress } from "../../ui/useHardwareBackPress";
 
 export interface NegativeSelection {
   /** True in selection mode, where a press selects a negative instead of opening it. */
@@ -18,14 +18,7 @@ export function useNegativeSelection(): NegativeSelection {
   const isFocused = useIsFocused();
   const isActive = selectedIds !== null;
 
-  useEffect(() => {
-    if (Platform.OS !== "android" || !isActive || !isFocused) return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setSelectedIds(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive, isFocused]);
+  useHardwareBackPress(isActive && isFocused, () => setSelectedIds(null));
 
   function includesAll(negatives: { id: string }[]): boolean {
     return negatives.every(({ id }) => selectedIds?.has(id));

@@ -1,6 +1,7 @@
 import type { Coordinates, LocationDraft } from "@oftmet/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormatter } from "../../i18n/useFormatter";
 import { useDevice } from "../../services/DeviceContext";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { NameSheet } from "../../ui/NameSheet";
@@ -24,6 +25,7 @@ type Sheet =
 
 export function LocationCard({ source, value, onChange }: LocationCardProps): ReactNode {
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
   const { MapView, openSystemSettings } = useDevice();
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const draftPlace = useDraftPlace(source, value);
@@ -115,7 +117,7 @@ export function LocationCard({ source, value, onChange }: LocationCardProps): Re
         <ConfirmSheet
           title={t("places.moveTitle")}
           message={t("places.moveMessage", {
-            name: place.name || t("places.unnamed"),
+            name: formatPlaceName(place),
             count: place.otherSightingCount,
           })}
           actions={[

@@ -57,7 +57,7 @@ export function PlacePickerSheet({
           sourceId={sourceId}
           initialPoint={initialPoint}
           onPick={onPickPoint}
-          onKeep={onClose}
+          onUnchanged={onClose}
         />
       ) : (
         <SavedPlacePicker selectedId={selectedPlaceId} onPick={onPickPlace} />

@@ -8,6 +8,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useFormatter } from "../../i18n/useFormatter";
 import type { MapViewProps } from "../../services/mapView";
 import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
@@ -32,7 +33,7 @@ interface PointPickerProps {
   initialPoint: Coordinates | null;
   onPick: (point: PickedPoint) => void;
   /** Called instead of `onPick` when the pin is still on `initialPoint`. */
-  onKeep: () => void;
+  onUnchanged: () => void;
 }
 
 const INITIAL_RADIUS_METERS = 150;
@@ -45,10 +46,11 @@ export function PointPicker({
   sourceId,
   initialPoint,
   onPick,
-  onKeep,
+  onUnchanged,
 }: PointPickerProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
   const { scheme } = useTheme();
   const [initialRegion] = useState(
     initialPoint && getRegionAround(initialPoint, INITIAL_RADIUS_METERS),
@@ -69,7 +71,7 @@ export function PointPicker({
 
   function confirmPoint(): void {
     if (!region || !coordinates) return;
-    if (initialPoint && isRegionCenteredOn(region, initialPoint)) onKeep();
+    if (initialPoint && isRegionCenteredOn(region, initialPoint)) onUnchanged();
     else onPick({ coordinates, nearbyPlaceId: preview?.id ?? null });
   }
 
@@ -87,7 +89,7 @@ export function PointPicker({
         <View style={styles.hint}>
           <AppText variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {preview?.id
-              ? t("places.joinHint", { name: preview.name || t("places.unnamed") })
+              ? t("places.joinHint", { name: formatPlaceName(preview) })
               : t("places.dragHint")}
           </AppText>
         </View>

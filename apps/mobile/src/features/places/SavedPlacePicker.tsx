@@ -1,6 +1,7 @@
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormatter } from "../../i18n/useFormatter";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { ChoiceRow } from "../../ui/ChoiceRow";
 import { EmptyListView } from "../../ui/EmptyListView";
@@ -17,6 +18,7 @@ interface SavedPlacePickerProps {
 
 export function SavedPlacePicker({ selectedId, onPick }: SavedPlacePickerProps): ReactNode {
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
   const [searchText, setSearchText] = useState("");
   const query = useListPlacesInfiniteQuery({ searchText });
   const places = getPagedItems(query.data);
@@ -39,7 +41,7 @@ export function SavedPlacePicker({ selectedId, onPick }: SavedPlacePickerProps):
         renderItem={({ item }) => (
           <ChoiceRow
             role="radio"
-            label={item.name || t("places.unnamed")}
+            label={formatPlaceName(item)}
             description={formatPlaceDetail(item, t)}
             leading={<Thumbnail photo={item.photo} category={item.category} size={44} isRound />}
             isChecked={item.id === selectedId}

@@ -1,8 +1,8 @@
 import {
+  getNegativeOrigin,
+  isApproximateFix,
   type LocationDraft,
-  MAX_PRECISE_ACCURACY_METERS,
   type Negative,
-  parseCoordinates,
   type Sighting,
 } from "@oftmet/domain";
 import type { PlaceOrigin, PlacePreview } from "@oftmet/use-cases";
@@ -24,8 +24,7 @@ export function getSourceRow(source: LocationSource): Negative | Sighting {
 
 function getOrigin(source: LocationSource): PlaceOrigin {
   if (source.kind === "sighting") return { placeId: source.sighting.placeId };
-  const { negative } = source;
-  return { coordinates: parseCoordinates(negative), placeLookup: negative.placeLookup };
+  return getNegativeOrigin(source.negative);
 }
 
 /** Returns the place that saving the draft would give `source`, or the reason that there is none. */
@@ -51,8 +50,7 @@ export function useDraftPlace(
         district: preview.district || lookup.district,
       },
       isLookingUp: lookupQuery.isFetching,
-      isApproximate:
-        point.kind === "original" && (accuracyMeters ?? 0) > MAX_PRECISE_ACCURACY_METERS,
+      isApproximate: point.kind === "original" && isApproximateFix(accuracyMeters),
     };
   }
 

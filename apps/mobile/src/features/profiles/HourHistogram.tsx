@@ -20,7 +20,7 @@ export function HourHistogram({
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const heightPerMeeting = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(...meetCountsByHour);
+  const heightPerSighting = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(...meetCountsByHour);
 
   return (
     <View style={styles.container}>
@@ -37,7 +37,7 @@ export function HourHistogram({
             style={[
               styles.bar,
               meetCount > 0 && styles.filledBar,
-              { height: MIN_BAR_HEIGHT + meetCount * heightPerMeeting },
+              { height: MIN_BAR_HEIGHT + meetCount * heightPerSighting },
             ]}
           />
         ))}

@@ -5,7 +5,7 @@ import { PathIcon } from "phosphor-react-native/src/icons/Path";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
 import { PressTarget } from "../../ui/PressTarget";
@@ -32,7 +32,7 @@ export function ProfileActions({ profile }: { profile: ProfileSummary }): ReactN
     <View style={styles.row}>
       <ActionButton
         icon={CameraIcon}
-        label={t("profiles.metAgain")}
+        label={t("profiles.repeat.withPhoto")}
         onPress={() =>
           navigation.navigate("Camera", {
             draft: { categoryId, profile: { kind: "existing", profileId } },

@@ -2,7 +2,7 @@ import type { ProfileSummary } from "@oftmet/use-cases";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import type { ActionButtonProps } from "../../ui/ActionButton";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { ListRow } from "../../ui/ListRow";

@@ -11,6 +11,7 @@ import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
+import { Section } from "../../ui/Section";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { useListSightingsInfiniteQuery } from "../sightings/sightingEndpoints";
 import { SightingRow } from "../sightings/SightingRow";
@@ -28,10 +29,9 @@ function ProfileOverview({ profile }: { profile: ProfileDetail }): ReactNode {
       <ProfileHeroCard profile={profile} />
       <ProfileActions profile={profile} />
       {milestones.length > 0 && (
-        <View style={styles.section}>
-          <SectionHeading title={t("profiles.milestones")} />
+        <Section title={t("profiles.milestones")}>
           <MilestoneGrid milestones={milestones} meetCount={meetCount} />
-        </View>
+        </Section>
       )}
       <ProfileStatisticsSection profileId={profileId} />
       <SectionHeading title={t("profiles.sightings")} />
@@ -92,5 +92,4 @@ export function ProfileDetailScreen({
 
 const styles = StyleSheet.create({
   overview: { gap: 16, marginBottom: 2 },
-  section: { gap: 8 },
 });

@@ -3,7 +3,7 @@ import { QuestionIcon } from "phosphor-react-native/src/icons/Question";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { Card } from "../../ui/Card";
 import { EmptyListView } from "../../ui/EmptyListView";

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
+import { getNameVariant } from "../../ui/getNameVariant";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { RADIUS } from "../../ui/tokens";
 import { LevelBadge } from "./LevelBadge";
@@ -14,9 +15,6 @@ interface ProfileHeroCardProps {
   profile: Pick<ProfileDetail, "id" | "name" | "meetCount" | "cover" | "category">;
   coverAspectRatio?: number;
 }
-
-/** A longer name is set in a smaller size. */
-const MAX_DISPLAY_NAME_LENGTH = 20;
 
 export function ProfileHeroCard({
   profile,
@@ -33,11 +31,7 @@ export function ProfileHeroCard({
       />
       <View style={styles.body}>
         <View style={styles.row}>
-          <AppText
-            role="heading"
-            variant={profile.name.length > MAX_DISPLAY_NAME_LENGTH ? "title" : "display"}
-            style={styles.name}
-          >
+          <AppText role="heading" variant={getNameVariant(profile.name)} style={styles.name}>
             {profile.name}
           </AppText>
           <LevelBadge level={level} isLarge />

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
+import type { StackScreenProps } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { getPagedItems, getPagingProps } from "../../store/paging";
-import { RowGroup } from "../../ui/Card";
 import { CheckIndicator } from "../../ui/CheckIndicator";
 import { ChoiceRow } from "../../ui/ChoiceRow";
 import { ListRow } from "../../ui/ListRow";
@@ -14,9 +14,10 @@ import { MediaImage } from "../../ui/MediaImage";
 import { NameSheet } from "../../ui/NameSheet";
 import { PressTarget } from "../../ui/PressTarget";
 import { QueryView } from "../../ui/QueryView";
+import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
-import { SectionHeading } from "../../ui/SectionHeading";
+import { Section } from "../../ui/Section";
 import { GRID_CELL_PADDING, RADIUS } from "../../ui/tokens";
 import { useListSightingsInfiniteQuery } from "../sightings/sightingEndpoints";
 import { ProfileCover } from "./ProfileCover";
@@ -116,8 +117,7 @@ function ProfileSettingsList({ profile }: { profile: ProfileDetail }): ReactNode
             />
             <ProfileDeletionRow profile={profile} />
           </RowGroup>
-          <View style={styles.coverSection}>
-            <SectionHeading title={t("profiles.cover")} />
+          <Section title={t("profiles.cover")}>
             <RowGroup>
               <ChoiceRow
                 role="checkbox"
@@ -126,7 +126,7 @@ function ProfileSettingsList({ profile }: { profile: ProfileDetail }): ReactNode
                 onPress={() => updateCover({ profileId, coverFollowsLatest: !coverFollowsLatest })}
               />
             </RowGroup>
-          </View>
+          </Section>
         </View>
       }
     />
@@ -146,7 +146,7 @@ export function ProfileSettingsScreen({ route }: StackScreenProps<"ProfileSettin
 const styles = StyleSheet.create({
   header: { gap: 16, padding: GRID_CELL_PADDING },
   cover: { aspectRatio: 2 },
-  coverSection: { gap: 8 },
+
   choice: { margin: GRID_CELL_PADDING },
   choiceImage: { aspectRatio: 1, borderRadius: RADIUS.control },
 });

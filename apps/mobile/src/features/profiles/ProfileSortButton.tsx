@@ -6,9 +6,7 @@ import {
   useGetPreferencesQuery,
   useUpdatePreferencesMutation,
 } from "../../store/settingsEndpoints";
-import { BottomSheet } from "../../ui/BottomSheet";
-import { RowGroup } from "../../ui/Card";
-import { ChoiceRow } from "../../ui/ChoiceRow";
+import { ChoiceSheet } from "../../ui/ChoiceSheet";
 import { IconButton } from "../../ui/IconButton";
 
 export function ProfileSortButton(): ReactNode {
@@ -30,19 +28,16 @@ export function ProfileSortButton(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title={t("profiles.sort")} onClose={() => setIsSheetOpen(false)}>
-          <RowGroup>
-            {PROFILE_SORT_ORDERS.map((sortOrder) => (
-              <ChoiceRow
-                key={sortOrder}
-                role="radio"
-                label={t(`profiles.sortOrders.${sortOrder}`)}
-                isChecked={sortOrder === preferences?.profileSortOrder}
-                onPress={() => selectSortOrder(sortOrder)}
-              />
-            ))}
-          </RowGroup>
-        </BottomSheet>
+        <ChoiceSheet
+          title={t("profiles.sort")}
+          choices={PROFILE_SORT_ORDERS.map((value) => ({
+            value,
+            label: t(`profiles.sortOrders.${value}`),
+          }))}
+          selectedValue={preferences?.profileSortOrder}
+          onSelect={selectSortOrder}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

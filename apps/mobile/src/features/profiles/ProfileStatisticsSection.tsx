@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { AppText } from "../../ui/AppText";
-import { RowGroup } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
-import { SectionHeading } from "../../ui/SectionHeading";
+import { RowGroup } from "../../ui/RowGroup";
+import { Section } from "../../ui/Section";
 import { HourHistogram } from "./HourHistogram";
 import { useGetProfileStatisticsQuery } from "./profileEndpoints";
 
@@ -27,14 +27,14 @@ function DateStatistic({ label, date }: { label: string; date: string }): ReactN
 /** Renders nothing for a profile without sightings. */
 export function ProfileStatisticsSection({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
   const navigation = useStackNavigation();
   const { currentData: statistics } = useGetProfileStatisticsQuery(profileId);
   if (!statistics) return null;
 
   const { firstMetAt, lastMetAt, favoritePlace: place } = statistics;
   return (
-    <View style={styles.section}>
-      <SectionHeading title={t("profiles.statistics.title")} />
+    <Section title={t("profiles.statistics.title")}>
       <RowGroup>
         <View style={styles.dates}>
           <DateStatistic label={t("profiles.statistics.firstMet")} date={firstMetAt} />
@@ -43,7 +43,7 @@ export function ProfileStatisticsSection({ profileId }: { profileId: string }): 
         {place && (
           <ListRow
             icon={MapPinIcon}
-            label={place.name || t("places.unnamed")}
+            label={formatPlaceName(place)}
             description={t("profiles.statistics.favoritePlace", { count: place.meetCount })}
             onPress={() =>
               navigation.popTo("Tabs", { screen: "Map", params: { placeId: place.id } })
@@ -52,12 +52,11 @@ export function ProfileStatisticsSection({ profileId }: { profileId: string }): 
         )}
         <HourHistogram statistics={statistics} />
       </RowGroup>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 8 },
   dates: {
     flexDirection: "row",
     flexWrap: "wrap",

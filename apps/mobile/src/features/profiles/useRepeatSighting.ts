@@ -34,7 +34,7 @@ export function useRepeatSighting(): (request: RepeatSightingRequest) => Promise
 
     const { sightingIds, achievements, isUndoable } = data;
     const undoAction = {
-      label: t("profiles.repeat.undo"),
+      label: t("common.undo"),
       onPress: () => undoSightings(sightingIds),
     };
     showAchievements(achievements, {

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { AppText } from "../../ui/AppText";
 import { PressTarget } from "../../ui/PressTarget";
 import { rowStyles } from "../../ui/rowStyles";
@@ -16,21 +16,21 @@ export interface MatchRowProps<Match> {
   searchText: string;
 }
 
-interface ResultRowProps extends Pick<ComponentProps<typeof Thumbnail>, "photo" | "category"> {
+interface MatchRowViewProps extends Pick<ComponentProps<typeof Thumbnail>, "photo" | "category"> {
   label: string;
   details: [first: string, second: string];
   onPress: () => void;
   children: ReactNode;
 }
 
-function ResultRow({
+function MatchRowView({
   label,
   details: [first, second],
   photo,
   category,
   onPress,
   children,
-}: ResultRowProps): ReactNode {
+}: MatchRowViewProps): ReactNode {
   const { t } = useTranslation();
   const caption = first ? t("common.detailPair", { first, second }) : second;
   return (
@@ -51,7 +51,7 @@ export function ProfileMatchRow({ match, searchText }: MatchRowProps<ProfileMatc
   const { formatName } = useFormatter();
   const navigation = useStackNavigation();
   return (
-    <ResultRow
+    <MatchRowView
       label={match.name}
       details={[formatName(match.category), t("profiles.meetCount", { count: match.meetCount })]}
       photo={match.cover}
@@ -59,7 +59,7 @@ export function ProfileMatchRow({ match, searchText }: MatchRowProps<ProfileMatc
       onPress={() => navigation.navigate("ProfileDetail", { profileId: match.id })}
     >
       <HighlightedText variant="name" texts={[match.name]} searchText={searchText} />
-    </ResultRow>
+    </MatchRowView>
   );
 }
 
@@ -70,7 +70,7 @@ export function OptionMatchRow({ match, searchText }: MatchRowProps<OptionMatch>
   const { id, fieldId, labelEn, labelZh, category, sightingCount } = match;
   const title = formatOption(match);
   return (
-    <ResultRow
+    <MatchRowView
       label={title}
       details={[formatName(category), t("common.sightingCount", { count: sightingCount })]}
       photo={null}
@@ -84,7 +84,7 @@ export function OptionMatchRow({ match, searchText }: MatchRowProps<OptionMatch>
         texts={[title, t("common.detailPair", { first: labelEn, second: labelZh })]}
         searchText={searchText}
       />
-    </ResultRow>
+    </MatchRowView>
   );
 }
 
@@ -92,7 +92,7 @@ export function PlaceMatchRow({ match, searchText }: MatchRowProps<PlaceMatch>):
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
-    <ResultRow
+    <MatchRowView
       label={match.name}
       details={[match.district, t("common.sightingCount", { count: match.sightingCount })]}
       photo={match.cover}
@@ -100,7 +100,7 @@ export function PlaceMatchRow({ match, searchText }: MatchRowProps<PlaceMatch>):
       onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { placeId: match.id } })}
     >
       <HighlightedText variant="name" texts={[match.name]} searchText={searchText} />
-    </ResultRow>
+    </MatchRowView>
   );
 }
 
@@ -111,7 +111,7 @@ export function SightingMatchRow({ match, searchText }: MatchRowProps<SightingMa
   const label = formatSightingTitle(match, formatter);
   const value = formatter.formatRelativeDateTime(match.takenAt);
   return (
-    <ResultRow
+    <MatchRowView
       label={t("common.labelAndValue", { label, value })}
       details={[label, value]}
       photo={match.photo}
@@ -119,6 +119,6 @@ export function SightingMatchRow({ match, searchText }: MatchRowProps<SightingMa
       onPress={() => navigation.navigate("SightingDetail", { sightingId: match.id })}
     >
       <HighlightedText variant="note" texts={match.texts} searchText={searchText} />
-    </ResultRow>
+    </MatchRowView>
   );
 }

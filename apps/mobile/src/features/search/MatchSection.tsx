@@ -3,7 +3,7 @@ import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../ui/AppText";
-import { RowGroup } from "../../ui/Card";
+import { RowGroup } from "../../ui/RowGroup";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { TextButton } from "../../ui/TextButton";
 import { MIN_TARGET_SIZE } from "../../ui/tokens";

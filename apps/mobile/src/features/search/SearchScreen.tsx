@@ -5,7 +5,7 @@ import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { EmptyListView } from "../../ui/EmptyListView";
 import { FilterInput } from "../../ui/FilterInput";
 import { InputError } from "../../ui/InputError";

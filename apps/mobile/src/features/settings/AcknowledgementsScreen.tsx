@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useDevice } from "../../services/DeviceContext";
 import { AppText } from "../../ui/AppText";
 import { ListRow } from "../../ui/ListRow";
+import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { ScreenScrollView } from "../../ui/ScreenScrollView";
+import { Section } from "../../ui/Section";
 import credits from "./credits.json";
-import { RowSection } from "./RowSection";
 
 const SECTION_KEYS = ["fonts", "libraries"] as const;
 
@@ -20,17 +21,19 @@ export function AcknowledgementsScreen(): ReactNode {
           {t("settings.acknowledgements.introduction")}
         </AppText>
         {SECTION_KEYS.map((key) => (
-          <RowSection key={key} title={t(`settings.acknowledgements.${key}`)}>
-            {credits[key].map(({ name, author, license, url }) => (
-              <ListRow
-                key={name}
-                label={name}
-                description={author}
-                value={license}
-                onPress={() => openUrl(url)}
-              />
-            ))}
-          </RowSection>
+          <Section key={key} title={t(`settings.acknowledgements.${key}`)}>
+            <RowGroup>
+              {credits[key].map(({ name, author, license, url }) => (
+                <ListRow
+                  key={name}
+                  label={name}
+                  description={author}
+                  value={license}
+                  onPress={() => openUrl(url)}
+                />
+              ))}
+            </RowGroup>
+          </Section>
         ))}
       </ScreenScrollView>
     </Screen>

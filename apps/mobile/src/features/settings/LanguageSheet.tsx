@@ -3,9 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../i18n/useFormatter";
 import { useUpdateThemeSettingsMutation } from "../../store/settingsEndpoints";
-import { BottomSheet } from "../../ui/BottomSheet";
-import { RowGroup } from "../../ui/Card";
-import { ChoiceRow } from "../../ui/ChoiceRow";
+import { ChoiceSheet } from "../../ui/ChoiceSheet";
 
 const LANGUAGES = themeSettingsSchema.shape.language.options;
 
@@ -20,18 +18,12 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <BottomSheet title={t("settings.language")} onClose={onClose}>
-      <RowGroup>
-        {LANGUAGES.map((language) => (
-          <ChoiceRow
-            key={language}
-            role="radio"
-            label={t(`settings.languageNames.${language}`)}
-            isChecked={language === currentLanguage}
-            onPress={() => selectLanguage(language)}
-          />
-        ))}
-      </RowGroup>
-    </BottomSheet>
+    <ChoiceSheet
+      title={t("settings.language")}
+      choices={LANGUAGES.map((value) => ({ value, label: t(`settings.languageNames.${value}`) }))}
+      selectedValue={currentLanguage}
+      onSelect={selectLanguage}
+      onClose={onClose}
+    />
   );
 }

@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDevice } from "../../services/DeviceContext";
 import type { PermissionStatus } from "../../services/permissions";
-import { useRequestPermissionMutation } from "../../store/permissionEndpoints";
+import {
+  useGetLocationServiceEnabledQuery,
+  useRequestPermissionMutation,
+} from "../../store/permissionEndpoints";
 import { AppText } from "../../ui/AppText";
-import { RowGroup } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
-import { useGetLocationServiceEnabledQuery } from "./locationServiceEndpoints";
+import { RowGroup } from "../../ui/RowGroup";
 
 /** Once the system prompt has been answered, only the system settings can change `status`. */
 export function LocationAccessSection({ status }: { status: PermissionStatus }): ReactNode {

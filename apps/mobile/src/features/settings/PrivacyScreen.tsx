@@ -9,35 +9,29 @@ import { MapTrifoldIcon } from "phosphor-react-native/src/icons/MapTrifold";
 import { ScissorsIcon } from "phosphor-react-native/src/icons/Scissors";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { en } from "../../i18n/en";
 import { useGetPermissionStatusQuery } from "../../store/permissionEndpoints";
-import { AppText } from "../../ui/AppText";
+import { NoticeRow } from "../../ui/NoticeRow";
 import { QueryView } from "../../ui/QueryView";
+import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { ScreenScrollView } from "../../ui/ScreenScrollView";
-import { useTheme } from "../../ui/theme";
+import { Section } from "../../ui/Section";
 import { LocationAccessSection } from "./LocationAccessSection";
-import { RowSection } from "./RowSection";
 
 interface PrivacyTopicProps {
   topic: keyof typeof en.settings.privacy.topics;
   icon: Icon;
 }
 
-function PrivacyTopic({ topic, icon: TopicIcon }: PrivacyTopicProps): ReactNode {
+function PrivacyTopic({ topic, icon }: PrivacyTopicProps): ReactNode {
   const { t } = useTranslation();
-  const { palette } = useTheme();
   return (
-    <View accessible style={styles.topic}>
-      <TopicIcon size={22} weight="duotone" color={palette.accentText} />
-      <View style={styles.topicBody}>
-        <AppText variant="name">{t(`settings.privacy.topics.${topic}.title`)}</AppText>
-        <AppText variant="note" color="secondaryText">
-          {t(`settings.privacy.topics.${topic}.text`)}
-        </AppText>
-      </View>
-    </View>
+    <NoticeRow
+      icon={icon}
+      title={t(`settings.privacy.topics.${topic}.title`)}
+      message={t(`settings.privacy.topics.${topic}.text`)}
+    />
   );
 }
 
@@ -51,28 +45,29 @@ export function PrivacyScreen(): ReactNode {
         {(status) => (
           <ScreenScrollView>
             <LocationAccessSection status={status} />
-            <RowSection title={t("settings.privacy.sections.local")}>
-              <PrivacyTopic topic="journal" icon={LockSimpleIcon} />
-              <PrivacyTopic topic="cloudBackup" icon={CloudSlashIcon} />
-            </RowSection>
-            <RowSection title={t("settings.privacy.sections.systemServices")}>
-              <PrivacyTopic topic="maps" icon={MapTrifoldIcon} />
-              <PrivacyTopic topic="placeNames" icon={MapPinIcon} />
-              <PrivacyTopic topic="cutout" icon={ScissorsIcon} />
-            </RowSection>
-            <RowSection title={t("settings.privacy.sections.exports")}>
-              <PrivacyTopic topic="shareCards" icon={ExportIcon} />
-              <PrivacyTopic topic="photoLibrary" icon={ImagesIcon} />
-              <PrivacyTopic topic="backups" icon={ArchiveIcon} />
-            </RowSection>
+            <Section title={t("settings.privacy.sections.local")}>
+              <RowGroup>
+                <PrivacyTopic topic="journal" icon={LockSimpleIcon} />
+                <PrivacyTopic topic="cloudBackup" icon={CloudSlashIcon} />
+              </RowGroup>
+            </Section>
+            <Section title={t("settings.privacy.sections.systemServices")}>
+              <RowGroup>
+                <PrivacyTopic topic="maps" icon={MapTrifoldIcon} />
+                <PrivacyTopic topic="placeNames" icon={MapPinIcon} />
+                <PrivacyTopic topic="cutout" icon={ScissorsIcon} />
+              </RowGroup>
+            </Section>
+            <Section title={t("settings.privacy.sections.exports")}>
+              <RowGroup>
+                <PrivacyTopic topic="shareCards" icon={ExportIcon} />
+                <PrivacyTopic topic="photoLibrary" icon={ImagesIcon} />
+                <PrivacyTopic topic="backups" icon={ArchiveIcon} />
+              </RowGroup>
+            </Section>
           </ScreenScrollView>
         )}
       </QueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  topic: { flexDirection: "row", gap: 12, padding: 14 },
-  topicBody: { flex: 1, gap: 2 },
-});

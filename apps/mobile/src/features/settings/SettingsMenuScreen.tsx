@@ -14,8 +14,8 @@ import type { TabScreenProps } from "../../navigation/routes";
 import { useGetPermissionStatusQuery } from "../../store/permissionEndpoints";
 import { useGetPreferencesQuery, useGetThemeSettingsQuery } from "../../store/settingsEndpoints";
 import { AppText } from "../../ui/AppText";
-import { RowGroup } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
+import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { ScreenScrollView } from "../../ui/ScreenScrollView";
 import { useTheme } from "../../ui/theme";
@@ -79,7 +79,7 @@ export function SettingsMenuScreen({ navigation }: TabScreenProps<"Settings">): 
           />
           <ListRow
             icon={TrashIcon}
-            label={t("settings.eraseAllData")}
+            label={t("settings.deleteAllData")}
             onPress={() => navigation.navigate("DataDeletion")}
           />
         </RowGroup>

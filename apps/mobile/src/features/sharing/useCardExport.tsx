@@ -32,7 +32,9 @@ export function useCardExport(): CardExport {
 
   async function captureCard(card: RenderedCard): Promise<Uint8Array> {
     // A capture before the bitmap is displayed is blank, yet succeeds.
-    await new Promise<void>((onDisplay, onError) => setRequest({ card, onDisplay, onError }));
+    await new Promise<void>((resolve, reject) =>
+      setRequest({ card, onDisplay: resolve, onError: reject }),
+    );
     // The platform's encoder can add metadata, so Skia's runs last.
     return reencodeAsPng(Skia, await viewCapture.captureView(viewRef));
   }

@@ -4,12 +4,13 @@ import { isEqual, takeRightWhile } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
+import type { StackScreenProps } from "../../navigation/routes";
 import { useCloseGuard } from "../../navigation/useCloseGuard";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { ActionButton } from "../../ui/ActionButton";
-import { RowGroup } from "../../ui/Card";
-import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { DiscardSheet } from "../../ui/DiscardSheet";
 import { QueryView } from "../../ui/QueryView";
+import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { ScreenScrollView } from "../../ui/ScreenScrollView";
@@ -17,7 +18,7 @@ import { RADIUS } from "../../ui/tokens";
 import { LocationCard } from "../places/LocationCard";
 import { CutoutStatusRow } from "../stickers/CutoutStatusRow";
 import { PhotoLibraryRow } from "./editor/PhotoLibraryRow";
-import { ProfileChoiceRow } from "./editor/ProfileChoiceRow";
+import { ProfileAssignmentRow } from "./editor/ProfileAssignmentRow";
 import { SightingDeletionRow } from "./editor/SightingDeletionRow";
 import { SightingForm } from "./form/SightingForm";
 import { useDraftValidation } from "./form/useDraftValidation";
@@ -84,7 +85,7 @@ function SightingEditor({ detail }: { detail: SightingDetail }): ReactNode {
           originalTakenAt={sighting.takenAt}
         >
           {definition?.category.mode === "bond" && (
-            <ProfileChoiceRow
+            <ProfileAssignmentRow
               category={definition.category}
               value={draft.profile}
               onChange={(profile) => updateDraft({ profile })}
@@ -116,13 +117,12 @@ function SightingEditor({ detail }: { detail: SightingDetail }): ReactNode {
         <ActionButton {...saveAction} />
       </ScreenFooter>
       {isConfirming && (
-        <ConfirmSheet
-          title={t("sightings.closeTitle")}
-          message={t("sightings.closeMessage")}
-          actions={[
-            saveAction,
-            { variant: "danger", label: t("sightings.discard"), onPress: () => leaveScreen() },
-          ]}
+        <DiscardSheet
+          title={t("sightings.discardTitle")}
+          message={t("sightings.discardMessage")}
+          discardLabel={t("sightings.discard")}
+          saveAction={saveAction}
+          onDiscard={() => leaveScreen()}
           onClose={cancelClose}
         />
       )}

@@ -56,18 +56,21 @@ export function useAchievementToast(): (
     const sortedAchievements = KIND_ORDER.flatMap((kind) =>
       achievements.filter((achievement) => achievement.kind === kind),
     );
-    const [headline] = sortedAchievements;
-    playHaptic(headline ? "unlock" : "save");
-    if (!headline) {
+    const [primaryAchievement] = sortedAchievements;
+    playHaptic(primaryAchievement ? "unlock" : "save");
+    if (!primaryAchievement) {
       showToast({ kind: "success", message: message ?? t("sightingForm.saved"), action });
       return;
     }
-    const count = achievements.filter(({ kind }) => kind === headline.kind).length;
-    const defaultIcon = headline.kind === "completeSet" ? CrownIcon : StarIcon;
+    const count = achievements.filter(({ kind }) => kind === primaryAchievement.kind).length;
+    const defaultIcon = primaryAchievement.kind === "completeSet" ? CrownIcon : StarIcon;
     showToast({
       kind: "celebration",
-      title: t(`sightingForm.achievementTitles.${headline.kind}`, { count }),
-      icon: headline.kind === "milestone" ? getMilestoneIcon(headline.milestone) : defaultIcon,
+      title: t(`sightingForm.achievementTitles.${primaryAchievement.kind}`, { count }),
+      icon:
+        primaryAchievement.kind === "milestone"
+          ? getMilestoneIcon(primaryAchievement.milestone)
+          : defaultIcon,
       message: formatList(sortedAchievements),
       action,
     });

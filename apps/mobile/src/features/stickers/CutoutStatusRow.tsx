@@ -3,10 +3,10 @@ import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClock
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useStackNavigation } from "../../navigation/routes";
-import { RowGroup } from "../../ui/Card";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { DottedTile } from "../../ui/DottedTile";
 import { ListRow } from "../../ui/ListRow";
+import { RowGroup } from "../../ui/RowGroup";
 import { StickerImage } from "../../ui/StickerImage";
 import { RADIUS } from "../../ui/tokens";
 import { useGetSightingDetailQuery } from "../sightings/sightingEndpoints";

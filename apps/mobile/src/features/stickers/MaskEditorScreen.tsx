@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackScreenProps } from "../../navigation/routes";
 import { useCloseGuard } from "../../navigation/useCloseGuard";
-import { BlockableIconButton } from "../../ui/BlockableIconButton";
-import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { DiscardSheet } from "../../ui/DiscardSheet";
+import { IconButton } from "../../ui/IconButton";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { useGetSightingDetailQuery } from "../sightings/sightingEndpoints";
@@ -23,9 +23,9 @@ export function MaskEditorScreen({ route }: StackScreenProps<"MaskEditor">): Rea
       title={t("stickers.editor.title")}
       dismissIcon="close"
       actions={
-        <BlockableIconButton
+        <IconButton
           icon={ArrowUUpLeftIcon}
-          label={t("stickers.editor.undo")}
+          label={t("common.undo")}
           blockedReason={history.canUndo ? null : t("stickers.editor.undoBlocked")}
           onPress={history.undoOutline}
         />
@@ -41,16 +41,11 @@ export function MaskEditorScreen({ route }: StackScreenProps<"MaskEditor">): Rea
         }
       </QueryView>
       {isConfirming && (
-        <ConfirmSheet
+        <DiscardSheet
           title={t("stickers.editor.discardTitle")}
           message={t("stickers.editor.discardMessage")}
-          actions={[
-            {
-              variant: "danger",
-              label: t("stickers.editor.discard"),
-              onPress: () => leaveScreen(),
-            },
-          ]}
+          discardLabel={t("stickers.editor.discard")}
+          onDiscard={() => leaveScreen()}
           onClose={cancelClose}
         />
       )}

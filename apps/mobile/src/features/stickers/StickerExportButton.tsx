@@ -4,7 +4,7 @@ import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimp
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDevice } from "../../services/DeviceContext";
-import { BlockableIconButton } from "../../ui/BlockableIconButton";
+import { IconButton } from "../../ui/IconButton";
 import { useReadMediaFileMutation, useWriteSharedImageMutation } from "../sharing/sharingEndpoints";
 
 /** Opens the share sheet with the sticker alone, as a transparent PNG. */
@@ -24,7 +24,7 @@ export function StickerExportButton({ stickerUri }: { stickerUri: string | null 
   }
 
   return (
-    <BlockableIconButton
+    <IconButton
       icon={DownloadSimpleIcon}
       label={t("stickers.export")}
       blockedReason={stickerUri ? null : t("stickers.exportBlocked")}

@@ -7,9 +7,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
-import { type StackScreenProps, useStackNavigation } from "../../navigation/routes";
+import type { StackScreenProps } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { ActionButton } from "../../ui/ActionButton";
 import { AppText } from "../../ui/AppText";
+import { getNameVariant } from "../../ui/getNameVariant";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
@@ -22,9 +24,6 @@ import { NoPhotoView } from "./NoPhotoView";
 import { StickerExportButton } from "./StickerExportButton";
 import { StickerPreview } from "./StickerPreview";
 import { useCutoutRetry } from "./useCutoutRetry";
-
-/** A longer name uses smaller type, which leaves the height to the sticker. */
-const MAX_DISPLAY_NAME_LENGTH = 24;
 
 function StickerDetails({ photo, summary }: { photo: Photo; summary: SightingSummary }): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ function StickerDetails({ photo, summary }: { photo: Photo; summary: SightingSum
     <ScreenScrollView>
       <StickerPreview photo={photo} name={name} hue={hue} />
       <View>
-        <AppText variant={name.length > MAX_DISPLAY_NAME_LENGTH ? "title" : "display"} isCentered>
+        <AppText variant={getNameVariant(name)} isCentered>
           {name}
         </AppText>
         <AppText variant="detail" color="secondaryText" isCentered>

@@ -1,14 +1,7 @@
-import { decodeImage, runWithResources } from "@oftmet/graphics";
+import { readImageSize } from "@oftmet/graphics";
 import type { ManualCutout } from "@oftmet/use-cases";
 import { Skia, type SkSize } from "@shopify/react-native-skia";
 import { api, createQueryFn } from "../../store/api";
-
-function readImageSize(bytes: Uint8Array): SkSize {
-  return runWithResources((trackResource) => {
-    const image = trackResource(decodeImage(Skia, bytes));
-    return { width: image.width(), height: image.height() };
-  });
-}
 
 export const { useGetImageSizeQuery, useRetryCutoutMutation, useSaveManualCutoutMutation } =
   api.injectEndpoints({
@@ -16,7 +9,7 @@ export const { useGetImageSizeQuery, useRetryCutoutMutation, useSaveManualCutout
       // Media files are immutable, so the size of a path needs no tag.
       getImageSize: build.query<SkSize, string>({
         queryFn: createQueryFn(async ({ useCases }, path) =>
-          readImageSize(await useCases.readMediaFile(path)),
+          readImageSize(Skia, await useCases.readMediaFile(path)),
         ),
       }),
       retryCutout: build.mutation<void, string>({

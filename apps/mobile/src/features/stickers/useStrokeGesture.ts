@@ -46,7 +46,7 @@ export function useStrokeGesture(onStrokeEnd: (points: SkPoint[]) => void): Stro
   const [recorder] = useState(() => createStrokeRecorder(setStrokePoints));
 
   const gesture = Gesture.Pan()
-    .withTestId("strokeGesture")
+    .withTestId("mask-stroke")
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(ACTIVATION_DISTANCE)

@@ -6,6 +6,7 @@ import { useCloseGuard } from "../../navigation/useCloseGuard";
 import { useUpdateThemeSettingsMutation } from "../../store/settingsEndpoints";
 import { ActionButton } from "../../ui/ActionButton";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
+import { DiscardSheet } from "../../ui/DiscardSheet";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { useTheme } from "../../ui/theme";
 import { ContrastStatus } from "./ContrastStatus";
@@ -64,17 +65,12 @@ export function ThemeEditorFooter({
         />
       )}
       {closeGuard.isConfirming && hasChanges && (
-        <ConfirmSheet
-          title={t("theme.unsavedTitle")}
-          message={t("theme.unsavedMessage")}
-          actions={[
-            { label: t("common.save"), onPress: submitDraft },
-            {
-              label: t("theme.discard"),
-              variant: "danger",
-              onPress: () => closeGuard.leaveScreen(),
-            },
-          ]}
+        <DiscardSheet
+          title={t("theme.discardTitle")}
+          message={t("theme.discardMessage")}
+          discardLabel={t("theme.discard")}
+          saveAction={{ label: t("common.save"), onPress: submitDraft }}
+          onDiscard={() => closeGuard.leaveScreen()}
           onClose={closeGuard.cancelClose}
         />
       )}

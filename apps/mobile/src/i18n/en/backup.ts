@@ -24,7 +24,6 @@ export const backup = {
   exportTitle: "Creating your backup",
   stagingTitle: "Checking the backup",
   restoreTitle: "Restoring your journal",
-  stopping: "Stopping…",
   progress: {
     readingRows: "Reading records · {{percent}}%",
     copyingFiles: "Copying photos · {{percent}}%",

@@ -114,7 +114,6 @@ export const categories = {
     submit_other: "Add {{count, number}} options",
     added_one: "{{count, number}} option added",
     added_other: "{{count, number}} options added",
-    undo: "Undo",
     errors: {
       labelTooLong:
         "Line {{lineNumber, number}} (“{{excerpt}}”) is too long. A name can have up to {{limit, number}} characters.",

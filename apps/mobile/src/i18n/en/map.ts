@@ -25,7 +25,7 @@ export const map = {
   pagePosition: "{{position, number}} of {{total, number}}",
   newer: "Newer encounter",
   older: "Older encounter",
-  problems: {
+  locationErrors: {
     denied: {
       title: "Location access is off",
       message: "Allow it in Settings to see where you are. The map works without it.",

@@ -6,7 +6,6 @@ export const profiles = {
   meetCount_one: "{{count, number}} meeting",
   meetCount_other: "{{count, number}} meetings",
   nextLevel: "{{remainingCount, number}} more to Level {{level}}",
-  metAgain: "Met again",
   trail: "Trail",
   milestones: "Milestones",
   milestoneProgress: "{{meetCount, number}} of {{threshold, number}}",
@@ -40,6 +39,7 @@ export const profiles = {
     peakHour: "You meet most from {{start}} to {{end}}",
   },
   repeat: {
+    withPhoto: "Met again",
     withoutPhoto: "+1 meeting without a photo",
     withoutPhotoShort: "+1",
     select: "Log several at once",
@@ -50,7 +50,6 @@ export const profiles = {
     saveWithoutCount: "Log meetings",
     saved_one: "Meeting logged",
     saved_other: "{{count, number}} meetings logged",
-    undo: "Undo",
     undone_one: "Meeting removed",
     undone_other: "{{count, number}} meetings removed",
   },

@@ -12,7 +12,7 @@ export const settings = {
   languageNames: { en: "English", zh: "简体中文" },
   noBackup: "None yet",
   daysAgo: "{{dayCount, number}} days ago",
-  eraseAllData: "Erase all data",
+  deleteAllData: "Erase all data",
   localStorageNote: "Your journal stays on this phone.",
   locationAccess: {
     title: "Location Access",

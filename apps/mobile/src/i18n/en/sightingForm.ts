@@ -1,5 +1,4 @@
 export const sightingForm = {
-  category: "Category",
   profilePrompt: "Who is it?",
   nearbyProfilePrompt: "Who is it? Seen near here first",
   newProfile: "New profile",

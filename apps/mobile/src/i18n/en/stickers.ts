@@ -28,7 +28,6 @@ export const stickers = {
       remove: "Draw around anything to leave out.",
     },
     zoomHint: "Use two fingers to zoom and move.",
-    undo: "Undo",
     undoBlocked: "There’s nothing to undo yet.",
     outlineRequired: "Draw around the subject first.",
     save: "Make sticker",

@@ -16,7 +16,7 @@ export const theme = {
     B: "Dark text on it has a contrast of {{ratio}}:1, and easy reading takes {{minRatio}}:1. Raise the lightness to make buttons and badges clearer.",
   },
   applyAnyway: "Use it anyway",
-  unsavedTitle: "Save the new theme?",
-  unsavedMessage: "So far it’s only a preview. The rest of the app hasn’t changed.",
+  discardTitle: "Save the new theme?",
+  discardMessage: "So far it’s only a preview. The rest of the app hasn’t changed.",
   discard: "Discard changes",
 };

@@ -23,7 +23,6 @@ export const backup: Translation<typeof en.backup> = {
   exportTitle: "正在创建备份",
   stagingTitle: "正在检查备份",
   restoreTitle: "正在恢复手账",
-  stopping: "正在停止…",
   progress: {
     readingRows: "读取记录 · {{percent}}%",
     copyingFiles: "拷贝照片 · {{percent}}%",

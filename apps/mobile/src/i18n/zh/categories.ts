@@ -101,7 +101,6 @@ export const categories: Translation<typeof en.categories> = {
     duplicateCount_other: "将跳过 {{count, number}} 个重复项。",
     submit_other: "添加 {{count, number}} 个选项",
     added_other: "已添加 {{count, number}} 个选项",
-    undo: "撤销",
     errors: {
       labelTooLong:
         "第 {{lineNumber, number}} 行（“{{excerpt}}”）太长了，名称最多 {{limit, number}} 个字。",

@@ -28,7 +28,7 @@ export const map: Translation<typeof en.map> = {
   pagePosition: "{{position, number}} / {{total, number}}",
   newer: "较新的相遇",
   older: "较早的相遇",
-  problems: {
+  locationErrors: {
     denied: {
       title: "定位权限未开启",
       message: "在系统设置里开启后就能看到你的位置。不开启也可以照常浏览地图。",

@@ -8,7 +8,6 @@ export const profiles: Translation<typeof en.profiles> = {
   shortLevel: "{{level}} 级",
   meetCount_other: "相遇 {{count, number}} 次",
   nextLevel: "再相遇 {{remainingCount, number}} 次升到 {{level}} 级",
-  metAgain: "又见面了",
   trail: "足迹",
   milestones: "里程碑",
   milestoneProgress: "{{meetCount, number}} / {{threshold, number}}",
@@ -39,6 +38,7 @@ export const profiles: Translation<typeof en.profiles> = {
     peakHour: "你们最常在 {{start}} 到 {{end}} 见面",
   },
   repeat: {
+    withPhoto: "又见面了",
     withoutPhoto: "+1 次相遇，不拍照",
     withoutPhotoShort: "+1",
     select: "一次记录多位",
@@ -47,7 +47,6 @@ export const profiles: Translation<typeof en.profiles> = {
     save_other: "记下 {{count, number}} 次相遇",
     saveWithoutCount: "记下相遇",
     saved_other: "已记下 {{count, number}} 次相遇",
-    undo: "撤销",
     undone_other: "已撤销 {{count, number}} 次相遇",
   },
   merge: {

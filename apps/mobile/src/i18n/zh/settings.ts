@@ -12,7 +12,7 @@ export const settings: Translation<typeof en.settings> = {
   languageNames: { en: "English", zh: "简体中文" },
   noBackup: "还没备份",
   daysAgo: "{{dayCount, number}} 天前",
-  eraseAllData: "清除全部数据",
+  deleteAllData: "清除全部数据",
   localStorageNote: "你的手账只留在这部手机上。",
   locationAccess: {
     title: "定位权限",

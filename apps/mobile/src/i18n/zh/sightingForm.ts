@@ -2,7 +2,6 @@ import type { en } from "../en";
 import type { Translation } from "../Translation";
 
 export const sightingForm: Translation<typeof en.sightingForm> = {
-  category: "分类",
   profilePrompt: "是哪一位？",
   nearbyProfilePrompt: "是哪一位？在附近见过的排在前面",
   newProfile: "新朋友",

@@ -31,7 +31,6 @@ export const stickers: Translation<typeof en.stickers> = {
       remove: "圈出不想要的部分。",
     },
     zoomHint: "双指可缩放和移动。",
-    undo: "撤销",
     undoBlocked: "还没有可以撤销的操作。",
     outlineRequired: "请先圈出主体。",
     save: "做成贴纸",

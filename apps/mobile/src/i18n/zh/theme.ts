@@ -19,7 +19,7 @@ export const theme: Translation<typeof en.theme> = {
     B: "深色文字在它上面的对比度只有 {{ratio}}:1，达到 {{minRatio}}:1 才容易看清。把明度调高一些，按钮和徽章会更清楚。",
   },
   applyAnyway: "仍然使用",
-  unsavedTitle: "要保存新主题吗？",
-  unsavedMessage: "现在看到的只是预览，其他页面还没有变。",
+  discardTitle: "要保存新主题吗？",
+  discardMessage: "现在看到的只是预览，其他页面还没有变。",
   discard: "放弃修改",
 };

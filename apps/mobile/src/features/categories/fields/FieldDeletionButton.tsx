@@ -4,9 +4,9 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
-import { useStackNavigation } from "../../../navigation/routes";
-import { BlockableIconButton } from "../../../ui/BlockableIconButton";
+import { useStackNavigation } from "../../../navigation/useStackNavigation";
 import { DeletionSheet } from "../../../ui/DeletionSheet";
+import { IconButton } from "../../../ui/IconButton";
 import { useDeleteFieldMutation } from "./fieldEndpoints";
 
 export function FieldDeletionButton({ definition }: { definition: FieldDefinition }): ReactNode {
@@ -23,7 +23,7 @@ export function FieldDeletionButton({ definition }: { definition: FieldDefinitio
 
   return (
     <>
-      <BlockableIconButton
+      <IconButton
         icon={TrashIcon}
         label={t("categories.fields.delete")}
         blockedReason={

@@ -1,8 +1,8 @@
 import { type FieldDef, fieldDefSchema } from "@oftmet/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "../../../ui/Card";
 import { ChoiceRow } from "../../../ui/ChoiceRow";
+import { RowGroup } from "../../../ui/RowGroup";
 import { useTheme } from "../../../ui/theme";
 import { FIELD_TYPE_ICONS } from "./fieldTypeIcons";
 

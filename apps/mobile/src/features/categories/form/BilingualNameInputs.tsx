@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { useValidator } from "../../../i18n/useValidator";
-import { RowGroup } from "../../../ui/Card";
 import { InputRow } from "../../../ui/InputRow";
+import { RowGroup } from "../../../ui/RowGroup";
 
 interface BilingualNameInputsProps {
   name: BilingualName;

@@ -30,8 +30,8 @@ export function BilingualNameSheet({
   const { t } = useTranslation();
   const getErrorMessage = useValidator();
   const { values: name, updateValues, isDirty } = useFormValues({ nameEn, nameZh });
-  const formatError = getErrorMessage(() => parseBilingualName(name));
-  const validationError = formatError ? null : getErrorMessage(() => validateName?.(name));
+  const parseErrorMessage = getErrorMessage(() => parseBilingualName(name));
+  const validationError = parseErrorMessage ? null : getErrorMessage(() => validateName?.(name));
   return (
     <FormSheet
       title={title}
@@ -40,7 +40,7 @@ export function BilingualNameSheet({
       footer={
         <ActionButton
           label={t("common.save")}
-          blockedReason={formatError ?? validationError}
+          blockedReason={parseErrorMessage ?? validationError}
           onPress={() => onSubmit(name)}
         />
       }

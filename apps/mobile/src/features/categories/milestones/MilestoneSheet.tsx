@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { useValidator } from "../../../i18n/useValidator";
 import { ActionButton } from "../../../ui/ActionButton";
+import { Card } from "../../../ui/Card";
 import { DeletionRow } from "../../../ui/DeletionRow";
 import { FormSheet } from "../../../ui/FormSheet";
 import { HintText } from "../../../ui/HintText";
@@ -74,13 +75,15 @@ export function MilestoneSheet({
       <MilestoneTriggerInputs values={values} boolFields={boolFields} onChange={updateValues} />
       <HintText>{t("categories.milestones.hint")}</HintText>
       {milestone && (
-        <DeletionRow
-          label={t("categories.milestones.delete")}
-          title={t("categories.deleteTitle", { name: formatName(milestone) })}
-          message={t("categories.milestones.deleteMessage")}
-          onConfirm={() => deleteMilestone(milestone.id)}
-          onDeleted={onClose}
-        />
+        <Card>
+          <DeletionRow
+            label={t("categories.milestones.delete")}
+            title={t("categories.deleteTitle", { name: formatName(milestone) })}
+            message={t("categories.milestones.deleteMessage")}
+            onConfirm={() => deleteMilestone(milestone.id)}
+            onDeleted={onClose}
+          />
+        </Card>
       )}
     </FormSheet>
   );

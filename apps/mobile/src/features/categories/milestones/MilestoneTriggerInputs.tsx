@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { useValidator } from "../../../i18n/useValidator";
-import { Card, RowGroup } from "../../../ui/Card";
+import { Card } from "../../../ui/Card";
 import { ChoiceRow } from "../../../ui/ChoiceRow";
 import { HintText } from "../../../ui/HintText";
 import { InputRow } from "../../../ui/InputRow";
+import { RowGroup } from "../../../ui/RowGroup";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 
 interface TriggerInputProps {

@@ -26,7 +26,7 @@ export function OptionCreationFooter({ fieldId, options }: OptionCreationFooterP
     showToast({
       kind: "success",
       message: t("categories.paste.added", { count: optionIds.length }),
-      action: { label: t("categories.paste.undo"), onPress: () => deleteOptions(optionIds) },
+      action: { label: t("common.undo"), onPress: () => deleteOptions(optionIds) },
     });
   }
 

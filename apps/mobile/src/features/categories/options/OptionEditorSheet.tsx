@@ -2,6 +2,7 @@ import type { BilingualLabel, FieldOption } from "@oftmet/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
+import { Card } from "../../../ui/Card";
 import { DeletionRow } from "../../../ui/DeletionRow";
 import { useDeleteOptionsMutation, useRenameOptionMutation } from "./optionEndpoints";
 import { OptionLabelSheet } from "./OptionLabelSheet";
@@ -35,14 +36,16 @@ export function OptionEditorSheet({
       onSubmit={submitLabel}
       onClose={onClose}
     >
-      <DeletionRow
-        label={t("categories.options.remove")}
-        title={t("categories.options.removeTitle", { label })}
-        message={t("categories.options.removeMessage", { label })}
-        confirmLabel={t("categories.options.confirmRemoval")}
-        onConfirm={() => deleteOptions([option.id])}
-        onDeleted={onClose}
-      />
+      <Card>
+        <DeletionRow
+          label={t("categories.options.remove")}
+          title={t("categories.options.removeTitle", { label })}
+          message={t("categories.options.removeMessage", { label })}
+          confirmLabel={t("categories.options.confirmRemoval")}
+          onConfirm={() => deleteOptions([option.id])}
+          onDeleted={onClose}
+        />
+      </Card>
     </OptionLabelSheet>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../../i18n/useFormatter";
+import { Card } from "../../../ui/Card";
 import { DeletionRow } from "../../../ui/DeletionRow";
 import { EmptyListView } from "../../../ui/EmptyListView";
 import { FilterInput } from "../../../ui/FilterInput";
@@ -52,7 +53,7 @@ function BulkDeletionRow({ options }: { options: FieldOption[] }): ReactNode {
   const { t } = useTranslation();
   const [deleteOptions] = useDeleteOptionsMutation();
   return (
-    <View style={styles.deletionRow}>
+    <Card style={styles.deletionRow}>
       <DeletionRow
         label={t("categories.options.removeAll")}
         title={t("categories.options.removeAllTitle", { optionCount: options.length })}
@@ -60,7 +61,7 @@ function BulkDeletionRow({ options }: { options: FieldOption[] }): ReactNode {
         confirmLabel={t("categories.options.confirmRemoval")}
         onConfirm={() => deleteOptions(options.map(({ id }) => id))}
       />
-    </View>
+    </Card>
   );
 }
 

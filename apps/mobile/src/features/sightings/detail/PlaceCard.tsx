@@ -1,10 +1,11 @@
-import { MAX_PRECISE_ACCURACY_METERS } from "@oftmet/domain";
+import { isApproximateFix } from "@oftmet/domain";
 import type { SightingDetail } from "@oftmet/use-cases";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useStackNavigation } from "../../../navigation/routes";
+import { useFormatter } from "../../../i18n/useFormatter";
+import { useStackNavigation } from "../../../navigation/useStackNavigation";
 import { Card } from "../../../ui/Card";
 import { ListRow } from "../../../ui/ListRow";
 import { PressTarget } from "../../../ui/PressTarget";
@@ -13,6 +14,7 @@ import { MiniMap } from "../../places/MiniMap";
 /** Opens the sighting's place on the map, or the editor when it has no place. */
 export function PlaceCard({ detail: { sighting, place } }: { detail: SightingDetail }): ReactNode {
   const { t } = useTranslation();
+  const { formatPlaceName } = useFormatter();
   const navigation = useStackNavigation();
 
   if (!place) {
@@ -28,8 +30,8 @@ export function PlaceCard({ detail: { sighting, place } }: { detail: SightingDet
     );
   }
 
-  const name = place.name || t("places.unnamed");
-  const isApproximate = (sighting.accuracyMeters ?? 0) > MAX_PRECISE_ACCURACY_METERS;
+  const name = formatPlaceName(place);
+  const isApproximate = isApproximateFix(sighting.accuracyMeters);
   const openMap = (): void =>
     navigation.popTo("Tabs", { screen: "Map", params: { placeId: place.id } });
   return (

@@ -3,7 +3,7 @@ import type { SightingSummary } from "@oftmet/use-cases";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../i18n/useFormatter";
-import { useStackNavigation } from "../../../navigation/routes";
+import { useStackNavigation } from "../../../navigation/useStackNavigation";
 import { ListRow } from "../../../ui/ListRow";
 import { getCategoryAppearance } from "../../categories/categoryAppearance";
 import { useListCategoriesQuery } from "../../categories/categoryEndpoints";

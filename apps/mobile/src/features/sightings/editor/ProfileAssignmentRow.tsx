@@ -8,13 +8,17 @@ import { useGetProfileDetailQuery } from "../../profiles/profileEndpoints";
 import { ProfileAssignmentSheet } from "../ProfileAssignmentSheet";
 import { Thumbnail } from "../Thumbnail";
 
-interface ProfileChoiceRowProps {
+interface ProfileAssignmentRowProps {
   category: Category;
   value: ProfileChoice;
   onChange: (value: ProfileChoice) => void;
 }
 
-export function ProfileChoiceRow({ category, value, onChange }: ProfileChoiceRowProps): ReactNode {
+export function ProfileAssignmentRow({
+  category,
+  value,
+  onChange,
+}: ProfileAssignmentRowProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { currentData: profile } = useGetProfileDetailQuery(

@@ -1,8 +1,8 @@
 import type { Icon } from "phosphor-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../ui/AppText";
-import { useTheme } from "../../ui/theme";
+import { AppText } from "./AppText";
+import { useTheme } from "./theme";
 
 interface NoticeRowProps {
   icon: Icon;
