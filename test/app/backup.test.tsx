@@ -75,7 +75,7 @@ describe("export", () => {
     const result = await journal.useCases.exportBackup();
     const { outputs } = await openSettingsRow("Backup, Today", journal);
 
-    await pressButton("Share the last backup");
+    await pressButton("Share this phone’s last backup");
 
     expect(outputs.sharedFiles).toMatchObject([{ uri: result!.archiveUri }]);
   });

@@ -16,7 +16,7 @@ import type { ProgressTracker } from "./progress";
 import { encodeSightingsCsv } from "./sightingsCsv";
 import { createChunkSource, type ZipSource } from "./zipWriter";
 
-export interface BackupContents {
+interface BackupContents {
   sources: ZipSource[];
   /** Paths that a row references and that have no file. */
   missingPaths: string[];

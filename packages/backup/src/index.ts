@@ -1,4 +1,4 @@
-export { type BackupContents, collectBackupContents } from "./collectBackupContents";
+export { collectBackupContents } from "./collectBackupContents";
 export type { ArchiveFileStore } from "./files";
 export { ARCHIVE_LIMITS } from "./format";
 export { planRestore, type RestorePlan } from "./planRestore";

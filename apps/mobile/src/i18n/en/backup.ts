@@ -9,7 +9,7 @@ export const backup = {
   create: "Create backup",
   locationNote:
     "A backup carries the exact location of every encounter. Keep it somewhere private.",
-  shareAgain: "Share the last backup",
+  shareAgain: "Share this phone’s last backup",
   megabytes: "{{size, number}} MB",
   gigabytes: "{{size, number}} GB",
   restore: "Restore from a backup",

@@ -10,7 +10,7 @@ export const backup: Translation<typeof en.backup> = {
   newSightings_other: "有 {{count, number}} 次相遇还没备份",
   create: "创建备份",
   locationNote: "备份里有每次相遇的精确位置，请存放在私密的地方。",
-  shareAgain: "分享上次的备份",
+  shareAgain: "分享本机最近的备份",
   megabytes: "{{size, number}} MB",
   gigabytes: "{{size, number}} GB",
   restore: "从备份恢复",

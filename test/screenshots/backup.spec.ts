@@ -1,0 +1,60 @@
+import { test, VARIANTS } from "../browser/preview";
+
+const DAY_MS = 86_400_000;
+
+for (const variant of Object.values(VARIANTS)) {
+  test(`backup, ${variant.name}`, async ({ openPreview }) => {
+    const { page, t, getByRole, pickFiles, pressButton, pressByRole, saveScreenshot, typeText } =
+      await openPreview({ variant, journal: "sample" });
+    const pickArchive = (buffer: Buffer) =>
+      pickFiles(t("backup.restore"), { name: "backup.zip", mimeType: "application/zip", buffer });
+
+    await page.clock.setSystemTime(Date.now() + 40 * DAY_MS);
+    await page.reload();
+    await getByRole("button", t("backup.reminderTitle")).waitFor({ timeout: 60_000 });
+    await saveScreenshot("backup-reminder");
+    await pressButton(t("backup.reminderTitle"));
+    await saveScreenshot("backup");
+
+    await page.evaluate(async () => {
+      const cache = await caches.open("files");
+      const requests = (await cache.keys()).filter(({ url }) => url.includes("/media/"));
+      for (const request of requests.slice(0, 2)) await cache.delete(request);
+    });
+    await pressButton(t("backup.create"));
+    await page.screenshot({ path: `screenshots/backup-progress.${variant.name}.png` });
+    await page.waitForFunction(() => window.previewControls.outputs.sharedFiles.length > 0, null, {
+      timeout: 90_000,
+    });
+    await saveScreenshot("backup-created");
+
+    await pickFiles(t("backup.restore"), "test/fixtures/version-1/backup.zip");
+    await getByRole("dialog", t("backup.previewTitle")).waitFor();
+    await saveScreenshot("backup-preview");
+    await pressButton(t("backup.confirmRestore"));
+    await getByRole("heading", t("backup.restored")).waitFor({ timeout: 60_000 });
+    await saveScreenshot("backup-restored");
+    await pickArchive(Buffer.from("%PDF-1.7"));
+    await page.getByText(t("errors.notAnArchive")).waitFor();
+    await page.getByText(t("backup.stagingTitle")).waitFor({ state: "hidden" });
+    await saveScreenshot("backup-refused");
+
+    await pressButton(t("common.back"));
+    await pressByRole("tab", t("common.tabs.Settings"));
+    await pressButton(t("settings.eraseAllData"));
+    await page.getByRole("alert").waitFor({ state: "hidden" });
+    await saveScreenshot("data-deletion");
+    await typeText(t("backup.deletion.inputLabel", { word: "ERASE" }), "ERASE");
+    await saveScreenshot("data-deletion-confirmed");
+  });
+
+  test(`database error, ${variant.name}`, async ({ openPreview }) => {
+    const preview = await openPreview({ variant });
+    await preview.updateSettings({ database: "unavailable" });
+    await preview.page.reload();
+    await preview.getByRole("button", "Share my files").waitFor({ timeout: 60_000 });
+    await preview.saveScreenshot("database-error");
+    // The app reports the failed launch to the console.
+    preview.consoleErrors.shift();
+  });
+}
