@@ -27,8 +27,7 @@ it("keeps the editor's changes when a refetch fails", async () => {
   const { environment } = journal;
   let failsReads = false;
   environment.ports = interceptSteps(environment.ports, (stepName) => {
-    if (failsReads && stepName.includes("FROM field_defs"))
-      throw new Error("injected read failure");
+    if (failsReads && stepName.includes("json_object")) throw new Error("injected read failure");
   });
   await renderApp(journal);
   await takePhoto();
