@@ -35,7 +35,7 @@ for (const variant of Object.values(VARIANTS)) {
 
     await pressButton(t("common.back"));
     await pressByRole("tab", t("common.tabs.Settings"));
-    await pressButton(t("settings.eraseAllData"));
+    await pressButton(t("backup.deletion.title"));
     await page.getByRole("alert").waitFor({ state: "hidden" });
     await saveScreenshot("data-deletion");
     await typeText(t("backup.deletion.inputLabel", { word: "ERASE" }), "ERASE");
