@@ -64,7 +64,9 @@ function launchBrowser(profileDirectory: string, viewport: Variant["viewport"]) 
 }
 
 async function buildSampleProfile() {
-  const context = await launchBrowser(SAMPLE_PROFILE_DIRECTORY, { width: 900, height: 900 });
+  // Parallel workers each build one, and the first to finish is kept.
+  const buildDirectory = fs.mkdtempSync(SAMPLE_PROFILE_DIRECTORY);
+  const context = await launchBrowser(buildDirectory, { width: 900, height: 900 });
   const page = await context.newPage();
   await page.goto(PREVIEW_URL);
   await page.getByText("No encounters yet").waitFor({ timeout: 60_000 });
@@ -77,6 +79,8 @@ async function buildSampleProfile() {
   }
   await page.getByText("6 friends").waitFor({ timeout: 180_000 });
   await context.close();
+  if (!fs.existsSync(SAMPLE_PROFILE_DIRECTORY))
+    fs.renameSync(buildDirectory, SAMPLE_PROFILE_DIRECTORY);
 }
 
 function createPreview(page: Page, variant: Variant) {

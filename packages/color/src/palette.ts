@@ -17,6 +17,8 @@ export interface Palette {
   secondaryText: string;
   dangerText: string;
   border: string;
+  /** A line on a card, where the dark scheme's `border` is invisible. */
+  divider: string;
 }
 
 export interface TileColors {
@@ -77,6 +79,7 @@ export function derivePalette(slot: Oklch, scheme: ColorScheme): Palette {
     secondaryText: getReadableColor(constants.secondaryText),
     dangerText: getReadableColor(constants.dangerText),
     border: mixColors(surfaces.background, constants.text, 0.12),
+    divider: mixColors(surfaces.card, constants.text, 0.12),
   };
 }
 

@@ -103,7 +103,7 @@ export function ProfileCard({
               </AppText>
             )}
           </View>
-          <ProgressBar ratio={ratio} height={5} />
+          <ProgressBar ratio={ratio} height={5} isAnimated={false} />
         </View>
       </Card>
     </PressTarget>
