@@ -1,5 +1,10 @@
 import fs from "node:fs";
-import type { Coordinates, ProfileChoice, SightingDraft } from "@oftmet/domain";
+import {
+  type Coordinates,
+  EMPTY_DRAFT,
+  type ProfileChoice,
+  type SightingDraft,
+} from "@oftmet/domain";
 import { type Journal, openJournal } from "@oftmet/use-cases";
 import type { FakeSettings } from "../../dev/fakes/fakeEnvironment";
 import { createNodeEnvironment, type NodeEnvironment } from "./createNodeEnvironment";
@@ -60,6 +65,17 @@ export async function addNegative({ environment, useCases }: TestJournal, option
   return negativeIds[0]!;
 }
 
+/** Imports a dated photo, stores `draft` on it and returns its negativeId. */
+export async function addDraftedNegative(
+  journal: TestJournal,
+  draft: Partial<SightingDraft>,
+  options?: JpegOptions,
+) {
+  const negativeId = await addNegative(journal, { dateTime: "2026:06:01 12:00:00", ...options });
+  await journal.useCases.updateNegativeDraft({ negativeId, draft: { ...EMPTY_DRAFT, ...draft } });
+  return negativeId;
+}
+
 /** Imports and saves a photo, by default as a cat without a profile or a place. */
 export async function addSighting(
   journal: TestJournal,
@@ -89,4 +105,8 @@ export async function listMediaFiles(journal: TestJournal) {
   await journal.waitUntilIdle();
   const { fileStore } = journal.environment;
   return fileStore.listFiles(`${fileStore.documentDirectoryUri}media/`);
+}
+
+export function listCacheFiles({ environment: { fileStore } }: TestJournal) {
+  return fileStore.listFiles(fileStore.cacheDirectoryUri);
 }

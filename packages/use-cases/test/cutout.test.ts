@@ -6,6 +6,7 @@ import {
   addNegative,
   addSighting,
   createTestJournal,
+  listCacheFiles,
   listMediaFiles,
   restartJournal,
   type TestJournal,
@@ -68,11 +69,6 @@ function deferCutouts() {
   return completions;
 }
 
-function listCacheFiles() {
-  const { fileStore } = journal.environment;
-  return fileStore.listFiles(fileStore.cacheDirectoryUri);
-}
-
 describe("the cutout job", () => {
   it("stores the bordered sticker and the smaller cutout", async () => {
     const { cutoutState, stickerUri, cutoutUri } = await addPhoto();
@@ -86,7 +82,7 @@ describe("the cutout job", () => {
 
   it("leaves no cache file", async () => {
     await addPhoto();
-    expect(await listCacheFiles()).toEqual([]);
+    expect(await listCacheFiles(journal)).toEqual([]);
   });
 
   it("marks a rejected cutout as failed", async () => {
@@ -155,7 +151,7 @@ describe("the cutout job", () => {
 
     expect(reportedErrors.splice(0)).toEqual([error]);
     expect((await getPhoto(sightingId)).cutoutState).toBe("failed");
-    expect(await listCacheFiles()).toEqual([]);
+    expect(await listCacheFiles(journal)).toEqual([]);
   });
 });
 
@@ -168,7 +164,7 @@ describe("a late result", () => {
     await completions[0]!();
 
     expect(await getPhoto(sightingId)).toMatchObject({ cutoutState: "timedOut", stickerUri: null });
-    expect(await listCacheFiles()).toEqual([]);
+    expect(await listCacheFiles(journal)).toEqual([]);
   });
 
   it("is discarded after a retry has started", async () => {
@@ -189,7 +185,7 @@ describe("a late result", () => {
 
     await completions[0]!();
 
-    expect([...(await listMediaFiles(journal)), ...(await listCacheFiles())]).toEqual([]);
+    expect([...(await listMediaFiles(journal)), ...(await listCacheFiles(journal))]).toEqual([]);
   });
 
   it("is discarded after the journal has closed", async () => {
@@ -199,7 +195,7 @@ describe("a late result", () => {
 
     await completions[0]!();
 
-    expect(await listCacheFiles()).toEqual([]);
+    expect(await listCacheFiles(journal)).toEqual([]);
   });
 });
 

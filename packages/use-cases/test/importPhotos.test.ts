@@ -8,6 +8,7 @@ import { createJpeg } from "../../../test/support/testImages";
 import {
   addNegative,
   createTestJournal,
+  listCacheFiles,
   listMediaFiles,
   type TestJournal,
 } from "../../../test/support/testJournal";
@@ -32,10 +33,6 @@ function writeJpegs(...seeds: number[]) {
   return Promise.all(seeds.map((seed) => environment.writeJpeg({ seed })));
 }
 
-function listCacheFiles() {
-  return environment.fileStore.listFiles(environment.fileStore.cacheDirectoryUri);
-}
-
 function readStoredFile(path: string) {
   return environment.fileStore.readBytes(resolveDocumentUri(environment.fileStore, path));
 }
@@ -47,6 +44,15 @@ function decodeImage(bytes: Uint8Array) {
 async function getStoredSize(path: string) {
   const image = decodeImage(await readStoredFile(path));
   return [image.width(), image.height()];
+}
+
+function importUntilCancelled(sourceUris: string[], processedLimit: number) {
+  const controller = new AbortController();
+  return useCases.importPhotos({
+    sourceUris,
+    signal: controller.signal,
+    onProgress: (processedCount) => processedCount === processedLimit && controller.abort(),
+  });
 }
 
 async function importBytes(bytes: Uint8Array, fileName = "photo.jpg") {
@@ -269,6 +275,15 @@ describe("progress and cancellation", () => {
     expect(Math.max(...activeCounts)).toBe(1);
   });
 
+  it("reports a duplicate before the cancellation as skipped, not as cancelled", async () => {
+    const sourceUris = await writeJpegs(1, 1, 2, 3);
+
+    expect(await importUntilCancelled(sourceUris, 2)).toMatchObject({
+      duplicateUris: [sourceUris[1]],
+      cancelledCount: 2,
+    });
+  });
+
   it("keeps the finished photos when cancelled during a read that never resolves", async () => {
     const sourceUris = await writeJpegs(1, 2, 3);
     const readBytes = suspendReadsOf(sourceUris[1]!);
@@ -289,19 +304,15 @@ describe("picker copies", () => {
 
     await useCases.importPhotos({ sourceUris: [emptyUri, await environment.writeJpeg()] });
 
-    expect(await listCacheFiles()).toEqual([]);
+    expect(await listCacheFiles(journal)).toEqual([]);
   });
 
-  it("deletes every copy on cancellation, skipped ones included", async () => {
-    const controller = new AbortController();
+  it("keeps only the copies of skipped duplicates on cancellation", async () => {
+    const sourceUris = await writeJpegs(1, 1, 2, 3);
 
-    await useCases.importPhotos({
-      sourceUris: await writeJpegs(1, 1, 2, 3),
-      signal: controller.signal,
-      onProgress: (processedCount) => processedCount === 2 && controller.abort(),
-    });
+    await importUntilCancelled(sourceUris, 2);
 
-    expect(await listCacheFiles()).toEqual([]);
+    expect(await listCacheFiles(journal)).toEqual([sourceUris[1]]);
   });
 
   it("never deletes a file outside the cache directory", async () => {

@@ -1,8 +1,8 @@
 import fs from "node:fs";
-import { EMPTY_DRAFT, type SightingDraft } from "@oftmet/domain";
+import type { SightingDraft } from "@oftmet/domain";
 import { beforeEach, describe, expect, it, vi } from "vitest";
-import type { JpegOptions } from "../../../test/support/testImages";
 import {
+  addDraftedNegative,
   addNegative,
   addSighting,
   createTestEnvironment,
@@ -25,12 +25,6 @@ beforeEach(async () => {
   ({ useCases } = journal);
 });
 
-async function addDraftedNegative(draft: Partial<SightingDraft>, options?: JpegOptions) {
-  const negativeId = await addNegative(journal, { dateTime: "2026:06:01 12:00:00", ...options });
-  await useCases.updateNegativeDraft({ negativeId, draft: { ...EMPTY_DRAFT, ...draft } });
-  return negativeId;
-}
-
 async function addNamedPlace(coordinates: typeof PARK, placeName: string) {
   const location = { point: { kind: "original" }, placeName } as const;
   const { sightingId } = await addSighting(journal, { coordinates, location });
@@ -38,9 +32,16 @@ async function addNamedPlace(coordinates: typeof PARK, placeName: string) {
 }
 
 describe("listNegatives", () => {
+  it("returns the category and profile of the draft", async () => {
+    const draft = { categoryId: "dog", profile: { kind: "new", name: "Rex" } } as const;
+    await addDraftedNegative(journal, draft);
+
+    expect(await useCases.listNegatives()).toMatchObject([draft]);
+  });
+
   it("orders by the draft's time, else the photo's, with undated negatives last", async () => {
     await addNegative(journal);
-    await addDraftedNegative({ takenAt: "2019-03-01T08:00:00" });
+    await addDraftedNegative(journal, { takenAt: "2019-03-01T08:00:00" });
     await addNegative(journal, { dateTime: "2024:04:10 16:25:35" });
 
     const times = (await useCases.listNegatives()).map(({ takenAt }) => takenAt);
@@ -53,7 +54,7 @@ describe("listNegatives", () => {
     [{ note: "By the gate" }, true],
     [{ categoryId: "cat" }, true],
   ])("returns for the draft %j that hasDraft is %s", async (draft, hasDraft) => {
-    await addDraftedNegative(draft);
+    await addDraftedNegative(journal, draft);
 
     expect(await useCases.listNegatives()).toMatchObject([{ hasDraft }]);
   });
@@ -73,7 +74,7 @@ describe("findNegativePlaceName", () => {
   it("returns null when the draft removed the place", async () => {
     await addNamedPlace(PARK, "Willow Park");
     const location = { point: { kind: "none" }, placeName: null } as const;
-    const negativeId = await addDraftedNegative({ location }, { coordinates: PARK });
+    const negativeId = await addDraftedNegative(journal, { location }, { coordinates: PARK });
 
     expect(await useCases.findNegativePlaceName([negativeId])).toBeNull();
   });
@@ -101,10 +102,12 @@ describe("createSightingsFromNegatives", () => {
   it("keeps each negative's own time, place, note and values", async () => {
     const negativeIds = [
       await addDraftedNegative(
+        journal,
         { note: "First", values: { "bird-how-many": "2" } },
         { dateTime: "2019:03:01 08:00:00", coordinates: PARK },
       ),
       await addDraftedNegative(
+        journal,
         { note: "Second", values: { "bird-kind": "bird-kind-owl" } },
         { dateTime: "2024:04:10 16:25:35", coordinates: HARBOR },
       ),
@@ -131,7 +134,7 @@ describe("createSightingsFromNegatives", () => {
   });
 
   it("adds the batch's set option to a negative's other values", async () => {
-    const negativeId = await addDraftedNegative({ values: { "bird-how-many": "2" } });
+    const negativeId = await addDraftedNegative(journal, { values: { "bird-how-many": "2" } });
     const draft = { ...BIRD_DRAFT, values: { "bird-kind": "bird-kind-owl" } };
 
     await useCases.createSightingsFromNegatives({ negativeIds: [negativeId], draft });
@@ -142,7 +145,7 @@ describe("createSightingsFromNegatives", () => {
 
   it("creates one new profile for the whole batch", async () => {
     await useCases.createSightingsFromNegatives({
-      negativeIds: [await addDraftedNegative({}), await addDraftedNegative({})],
+      negativeIds: [await addDraftedNegative(journal, {}), await addDraftedNegative(journal, {})],
       draft: { categoryId: "cat", profile: { kind: "new", name: "Ginger" } },
     });
 
@@ -151,7 +154,7 @@ describe("createSightingsFromNegatives", () => {
   });
 
   it("saves nothing while a negative has no date", async () => {
-    const negativeIds = [await addDraftedNegative({}), await addNegative(journal)];
+    const negativeIds = [await addDraftedNegative(journal, {}), await addNegative(journal)];
 
     await expect(
       useCases.createSightingsFromNegatives({ negativeIds, draft: BIRD_DRAFT }),
@@ -163,7 +166,7 @@ describe("createSightingsFromNegatives", () => {
 
   it("applies fallbackTakenAt only to undated negatives", async () => {
     await useCases.createSightingsFromNegatives({
-      negativeIds: [await addDraftedNegative({}), await addNegative(journal)],
+      negativeIds: [await addDraftedNegative(journal, {}), await addNegative(journal)],
       draft: BIRD_DRAFT,
       fallbackTakenAt: "2015-05-05T10:00:00",
     });
@@ -173,8 +176,8 @@ describe("createSightingsFromNegatives", () => {
   });
 
   it("names the negative whose draft is invalid", async () => {
-    const invalidId = await addDraftedNegative({ values: { "bird-how-many": "lots" } });
-    const negativeIds = [await addDraftedNegative({}), invalidId];
+    const invalidId = await addDraftedNegative(journal, { values: { "bird-how-many": "lots" } });
+    const negativeIds = [await addDraftedNegative(journal, {}), invalidId];
 
     await expect(
       useCases.createSightingsFromNegatives({ negativeIds, draft: BIRD_DRAFT }),
@@ -186,8 +189,12 @@ describe("createSightingsFromNegatives", () => {
     await addNamedPlace(HARBOR, "Harbor");
     const point = { kind: "coordinates", coordinates: HARBOR, movedPlaceId } as const;
     const negativeIds = [
-      await addDraftedNegative({}, { coordinates: PARK }),
-      await addDraftedNegative({ location: { point, placeName: null } }, { coordinates: PARK }),
+      await addDraftedNegative(journal, {}, { coordinates: PARK }),
+      await addDraftedNegative(
+        journal,
+        { location: { point, placeName: null } },
+        { coordinates: PARK },
+      ),
     ];
 
     await useCases.createSightingsFromNegatives({ negativeIds, draft: BIRD_DRAFT });
@@ -236,5 +243,40 @@ describe("media files", () => {
 
     expect(await listMediaFiles(journal)).toEqual([]);
     expect(await fileStore.listFiles(fileStore.cacheDirectoryUri)).toEqual([]);
+  });
+});
+
+describe("draft values of another category", () => {
+  async function saveAsCat(draft: Partial<SightingDraft>) {
+    const negativeId = await addDraftedNegative(journal, draft);
+    await useCases.createSightingsFromNegatives({
+      negativeIds: [negativeId],
+      draft: { categoryId: "cat", profile: { kind: "none" } },
+    });
+    return negativeId;
+  }
+
+  it("are hidden after the save", async () => {
+    const sightingId = await saveAsCat({ categoryId: "dog", values: { "dog-breed": "Corgi" } });
+
+    expect((await useCases.getSightingDetail(sightingId)).fieldEntries).toEqual([]);
+  });
+
+  it("appear when the sighting moves to their category", async () => {
+    const sightingId = await saveAsCat({ categoryId: "dog", values: { "dog-breed": "Corgi" } });
+
+    await useCases.updateSighting({ sightingId, changes: { categoryId: "dog" } });
+
+    expect((await useCases.getSightingDetail(sightingId)).fieldEntries).toMatchObject([
+      { value: "Corgi" },
+    ]);
+  });
+
+  it("are dropped only when they do not parse", async () => {
+    const values = { "bird-how-many": "lots", "bird-kind": "bird-kind-owl" };
+    const sightingId = await saveAsCat({ categoryId: "bird", values });
+
+    const { sighting } = await useCases.getSightingDetail(sightingId);
+    expect(sighting.values).toEqual({ "bird-kind": "bird-kind-owl" });
   });
 });

@@ -5,7 +5,7 @@ import { collectFaultOutcomes } from "../../../test/support/faultInjection";
 import { takeJournalSnapshot } from "../../../test/support/journalSnapshot";
 import { addProfileOnDates, listUnlockDates } from "../../../test/support/profileFixtures";
 import {
-  addNegative,
+  addDraftedNegative,
   addProfile,
   addSighting,
   createTestJournal,
@@ -26,16 +26,6 @@ async function prepareMerge(sourceDates = ["2026-01-01"], targetDates = ["2026-0
     target,
     merge: { sourceId: source.profileId, targetId: target.profileId },
   };
-}
-
-async function addDraft(journal: TestJournal, profileId: string) {
-  const negativeId = await addNegative(journal);
-  const { draft } = await journal.useCases.getNegative(negativeId);
-  await journal.useCases.updateNegativeDraft({
-    negativeId,
-    draft: { ...draft, categoryId: "cat", profile: { kind: "existing", profileId } },
-  });
-  return negativeId;
 }
 
 describe("mergeProfiles", () => {
@@ -122,7 +112,10 @@ describe("mergeProfiles", () => {
 
   it("points a draft that names the source at the target", async () => {
     const { journal, merge } = await prepareMerge();
-    const negativeId = await addDraft(journal, merge.sourceId);
+    const negativeId = await addDraftedNegative(journal, {
+      categoryId: "cat",
+      profile: { kind: "existing", profileId: merge.sourceId },
+    });
 
     await journal.useCases.mergeProfiles(merge);
 
@@ -133,7 +126,10 @@ describe("mergeProfiles", () => {
   it("leaves a draft that names a third profile", async () => {
     const { journal, merge } = await prepareMerge();
     const profileId = await addProfile(journal, "Smoke");
-    const negativeId = await addDraft(journal, profileId);
+    const negativeId = await addDraftedNegative(journal, {
+      categoryId: "cat",
+      profile: { kind: "existing", profileId },
+    });
 
     await journal.useCases.mergeProfiles(merge);
 

@@ -145,3 +145,29 @@ describe("writeSharedImage", () => {
     });
   });
 });
+
+describe("readOptionalMediaFiles", () => {
+  async function createJournalWithFile() {
+    const journal = await createTestJournal();
+    const { fileStore } = journal.environment;
+    await fileStore.writeBytes(`${fileStore.documentDirectoryUri}media/a.jpg`, Uint8Array.of(1));
+    return journal;
+  }
+
+  it("returns null only for a null path or a missing file", async () => {
+    const { useCases } = await createJournalWithFile();
+
+    const files = await useCases.readOptionalMediaFiles([null, "media/a.jpg", "media/missing.jpg"]);
+
+    expect(files.map((bytes) => bytes && [...bytes])).toEqual([null, [1], null]);
+  });
+
+  it("reports a read error instead of rejecting", async () => {
+    const { environment, useCases } = await createJournalWithFile();
+    const readError = new Error("EIO");
+    environment.fileStore.readBytes = () => Promise.reject(readError);
+
+    expect(await useCases.readOptionalMediaFiles(["media/a.jpg"])).toEqual([null]);
+    expect(environment.reportedErrors.splice(0)).toEqual([readError]);
+  });
+});

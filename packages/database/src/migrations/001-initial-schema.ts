@@ -210,9 +210,9 @@ const UPDATE_HAS_SET_OPTION = `
     WHERE entry.sightingId = sightings.id AND field.isSetField
       AND field.deletedAt IS NULL AND option.deletedAt IS NULL)`;
 
-// A place without sightings is kept only for the name that the user gave it.
+// No screen lists a place without sightings, so the user could not remove its coordinates.
 const DELETE_UNUSED_PLACE = `
-  DELETE FROM places WHERE id = OLD.placeId AND sightingCount = 0 AND NOT userRenamed;`;
+  DELETE FROM places WHERE id = OLD.placeId AND sightingCount = 0;`;
 
 const DERIVED_DATA_TRIGGERS = `
 CREATE TRIGGER sighting_inserted AFTER INSERT ON sightings BEGIN

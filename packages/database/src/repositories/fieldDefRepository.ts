@@ -1,4 +1,4 @@
-import { DomainError, type FieldDef, fieldDefSchema } from "@oftmet/domain";
+import { type BilingualName, DomainError, type FieldDef, fieldDefSchema } from "@oftmet/domain";
 import type { SqlExecutor } from "../connection";
 import { createRepository } from "./createRepository";
 import { createSortOperations } from "./createSortOperations";
@@ -37,5 +37,23 @@ export const fieldDefRepository = {
     return repository.list(executor, "WHERE categoryId = ? AND deletedAt IS NULL ORDER BY sort", [
       categoryId,
     ]);
+  },
+
+  /** Lists the fields of every category but `categoryId`. Excludes deleted fields. */
+  listOutsideCategory(executor: SqlExecutor, categoryId: string): Promise<FieldDef[]> {
+    return repository.list(executor, "WHERE categoryId != ? AND deletedAt IS NULL", [categoryId]);
+  },
+
+  /** Deletes the set field of `categoryId` only if it has `name` and never had an option. */
+  deleteUnusedSetField(
+    executor: SqlExecutor,
+    categoryId: string,
+    name: BilingualName,
+  ): Promise<void> {
+    return executor.runStatement(
+      `DELETE FROM field_defs WHERE categoryId = ? AND isSetField AND nameEn = ? AND nameZh = ?
+         AND NOT EXISTS (SELECT 1 FROM field_options WHERE fieldId = field_defs.id)`,
+      [categoryId, name.nameEn, name.nameZh],
+    );
   },
 };

@@ -2,7 +2,7 @@ import type { ArchiveControls } from "@oftmet/backup";
 import { pendingFileDeletionRepository } from "@oftmet/database";
 import { DomainError } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
-import { resolveDocumentUri } from "../files/mediaFiles";
+import { deleteCacheFile, resolveDocumentUri } from "../files/mediaFiles";
 import { createStagingPath } from "./archiveFiles";
 import { assertFreeSpace, runArchiveTask } from "./archiveTask";
 import { discardStagedBackup } from "./discardStagedBackup";
@@ -10,7 +10,7 @@ import { countJournalRows, type JournalCounts } from "./journalCounts";
 import { planStagedRestore } from "./planStagedRestore";
 
 export interface StagingRequest extends ArchiveControls {
-  /** The user's own file, which is only read. */
+  /** A picker's copy in the cache directory is deleted afterwards. Any other file is only read. */
   sourceUri: string;
 }
 
@@ -69,5 +69,6 @@ export async function stageBackup(
     return stagedBackup;
   } finally {
     if (!stagedBackup) await discardStagedBackup(context, stagedPath);
+    await deleteCacheFile(context, sourceUri);
   }
 }

@@ -52,12 +52,13 @@ async function initializeMilestones(
 }
 
 /** Gives a box category its set field, and a bond category its milestones and due unlocks. */
-export function initializeMode(
+export async function initializeMode(
   context: UseCaseContext,
   executor: SqlExecutor,
   { id, mode }: Category,
 ): Promise<void> {
-  return mode === "box"
-    ? ensureSetField(context, executor, id)
-    : initializeMilestones(context, executor, id);
+  if (mode === "box") return ensureSetField(context, executor, id);
+
+  await fieldDefRepository.deleteUnusedSetField(executor, id, DEFAULT_SET_FIELD_NAME);
+  return initializeMilestones(context, executor, id);
 }

@@ -33,7 +33,7 @@ export interface ImportResult {
   /** Skipped files, which the caller imports with `allowsDuplicates` or passes to `deletePickerCopies`. */
   duplicateUris: string[];
   failures: ImportFailure[];
-  /** The photos that `signal` left out, with the duplicates skipped before it aborted. */
+  /** The photos that were still unprocessed when `signal` aborted. */
   cancelledCount: number;
 }
 
@@ -115,9 +115,9 @@ export async function importPhotos(
       convertToOutcome(context, error),
     );
     if (outcome.kind === "cancelled") {
-      const cancelledUris = [...duplicateUris, ...sourceUris.slice(index)];
+      const cancelledUris = sourceUris.slice(index);
       await deletePickerCopies(context, cancelledUris);
-      return { negativeIds, duplicateUris: [], failures, cancelledCount: cancelledUris.length };
+      return { negativeIds, duplicateUris, failures, cancelledCount: cancelledUris.length };
     }
     if (outcome.kind === "imported") negativeIds.push(outcome.negativeId);
     if (outcome.kind === "failed") failures.push(outcome.failure);

@@ -10,6 +10,7 @@ import {
   CUTOUT_PRIORITY,
   DomainError,
   type FieldDef,
+  type FieldValues,
   getNegativeOrigin,
   type LocalDateTime,
   type Negative,
@@ -22,7 +23,7 @@ import { type Achievement, trackAchievements } from "../achievements/trackAchiev
 import type { UseCaseContext } from "../context";
 import { resolvePlaceId } from "../places/resolvePlace";
 import { resolveProfile } from "../profiles/resolveProfile";
-import { resolveFieldValues } from "./resolveFieldValues";
+import { resolveFieldValues, resolveHiddenFieldValues } from "./resolveFieldValues";
 
 export interface SightingCreationRequest {
   negativeIds: string[];
@@ -38,7 +39,13 @@ export interface SightingCreationResult {
   achievements: Achievement[];
 }
 
+function applyOverrides(negative: Negative, overrides: Partial<SightingDraft>): Negative {
+  const values = { ...negative.draft.values, ...overrides.values };
+  return { ...negative, draft: { ...negative.draft, ...overrides, values } };
+}
+
 function buildPhoto(id: string, negative: Negative, isBatch: boolean): Photo {
+  const isPlaceRemoved = negative.draft.location.point.kind === "none";
   return {
     id,
     sightingId: negative.id,
@@ -49,8 +56,8 @@ function buildPhoto(id: string, negative: Negative, isBatch: boolean): Photo {
     cutoutState: "pending",
     cutoutPriority: isBatch ? CUTOUT_PRIORITY.batch : CUTOUT_PRIORITY.interactive,
     contentHash: negative.contentHash,
-    lat: negative.lat,
-    lng: negative.lng,
+    lat: isPlaceRemoved ? null : negative.lat,
+    lng: isPlaceRemoved ? null : negative.lng,
     exifTakenAt: negative.source === "import" ? negative.takenAt : null,
   };
 }
@@ -61,9 +68,13 @@ async function parseDraftInput(
   fields: FieldDef[],
   negativeId: string,
   { note, values }: SightingDraft,
+  hiddenValues: FieldValues,
 ): Promise<Pick<Sighting, "note" | "values">> {
   try {
-    return { note: parseText(note), values: await resolveFieldValues(executor, fields, values) };
+    return {
+      note: parseText(note),
+      values: await resolveFieldValues(executor, fields, values, hiddenValues),
+    };
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
     throw new DomainError(error.code, `negativeId "${negativeId}": ${error.message}`, {
@@ -83,18 +94,19 @@ export function createSightingsFromNegatives(
       throw new DomainError("categoryRequired", "draft.categoryId is null");
     const category = await categoryRepository.getById(executor, overrides.categoryId);
     const fields = await fieldDefRepository.listByCategory(executor, category.id);
+    const hiddenFields = await fieldDefRepository.listOutsideCategory(executor, category.id);
     const profile = await resolveProfile(context, executor, category, overrides.profile);
     const profileId = profile?.id ?? null;
     const createdAt = context.clock.getNow().toISOString();
 
     async function insertSighting(negative: Negative): Promise<void> {
-      const values = { ...negative.draft.values, ...overrides.values };
-      const draft = { ...negative.draft, ...overrides, values };
+      const { draft } = negative;
       const takenAt = draft.takenAt ?? negative.takenAt ?? fallbackTakenAt;
       if (!takenAt)
         throw new DomainError("dateRequired", `negativeId "${negative.id}" has no takenAt`);
       const origin = getNegativeOrigin(negative);
       const isPlaceUserSet = draft.location.point.kind !== "original";
+      const hiddenValues = await resolveHiddenFieldValues(executor, hiddenFields, draft.values);
 
       await sightingRepository.insert(executor, {
         id: negative.id,
@@ -105,7 +117,7 @@ export function createSightingsFromNegatives(
         accuracyMeters: isPlaceUserSet ? null : negative.accuracyMeters,
         takenAt,
         utcOffset: negative.utcOffset,
-        ...(await parseDraftInput(executor, fields, negative.id, draft)),
+        ...(await parseDraftInput(executor, fields, negative.id, draft, hiddenValues)),
         createdAt,
         updatedAt: createdAt,
       });
@@ -116,7 +128,8 @@ export function createSightingsFromNegatives(
       const photos: Photo[] = [];
       // A later draft can merge two places, which updates only the sightings already inserted.
       for (const negativeId of negativeIds) {
-        const negative = await negativeRepository.getById(executor, negativeId);
+        const storedNegative = await negativeRepository.getById(executor, negativeId);
+        const negative = applyOverrides(storedNegative, overrides);
         await insertSighting(negative);
         photos.push(buildPhoto(context.createId(), negative, negativeIds.length > 1));
       }

@@ -2,6 +2,7 @@ import {
   categoryRepository,
   fieldDefRepository,
   milestoneUnlockRepository,
+  photoRepository,
   sightingRepository,
   type SqlExecutor,
 } from "@oftmet/database";
@@ -39,6 +40,8 @@ async function applyLocation(
   location: LocationDraft | undefined,
 ): Promise<Sighting> {
   if (!location) return sighting;
+  if (location.point.kind === "none")
+    await photoRepository.updateCoordinates(executor, [sighting.id], null);
   const placeId = await resolvePlaceId(context, executor, location, { placeId: sighting.placeId });
   // Moving or merging a place rewrites the rows of its sightings.
   const currentSighting = await sightingRepository.getById(executor, sighting.id);

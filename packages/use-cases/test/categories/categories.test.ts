@@ -295,3 +295,31 @@ describe("deleteCategory", () => {
     expect((await useCases.getNegative(negativeId)).draft).toEqual(draft);
   });
 });
+
+describe("the set field that box mode created", () => {
+  async function switchToMode(mode: "bond" | "box") {
+    await useCases.updateCategoryMode({ categoryId: "person", mode });
+    const { fields } = await useCases.getCategoryDefinition("person");
+    return fields.find(({ type }) => type === "select");
+  }
+
+  it("is deleted on the return to bond mode while it is unused", async () => {
+    await switchToMode("box");
+
+    expect(await switchToMode("bond")).toBeUndefined();
+  });
+
+  it("stays once it has an option", async () => {
+    const { id: fieldId } = (await switchToMode("box"))!;
+    await useCases.createOptions({ fieldId, labels: [{ labelEn: "Neighbour", labelZh: "" }] });
+
+    expect(await switchToMode("bond")).toMatchObject({ id: fieldId });
+  });
+
+  it("stays once it is renamed", async () => {
+    const { id: fieldId } = (await switchToMode("box"))!;
+    await useCases.renameField({ fieldId, nameEn: "Trade", nameZh: "" });
+
+    expect(await switchToMode("bond")).toMatchObject({ id: fieldId });
+  });
+});

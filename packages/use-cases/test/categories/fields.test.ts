@@ -1,7 +1,6 @@
-import { EMPTY_DRAFT } from "@oftmet/domain";
 import { beforeEach, describe, expect, it } from "vitest";
 import {
-  addNegative,
+  addDraftedNegative,
   addSighting,
   createTestJournal,
   type TestJournal,
@@ -29,13 +28,6 @@ async function listFields(categoryId: string) {
 async function listMilestoneNames(categoryId: string) {
   const { milestones } = await useCases.getCategoryDefinition(categoryId);
   return milestones.map(({ nameEn }) => nameEn);
-}
-
-async function addDogDraft(breed: string) {
-  const negativeId = await addNegative(journal, { dateTime: "2026:06:01 12:00:00" });
-  const draft = { ...EMPTY_DRAFT, categoryId: "dog", values: { "dog-breed": breed } };
-  await useCases.updateNegativeDraft({ negativeId, draft });
-  return negativeId;
 }
 
 describe("createField", () => {
@@ -108,7 +100,7 @@ describe("updateFieldType", () => {
 
   it("changes the type of a field without values", async () => {
     await addSighting(journal, { categoryId: "dog", values: { "dog-petted": true } });
-    await addDogDraft("");
+    await addDraftedNegative(journal, { categoryId: "dog", values: { "dog-breed": "" } });
 
     await useCases.updateFieldType(update);
 
@@ -136,7 +128,7 @@ describe("updateFieldType", () => {
   });
 
   it("rejects a field with a value in a draft", async () => {
-    await addDogDraft("Corgi");
+    await addDraftedNegative(journal, { categoryId: "dog", values: { "dog-breed": "Corgi" } });
 
     await expect(useCases.updateFieldType(update)).rejects.toMatchObject({
       code: "fieldTypeLocked",
@@ -201,7 +193,10 @@ describe("deleteField", () => {
   });
 
   it("leaves a draft that names the field ready to save", async () => {
-    const negativeId = await addDogDraft("Corgi");
+    const negativeId = await addDraftedNegative(journal, {
+      categoryId: "dog",
+      values: { "dog-breed": "Corgi" },
+    });
     await useCases.deleteField("dog-breed");
 
     const { draft } = await useCases.getNegative(negativeId);
