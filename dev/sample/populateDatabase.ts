@@ -19,7 +19,7 @@ export async function populateDatabase<Result>(
   const result = await database.runTransaction(insertRows);
   await database.runTransaction(async (executor) => {
     for (const milestone of await milestoneDefRepository.list(executor))
-      await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });
+      await milestoneUnlockRepository.insertDueForCategory(executor, { milestone, createId });
   });
   await database.close();
   return result;

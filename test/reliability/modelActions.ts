@@ -1,6 +1,6 @@
 import { remove } from "es-toolkit";
 import { createJpeg } from "../support/testImages";
-import { addNegative, restartJournal, type TestJournal } from "../support/testJournal";
+import { addNegative, restartJournal } from "../support/testJournal";
 import { createEmptyModel, getCoverSightingId, type JournalModel } from "./journalModel";
 import {
   type ActionContext,

@@ -3,14 +3,7 @@ import type { PositionFix } from "@oftmet/use-cases";
 import type { NodeEnvironment } from "./createNodeEnvironment";
 import { addSighting, type TestJournal } from "./testJournal";
 
-const METERS_PER_LATITUDE_DEGREE = 111_195;
-
 export const ORIGIN = { lat: 31.2, lng: 121.44 };
-
-/** Returns the point `distanceMeters` north of `ORIGIN`. */
-export function getOffsetCoordinates(distanceMeters: number): Coordinates {
-  return { lat: ORIGIN.lat + distanceMeters / METERS_PER_LATITUDE_DEGREE, lng: ORIGIN.lng };
-}
 
 /** Keeps position requests pending until the returned function is called. */
 export function deferPositionFix({ ports }: NodeEnvironment) {
@@ -40,10 +33,8 @@ export async function addProfileOnDates(
   return { profileId, sightingIds };
 }
 
-/** Returns the English name and the date of each unlocked milestone. */
-export async function listUnlockDates({ useCases }: TestJournal, profileId: string) {
+/** Returns the English name and the `unlockedAt` of each unlocked milestone. */
+export async function listUnlocks({ useCases }: TestJournal, profileId: string) {
   const { milestones } = await useCases.getProfileDetail(profileId);
-  return milestones.flatMap(({ nameEn, unlockedAt }) =>
-    unlockedAt ? [[nameEn, unlockedAt.slice(0, 10)]] : [],
-  );
+  return milestones.flatMap(({ nameEn, unlockedAt }) => (unlockedAt ? [[nameEn, unlockedAt]] : []));
 }

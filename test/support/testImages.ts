@@ -49,7 +49,7 @@ function insertExif(bytes: Uint8Array, { dateTime, coordinates }: JpegOptions) {
   );
 }
 
-/** Draws the bits of `seed` as stripes on an orange ground. */
+/** Draws the bits of `seed` as stripes on an orange background. */
 export function createJpeg(skia: typeof Skia, options: JpegOptions = {}) {
   const { width = 64, height = 48, seed = 0 } = options;
   const bytes = renderJpeg(skia, width, height, (canvas) => {

@@ -25,7 +25,7 @@ export function decodePixels(skia: SkiaApi, bytes: Uint8Array) {
   });
 }
 
-/** Returns a PNG of what `draw` paints in red on a transparent ground. */
+/** Returns a PNG of what `draw` paints in red on a transparent background. */
 export function createSubjectPng(
   skia: SkiaApi,
   size: SkSize,

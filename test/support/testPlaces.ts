@@ -4,8 +4,8 @@ import { addSighting, type TestJournal } from "./testJournal";
 /** The position that the fake phone reports. */
 export const DEVICE_POSITION = { lat: 31.2076, lng: 121.4381 };
 
-export function getPointNorth(distanceMeters: number): Coordinates {
-  return { lat: getBoundingBox(DEVICE_POSITION, distanceMeters).north, lng: DEVICE_POSITION.lng };
+export function getPointNorth(distanceMeters: number, origin = DEVICE_POSITION): Coordinates {
+  return { lat: getBoundingBox(origin, distanceMeters).north, lng: origin.lng };
 }
 
 export function createLocation(

@@ -65,7 +65,7 @@ const manifestSchema = headerSchema.extend({
     profiles: rowCountSchema,
     sightings: rowCountSchema,
     photos: rowCountSchema,
-    // Older backups lack these tables.
+    // These tables are optional.
     milestoneDefs: rowCountSchema.default(0),
     milestoneUnlocks: rowCountSchema.default(0),
     negatives: rowCountSchema.default(0),

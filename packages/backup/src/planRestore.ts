@@ -16,7 +16,7 @@ import {
 import type { ProgressTracker } from "./progress";
 import type { ZipEntry } from "./zipReader";
 
-interface RestoreRequest {
+interface RestorePlanRequest {
   archiveUri: string;
   limits: ArchiveLimits;
   /** Returns an unused path relative to the document directory. */
@@ -69,7 +69,7 @@ function assignNewPaths(
   row: DumpRow,
   plan: RestorePlan,
   { rootPrefix, byteCounts }: ArchiveIndex,
-  { createPath, limits }: RestoreRequest,
+  { createPath, limits }: RestorePlanRequest,
 ): void {
   for (const column of FILE_COLUMNS) {
     const archivedPath = row[column];
@@ -93,7 +93,7 @@ function assignNewPaths(
 
 async function readPlan(
   index: ArchiveIndex,
-  request: RestoreRequest,
+  request: RestorePlanRequest,
   tracker: ProgressTracker,
 ): Promise<RestorePlan> {
   const dumpEntries = [index.manifestEntry, ...index.tableEntries.values()];
@@ -133,7 +133,7 @@ async function readPlan(
 /** Reads and validates the dump of an archive, and writes nothing. */
 export async function planRestore(
   fileStore: ArchiveFileStore,
-  request: RestoreRequest,
+  request: RestorePlanRequest,
   tracker: ProgressTracker,
 ): Promise<RestorePlan> {
   return runWithOpenFile(await fileStore.openForReading(request.archiveUri), async (file) =>

@@ -1,6 +1,6 @@
 import { delay } from "es-toolkit";
 
-export interface ArchiveProgress {
+interface ArchiveProgress {
   phase: "readingRows" | "copyingFiles" | "writingRows";
   /** An integer from 0 to 100, within `phase`. */
   percent: number;

@@ -4,7 +4,7 @@ import type { SqlConnection, SqlExecutor } from "./connection";
 import { runMigrations } from "./migrations/runMigrations";
 import { runInTransaction } from "./runInTransaction";
 
-export type ChangeListener = (changes: TableChange[]) => void;
+type ChangeListener = (changes: TableChange[]) => void;
 
 /** `runQuery` and `runTransaction` hold the connection's mutex, so their callbacks must not nest. */
 export interface Database {

@@ -6,6 +6,14 @@ export interface SqlCondition {
   parameters: SqlValue[];
 }
 
+/** Matches rows that match all `conditions`, which is every row when there is none. */
+export function joinConditions(conditions: SqlCondition[]): SqlCondition {
+  return {
+    sql: conditions.map(({ sql }) => `(${sql})`).join(" AND ") || "TRUE",
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
 /** Converts the 0 or 1 of `conditionSql` to a JSON boolean. */
 export function buildBooleanJson(conditionSql: string): string {
   return `json(iif(${conditionSql}, 'true', 'false'))`;

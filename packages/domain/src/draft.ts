@@ -1,9 +1,7 @@
 import * as z from "zod";
-import type { FieldDef } from "./entities/category";
 import { idSchema } from "./entities/id";
-import { type FieldValue, type FieldValues, fieldValuesSchema } from "./entities/sighting";
+import { fieldValuesSchema } from "./entities/sighting";
 import { coordinatesSchema } from "./geometry";
-import { parseNumber, parseText } from "./text";
 import { localDateTimeSchema } from "./time";
 
 const profileChoiceSchema = z.discriminatedUnion("kind", [
@@ -46,30 +44,3 @@ export const sightingDraftSchema = z.object({
 export type SightingDraft = z.infer<typeof sightingDraftSchema>;
 
 export const EMPTY_DRAFT: SightingDraft = sightingDraftSchema.parse({});
-
-/** Returns the value to store for typed `input`, or undefined when the field is left empty. */
-export function parseFieldValue(
-  type: FieldDef["type"],
-  input: FieldValue | undefined,
-): FieldValue | undefined {
-  if (type === "bool") return typeof input === "boolean" ? input : undefined;
-  if (input === undefined || typeof input === "boolean") return undefined;
-  const text = parseText(String(input));
-  if (text === "") return undefined;
-  return type === "number" ? parseNumber(text) : text;
-}
-
-/** Parses the `inputs` of `fields`, and keeps those `storedValues` that belong to other fields. */
-export function parseFieldValues(
-  fields: FieldDef[],
-  inputs: FieldValues,
-  storedValues: FieldValues = {},
-): FieldValues {
-  const values = { ...storedValues };
-  for (const field of fields) {
-    const value = parseFieldValue(field.type, inputs[field.id]);
-    if (value === undefined) delete values[field.id];
-    else values[field.id] = value;
-  }
-  return values;
-}

@@ -7,6 +7,7 @@ export * from "./entities/profile";
 export * from "./entities/settings";
 export * from "./entities/sighting";
 export * from "./errors";
+export * from "./fieldValues";
 export * from "./geometry";
 export * from "./mapPins";
 export * from "./mapRegion";

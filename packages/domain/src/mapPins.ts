@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import type { BoundingBox, Coordinates } from "./geometry";
 import type { MapRegion } from "./mapRegion";
 import type { LocalDateTime } from "./time";
@@ -40,11 +41,8 @@ export function rankPlaces<Place extends { id: string; lastTakenAt: LocalDateTim
   places: Place[],
   selectedPlaceId?: string,
 ): (Place & { rank: number })[] {
-  const getSortKey = ({ id, lastTakenAt }: Place): string => lastTakenAt + id;
-  return [...places]
-    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1))
-    .map((place, index) => ({
-      ...place,
-      rank: place.id === selectedPlaceId ? places.length + 1 : index + 1,
-    }));
+  return sortBy(places, ["lastTakenAt", "id"]).map((place, index) => ({
+    ...place,
+    rank: place.id === selectedPlaceId ? places.length + 1 : index + 1,
+  }));
 }

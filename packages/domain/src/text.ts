@@ -2,7 +2,7 @@ import type { Language } from "./entities/settings";
 import { DomainError } from "./errors";
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_TEXT_LENGTH = 10_000;
+const MAX_TEXT_LENGTH = 10_000;
 
 export interface BilingualName {
   nameEn: string;

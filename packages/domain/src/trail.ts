@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { type Coordinates, isSamePoint, RADIANS_PER_DEGREE, wrapLongitude } from "./geometry";
 
 /** The distance of an arc's control point from its chord, relative to the chord's length. */
@@ -25,7 +26,7 @@ function appendArc(
     const offsetWeight = 2 * progress * (1 - progress);
     const lat = start.lat + progress * latDelta + offsetWeight * latOffset;
     const lng = start.lng + progress * lngDelta + offsetWeight * lngOffset;
-    path.push({ lat: Math.max(-90, Math.min(90, lat)), lng: wrapLongitude(lng) });
+    path.push({ lat: clamp(lat, -90, 90), lng: wrapLongitude(lng) });
   }
   path.push(end);
 }
@@ -35,9 +36,10 @@ function appendArc(
  * A return trip bends to the other side, so it does not cover the outward one.
  */
 export function buildTrailPath(points: Coordinates[]): Coordinates[] {
-  const sampleCount = Math.max(
+  const sampleCount = clamp(
+    Math.floor(TARGET_SAMPLE_COUNT / points.length),
     MIN_ARC_SAMPLE_COUNT,
-    Math.min(MAX_ARC_SAMPLE_COUNT, Math.floor(TARGET_SAMPLE_COUNT / points.length)),
+    MAX_ARC_SAMPLE_COUNT,
   );
   const path: Coordinates[] = [];
   for (const { lat, lng } of points) {

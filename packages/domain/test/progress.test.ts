@@ -12,7 +12,7 @@ it.each([
   expect(getLevel(meetCount)).toBe(expectedLevel);
 });
 
-it("counts the meetings that remain to the next level", () => {
+it("counts the sightings that remain to the next level", () => {
   expect(getLevelProgress(21)).toEqual({ level: 5, ratio: 5 / 9, remainingMeetCount: 4 });
 });
 

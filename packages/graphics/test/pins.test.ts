@@ -1,9 +1,10 @@
 import fs from "node:fs";
-import { decodeImage } from "@oftmet/graphics";
+import { readImageSize } from "@oftmet/graphics";
 import { PIN_SIZE, type PinContent, renderPin } from "@oftmet/graphics/pins";
 import { expect, it } from "vitest";
 import { loadSkia } from "../../../test/support/loadSkia";
 import { createJpeg } from "../../../test/support/testImages";
+import { decodePixels } from "../../../test/support/testPixels";
 
 const skia = await loadSkia();
 const fontBytes = fs.readFileSync(
@@ -28,17 +29,15 @@ function renderTestPin(content: Partial<PinContent>, pixelRatio = 1) {
     ...content,
   };
   const uri = renderPin(skia, pin, { colors, typeface, pixelRatio });
-  return decodeImage(skia, uri.replace("data:image/png;base64,", ""));
+  return new Uint8Array(Buffer.from(uri.replace("data:image/png;base64,", ""), "base64"));
 }
 
 function readPixel(content: Partial<PinContent>, x: number, y: number) {
-  const offset = (y * PIN_SIZE.width + x) * 4;
-  const pixels = renderTestPin(content).readPixels()!;
-  return Array.from(pixels.subarray(offset, offset + 4));
+  return decodePixels(skia, renderTestPin(content)).getPixel(x, y);
 }
 
 it("renders at the screen's pixel ratio", () => {
-  expect(renderTestPin({}, 3).width()).toBe(3 * PIN_SIZE.width);
+  expect(readImageSize(skia, renderTestPin({}, 3)).width).toBe(3 * PIN_SIZE.width);
 });
 
 it("shows the photo in the disc", () => {
@@ -60,9 +59,7 @@ it.each([
 });
 
 it("draws the count", () => {
-  expect(renderTestPin({ countText: "2" }).readPixels()).not.toEqual(
-    renderTestPin({ countText: "3" }).readPixels(),
-  );
+  expect(renderTestPin({ countText: "2" })).not.toEqual(renderTestPin({ countText: "3" }));
 });
 
 it("outlines the selected place in the accent", () => {

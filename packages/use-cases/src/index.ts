@@ -1,4 +1,4 @@
-export type { ArchiveControls, ArchiveProgress } from "@oftmet/backup";
+export type { ArchiveControls } from "@oftmet/backup";
 export {
   type Page,
   type PageCursor,

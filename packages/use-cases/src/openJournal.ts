@@ -64,7 +64,13 @@ export async function openJournal(ports: Ports): Promise<Journal> {
     },
     ports.reportError,
   );
-  const context: UseCaseContext = { ...ports, database, jobs, closeSignal: closeController.signal };
+  const context: UseCaseContext = {
+    ...ports,
+    database,
+    jobs,
+    geocodingState: { claimedKeys: new Set(), attemptCounts: new Map() },
+    closeSignal: closeController.signal,
+  };
   startJobs(context);
 
   return {

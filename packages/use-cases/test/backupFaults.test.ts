@@ -59,7 +59,7 @@ describe.each(FAULT_MODES)("with a %s at each file and SQL step", (mode) => {
     expect(completions.map(({ stepName }) => stepName).join()).not.toMatch(/Bytes|openFor/);
   });
 
-  it("an erasure leaves the old journal or a fresh install", async () => {
+  it("deleteAllData leaves the old journal or a fresh install", async () => {
     const journal = await createJournalWithProfile("Captain");
     const snapshots = {
       old: await takeJournalSnapshot(journal),

@@ -47,7 +47,7 @@ async function expectLosslessRoundTrip(journal: TestJournal) {
   expect(await takeJournalSnapshot(journal)).toEqual(expectedSnapshot);
 }
 
-it("returns every row and file of any journal after export, erasure and restore", async () => {
+it("returns every row and file of any journal after export, deletion and restore", async () => {
   const property = fc.asyncProperty(journalArbitrary, async (generated) => {
     const { tables, theme, preferences, getFileContent } = generated;
     const journal = await editDatabase(await createTestJournal(), async (executor) => {

@@ -1,4 +1,5 @@
 import { readPhotoMetadata, writePhotoMetadata } from "@oftmet/exif";
+import { decodeImage, readImageSize } from "@oftmet/graphics";
 import * as piexif from "piexif-ts/dist/piexif.js";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import { waitForever } from "../../../dev/fakes/fakeEnvironment";
@@ -37,13 +38,9 @@ function readStoredFile(path: string) {
   return environment.fileStore.readBytes(resolveDocumentUri(environment.fileStore, path));
 }
 
-function decodeImage(bytes: Uint8Array) {
-  return environment.skia.Image.MakeImageFromEncoded(environment.skia.Data.fromBytes(bytes))!;
-}
-
 async function getStoredSize(path: string) {
-  const image = decodeImage(await readStoredFile(path));
-  return [image.width(), image.height()];
+  const { width, height } = readImageSize(environment.skia, await readStoredFile(path));
+  return [width, height];
 }
 
 function importUntilCancelled(sourceUris: string[], processedLimit: number) {
@@ -107,7 +104,8 @@ describe("stored files", () => {
   it.each(Object.entries(IMAGE_FORMATS))(
     "is a JPEG for a %s named .heic",
     async (_name, format) => {
-      const bytes = decodeImage(createJpeg(environment.skia)).encodeToBytes(format, 90);
+      const { skia } = environment;
+      const bytes = decodeImage(skia, createJpeg(skia)).encodeToBytes(format, 90);
 
       const { photoUri } = await importBytes(bytes, "photo.heic");
 

@@ -224,16 +224,22 @@ describe("listPlaces", () => {
 });
 
 describe("listTrailPoints", () => {
-  it("orders a profile's places by takenAt and skips sightings without one", async () => {
+  it("orders a profile's places by takenAt", async () => {
     const { journal, ginger } = await createMixedJournal();
     const { profileId } = ginger;
     await addSightingAt(journal, LONDON, { profileId, takenAt: "2024-06-01T08:00:00" });
-    await addSighting(journal, { profileId });
     expect(await journal.useCases.listTrailPoints({ profileId })).toEqual([
       DEVICE_POSITION,
       LONDON,
       DEVICE_POSITION,
     ]);
+  });
+
+  it("skips a sighting without a place", async () => {
+    const journal = await createTestJournal();
+    const { profileId } = await addSightingAt(journal, LONDON, { profileName: "Ginger" });
+    await addSighting(journal, { profileId });
+    expect(await journal.useCases.listTrailPoints({ profileId })).toEqual([LONDON]);
   });
 
   it("starts at the beginning of the period", async () => {

@@ -1,7 +1,7 @@
 import type { LocationDraft } from "@oftmet/domain";
-import type { PositionFix } from "@oftmet/use-cases";
 import { delay } from "es-toolkit";
 import { expect, it, vi } from "vitest";
+import { deferPositionFix } from "../../../test/support/profileFixtures";
 import { createTestJournal, type TestJournal } from "../../../test/support/testJournal";
 import {
   createLocation,
@@ -10,7 +10,7 @@ import {
   DEVICE_POSITION,
 } from "../../../test/support/testPlaces";
 
-const FIX = { ...DEVICE_POSITION, accuracyMeters: 12 };
+const FIX = { ...DEVICE_POSITION, accuracyMeters: 8 };
 
 async function takeShot({ environment, useCases }: TestJournal) {
   return useCases.createNegativeFromCamera({ sourceUri: await environment.writeJpeg() });
@@ -19,10 +19,7 @@ async function takeShot({ environment, useCases }: TestJournal) {
 /** The shot's position request stays pending until `deliverFix`. */
 async function takeShotWithPendingFix() {
   const journal = await createTestJournal();
-  let resolveFix: (fix: PositionFix) => void;
-  vi.spyOn(journal.environment.ports.locationProvider, "getCurrentPosition").mockReturnValueOnce(
-    new Promise((resolve) => (resolveFix = resolve)),
-  );
+  const resolveFix = deferPositionFix(journal.environment);
   const id = await takeShot(journal);
 
   async function deliverFix(fix = FIX) {

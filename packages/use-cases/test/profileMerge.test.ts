@@ -3,7 +3,7 @@ import { omit, range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 import { collectFaultOutcomes } from "../../../test/support/faultInjection";
 import { takeJournalSnapshot } from "../../../test/support/journalSnapshot";
-import { addProfileOnDates, listUnlockDates } from "../../../test/support/profileFixtures";
+import { addProfileOnDates, listUnlocks } from "../../../test/support/profileFixtures";
 import {
   addDraftedNegative,
   addProfile,
@@ -46,8 +46,8 @@ describe("mergeProfiles", () => {
 
     await journal.useCases.mergeProfiles(merge);
 
-    expect(await listUnlockDates(journal, merge.targetId)).toEqual([
-      ["First meeting", "2019-05-01"],
+    expect(await listUnlocks(journal, merge.targetId)).toEqual([
+      ["First meeting", "2019-05-01T12:00:00"],
     ]);
   });
 
@@ -56,8 +56,8 @@ describe("mergeProfiles", () => {
 
     await journal.useCases.mergeProfiles(merge);
 
-    expect(await listUnlockDates(journal, merge.targetId)).toEqual([
-      ["First meeting", "2026-01-01"],
+    expect(await listUnlocks(journal, merge.targetId)).toEqual([
+      ["First meeting", "2026-01-01T12:00:00"],
     ]);
   });
 
@@ -67,8 +67,8 @@ describe("mergeProfiles", () => {
 
     await journal.useCases.mergeProfiles(merge);
 
-    expect(await listUnlockDates(journal, merge.targetId)).toEqual([
-      ["First meeting", "2019-05-01"],
+    expect(await listUnlocks(journal, merge.targetId)).toEqual([
+      ["First meeting", "2019-05-01T12:00:00"],
     ]);
   });
 
@@ -84,9 +84,9 @@ describe("mergeProfiles", () => {
 
     await journal.useCases.mergeProfiles(merge);
 
-    expect(await listUnlockDates(journal, merge.targetId)).toEqual([
-      ["First meeting", "2026-01-01"],
-      ["First fed", "2026-03-01"],
+    expect(await listUnlocks(journal, merge.targetId)).toEqual([
+      ["First meeting", "2026-01-01T12:00:00"],
+      ["First fed", "2026-03-01T12:00:00"],
     ]);
   });
 
@@ -95,9 +95,9 @@ describe("mergeProfiles", () => {
 
     await journal.useCases.mergeProfiles(merge);
 
-    expect(await listUnlockDates(journal, merge.targetId)).toContainEqual([
+    expect(await listUnlocks(journal, merge.targetId)).toContainEqual([
       "Regulars",
-      "2026-02-04",
+      "2026-02-04T12:00:00",
     ]);
   });
 

@@ -1,10 +1,5 @@
 import { describe, expect, it } from "vitest";
-import {
-  addProfileOnDates,
-  getOffsetCoordinates,
-  listUnlockDates,
-  ORIGIN,
-} from "../../../test/support/profileFixtures";
+import { addProfileOnDates, listUnlocks, ORIGIN } from "../../../test/support/profileFixtures";
 import {
   addProfile,
   addSighting,
@@ -12,6 +7,7 @@ import {
   listMediaFiles,
   type TestJournal,
 } from "../../../test/support/testJournal";
+import { getPointNorth } from "../../../test/support/testPlaces";
 
 async function getProfileName({ useCases }: TestJournal, profileId: string) {
   return (await useCases.getProfileDetail(profileId)).name;
@@ -200,7 +196,9 @@ describe("a profile without sightings", () => {
   it("keeps its unlocks", async () => {
     const { journal, profileId } = await createEmptyProfile();
 
-    expect(await listUnlockDates(journal, profileId)).toEqual([["First meeting", "2019-05-01"]]);
+    expect(await listUnlocks(journal, profileId)).toEqual([
+      ["First meeting", "2019-05-01T12:00:00"],
+    ]);
   });
 
   it("has no statistics", async () => {
@@ -247,7 +245,7 @@ describe("getProfileStatistics", () => {
     const profileId = await addProfile(journal, "Ginger", 3);
     const { sightingId } = await addSighting(journal, { profileId, coordinates: ORIGIN });
     await addSighting(journal, { profileId, coordinates: ORIGIN });
-    await addSighting(journal, { profileId, coordinates: getOffsetCoordinates(500) });
+    await addSighting(journal, { profileId, coordinates: getPointNorth(500, ORIGIN) });
     const { place } = await journal.useCases.getSightingDetail(sightingId);
 
     expect(await journal.useCases.getProfileStatistics(profileId)).toMatchObject({

@@ -16,7 +16,7 @@ beforeEach(async () => {
   journal = await createTestJournal({ cutout: "reject", geocoder: "null" });
 });
 
-async function addSightingAt(point: LocationDraft["point"]) {
+async function addSightingWithPoint(point: LocationDraft["point"]) {
   const location = { point, placeName: null };
   return (await addSighting(journal, { coordinates: PHOTO_COORDINATES, location })).sightingId;
 }
@@ -28,7 +28,11 @@ async function saveAndReadCopy(sightingId: string) {
 
 it("writes the place's coordinates instead of the photo's own", async () => {
   const coordinates = { lat: -33.45, lng: -70.66 };
-  const sightingId = await addSightingAt({ kind: "coordinates", coordinates, movedPlaceId: null });
+  const sightingId = await addSightingWithPoint({
+    kind: "coordinates",
+    coordinates,
+    movedPlaceId: null,
+  });
 
   expect((await saveAndReadCopy(sightingId)).coordinates).toEqual({
     lat: expect.closeTo(-33.45, 6),
@@ -37,7 +41,7 @@ it("writes the place's coordinates instead of the photo's own", async () => {
 });
 
 it("writes no coordinates for a sighting without a place", async () => {
-  const sightingId = await addSightingAt({ kind: "none" });
+  const sightingId = await addSightingWithPoint({ kind: "none" });
 
   expect((await saveAndReadCopy(sightingId)).coordinates).toBeNull();
 });
@@ -52,7 +56,7 @@ it.each(["granted", "denied"] as const)(
   "leaves no cache file when access is %s",
   async (status) => {
     const { fileStore, settings } = journal.environment;
-    const sightingId = await addSightingAt({ kind: "original" });
+    const sightingId = await addSightingWithPoint({ kind: "original" });
     settings.photoLibraryPermission = status;
 
     await Promise.allSettled([journal.useCases.savePhotoToLibrary(sightingId)]);

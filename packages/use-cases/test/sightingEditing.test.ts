@@ -1,6 +1,7 @@
 import { categoryRepository, openDatabase } from "@oftmet/database";
 import type { SightingDraft } from "@oftmet/domain";
 import { beforeEach, describe, expect, it } from "vitest";
+import { listUnlocks } from "../../../test/support/profileFixtures";
 import {
   addProfile,
   addSighting,
@@ -36,11 +37,6 @@ async function getSighting(sightingId: string) {
 
 function getProfile(profileId: string) {
   return journal.useCases.getProfileDetail(profileId);
-}
-
-async function getUnlockTimes(profileId: string) {
-  const unlocks = (await getProfile(profileId)).milestones.filter(({ unlockedAt }) => unlockedAt);
-  return Object.fromEntries(unlocks.map(({ nameEn, unlockedAt }) => [nameEn, unlockedAt]));
 }
 
 /** Returns a profile whose cover is pinned to the earlier of its two sightings. */
@@ -108,7 +104,7 @@ describe("updateSighting", () => {
 
     await updateSighting(sightingId, { values: { "cat-fed": true } });
 
-    expect(await getUnlockTimes(profileId)).toMatchObject({ "First fed": EARLY_TIME });
+    expect(await listUnlocks(journal, profileId)).toContainEqual(["First fed", EARLY_TIME]);
   });
 
   it("moves an unlock's date with the date of its own sighting", async () => {
@@ -116,7 +112,7 @@ describe("updateSighting", () => {
 
     await updateSighting(sightingId, { takenAt: EARLY_TIME });
 
-    expect(await getUnlockTimes(profileId)).toEqual({ "First meeting": EARLY_TIME });
+    expect(await listUnlocks(journal, profileId)).toEqual([["First meeting", EARLY_TIME]]);
   });
 
   it("keeps an unlock's date when another sighting's date changes", async () => {
@@ -125,7 +121,7 @@ describe("updateSighting", () => {
 
     await updateSighting(sightingId, { takenAt: EARLY_TIME });
 
-    expect(await getUnlockTimes(profileId)).toEqual({ "First meeting": LATE_TIME });
+    expect(await listUnlocks(journal, profileId)).toEqual([["First meeting", LATE_TIME]]);
   });
 
   it("makes a photo the cover when its date becomes the latest", async () => {
@@ -234,7 +230,7 @@ describe("reassignSighting", () => {
 
     await moveToProfile(sightingId, await addProfile(journal, "Smoke"));
 
-    expect(await getUnlockTimes(profileId)).toEqual({ "First meeting": EARLY_TIME });
+    expect(await listUnlocks(journal, profileId)).toEqual([["First meeting", EARLY_TIME]]);
   });
 
   it("falls back to the latest cover when the pinned photo moves", async () => {
@@ -274,7 +270,7 @@ describe("deleteSighting", () => {
     await journal.useCases.deleteSighting(sightingId);
 
     expect((await getProfile(profileId)).meetCount).toBe(0);
-    expect(await getUnlockTimes(profileId)).toEqual({ "First meeting": EARLY_TIME });
+    expect(await listUnlocks(journal, profileId)).toEqual([["First meeting", EARLY_TIME]]);
   });
 
   it("falls back to the latest cover when the pinned photo is deleted", async () => {

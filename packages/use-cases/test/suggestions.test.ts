@@ -1,15 +1,16 @@
 import type { Coordinates } from "@oftmet/domain";
 import type { SuggestionLocation } from "@oftmet/use-cases";
 import { describe, expect, it } from "vitest";
-import { getOffsetCoordinates, ORIGIN } from "../../../test/support/profileFixtures";
+import { ORIGIN } from "../../../test/support/profileFixtures";
 import {
   addProfile,
   addSighting,
   createTestJournal,
   type TestJournal,
 } from "../../../test/support/testJournal";
+import { getPointNorth } from "../../../test/support/testPlaces";
 
-const DISTANT_POINT = getOffsetCoordinates(5000);
+const DISTANT_POINT = getPointNorth(5000, ORIGIN);
 
 function buildLocation(originalCoordinates: Coordinates | null): SuggestionLocation {
   return { point: { kind: "original" }, originalCoordinates };
@@ -36,7 +37,7 @@ describe("suggestProfiles", () => {
   it("puts a profile met nearby before one met more recently", async () => {
     const { journal } = await createJournalWithTwoCats();
 
-    expect(await listSuggestedNames(journal, buildLocation(getOffsetCoordinates(190)))).toEqual([
+    expect(await listSuggestedNames(journal, buildLocation(getPointNorth(190, ORIGIN)))).toEqual([
       "Near",
       "Recent",
     ]);
@@ -45,7 +46,7 @@ describe("suggestProfiles", () => {
   it("ignores a place beyond 200 m", async () => {
     const { journal } = await createJournalWithTwoCats();
 
-    expect(await listSuggestedNames(journal, buildLocation(getOffsetCoordinates(210)))).toEqual([
+    expect(await listSuggestedNames(journal, buildLocation(getPointNorth(210, ORIGIN)))).toEqual([
       "Recent",
       "Near",
     ]);
@@ -60,7 +61,7 @@ describe("suggestProfiles", () => {
   it("orders nearby profiles by distance, then by recency", async () => {
     const journal = await createTestJournal();
     await addCat(journal, "Older", "2026-01-01", ORIGIN);
-    await addCat(journal, "Further", "2026-12-01", getOffsetCoordinates(100));
+    await addCat(journal, "Further", "2026-12-01", getPointNorth(100, ORIGIN));
     await addCat(journal, "Newer", "2026-06-01", ORIGIN);
 
     expect(await listSuggestedNames(journal, buildLocation(ORIGIN))).toEqual([

@@ -83,7 +83,7 @@ it("counts only the filtered category in the calendar", async () => {
   expect(day).toEqual({ date: "2026-03-01", sightingCount: 0, cover: null });
 });
 
-it("ranks a first meeting above a more recent anniversary", async () => {
+it("ranks a first sighting above a more recent anniversary", async () => {
   const journal = await createJournalWithTimes("2026-01-09T10:00:00");
   await addSighting(journal, { profileName: "Biscuit", takenAt: "2024-01-09T10:00:00" });
   const [sighting] = await journal.useCases.listAnniversarySightings("2027-01-09");

@@ -1,6 +1,6 @@
 import type { LocalDate, PhotoPreview } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
-import { PHOTO_PREVIEW_JSON } from "../sqlFragments";
+import { buildBooleanJson, PHOTO_PREVIEW_JSON } from "../sqlFragments";
 import {
   buildSightingCondition,
   SIGHTING_SUMMARY_JSON,
@@ -42,7 +42,7 @@ export function selectDaySummaries(
   );
 }
 
-/** Selects the sightings on the month and day of `today` in earlier years, first meetings first. */
+/** Selects the sightings on the month and day of `today` in earlier years, first sightings first. */
 export function selectAnniversarySightings(
   executor: SqlExecutor,
   today: LocalDate,
@@ -60,7 +60,7 @@ export function selectAnniversarySightings(
        WHERE yearCount > 0
        ORDER BY isFirstSighting DESC, hasPhoto DESC, takenAt DESC LIMIT ${MAX_ANNIVERSARY_COUNT})
      SELECT json_set(${SIGHTING_SUMMARY_JSON}, '$.yearCount', yearCount,
-       '$.isFirstSighting', json(iif(isFirstSighting, 'true', 'false'))) AS item
+       '$.isFirstSighting', ${buildBooleanJson("isFirstSighting")}) AS item
      FROM candidate CROSS JOIN sightings sighting ON sighting.id = candidate.id
      ORDER BY isFirstSighting DESC, candidate.hasPhoto DESC, candidate.takenAt DESC`,
     [today],

@@ -6,9 +6,9 @@ import {
   wrapLongitude,
 } from "@oftmet/domain";
 import { selectJsonItems, selectRow, type SqlExecutor } from "../connection";
-import { buildBoundingBoxCondition, type SqlCondition } from "../sqlFragments";
+import { buildBoundingBoxCondition, joinConditions, type SqlCondition } from "../sqlFragments";
 import type { MapFilter } from "./placeSightings";
-import { buildPlaceCondition, joinConditions } from "./placeSummaries";
+import { buildPlaceCondition } from "./placeSummaries";
 
 /** The places of one grid cell, at their mean position. */
 export interface PlaceGroup extends Coordinates {

@@ -3,6 +3,7 @@ import { selectJsonItems, type SqlExecutor } from "../connection";
 import { type Page, type PageCursor, selectPage } from "../paging";
 import {
   buildContainsCondition,
+  joinConditions,
   PHOTO_PREVIEW_JSON,
   PROFILE_COVER_JSON,
   type SqlCondition,
@@ -26,13 +27,6 @@ export interface PlaceListFilter extends MapFilter {
 }
 
 const PAGE_SIZE = 30;
-
-export function joinConditions(conditions: SqlCondition[]): SqlCondition {
-  return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(" AND "),
-    parameters: conditions.flatMap(({ parameters }) => parameters),
-  };
-}
 
 /** Matches the rows of a table aliased `place` that have a sighting which matches `filter`. */
 export function buildPlaceCondition({ placeId, ...filter }: MapFilter): SqlCondition {

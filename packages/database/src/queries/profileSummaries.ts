@@ -6,7 +6,7 @@ import {
 } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
 import { type Page, type PageCursor, selectPage } from "../paging";
-import { buildContainsCondition, PROFILE_COVER_JSON } from "../sqlFragments";
+import { buildContainsCondition, joinConditions, PROFILE_COVER_JSON } from "../sqlFragments";
 
 export interface ProfileSummary {
   id: string;
@@ -42,16 +42,14 @@ export function selectProfilePage(
   { categoryId, sortOrder, searchText = "" }: ProfileFilter,
   cursor: PageCursor | null,
 ): Promise<Page<ProfileSummary>> {
+  const categoryCondition = { sql: "profile.categoryId = ?", parameters: [categoryId] };
   const nameCondition = buildContainsCondition("profile.searchText", searchText);
   return selectPage(
     executor,
     {
       ...SORT_DEFINITIONS[sortOrder],
       source: "profiles profile",
-      condition: {
-        sql: `profile.categoryId = ? AND ${nameCondition.sql}`,
-        parameters: [categoryId, ...nameCondition.parameters],
-      },
+      condition: joinConditions([categoryCondition, nameCondition]),
       idColumn: "profile.id",
       itemJson: PROFILE_SUMMARY_JSON,
       pageSize: PAGE_SIZE,

@@ -1,18 +1,21 @@
-import type {
-  BilingualLabel,
-  BilingualName,
-  Category,
-  LocalDate,
-  LocalDateTime,
-  PhotoPreview,
-  Place,
-  Profile,
+import {
+  type BilingualLabel,
+  type BilingualName,
+  type Category,
+  DomainError,
+  type LocalDate,
+  type LocalDateTime,
+  type PhotoPreview,
+  type Place,
+  type Profile,
 } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
 import { type Page, type PageCursor, selectPage } from "../paging";
 import {
+  buildBooleanJson,
   buildContainsCondition,
   CATEGORY_REFERENCE_JSON,
+  joinConditions,
   PHOTO_PREVIEW_JSON,
   type SqlCondition,
 } from "../sqlFragments";
@@ -55,6 +58,9 @@ export interface SightingFilter {
 
 const PAGE_SIZE = 40;
 
+const IS_FIRST_OF_OPTION_SQL = `sighting.id = (SELECT sightingId FROM sighting_values
+  WHERE fieldId = field.id AND value = entry.value ORDER BY takenAt, sightingId LIMIT 1)`;
+
 /** A `SightingSummary` as JSON, from a table aliased `sighting`. */
 export const SIGHTING_SUMMARY_JSON = `json((
   SELECT json_object(
@@ -67,9 +73,7 @@ export const SIGHTING_SUMMARY_JSON = `json((
     'setOption', json((
       SELECT json_object('labelEn', option.labelEn, 'labelZh', option.labelZh,
         'deletedAt', option.deletedAt,
-        'isFirst', json(iif(sighting.id = (
-          SELECT sightingId FROM sighting_values WHERE fieldId = field.id AND value = entry.value
-          ORDER BY takenAt, sightingId LIMIT 1), 'true', 'false')))
+        'isFirst', ${buildBooleanJson(IS_FIRST_OF_OPTION_SQL)})
       FROM sighting_values entry
       CROSS JOIN field_defs field ON field.id = entry.fieldId
       CROSS JOIN field_options option ON option.id = entry.value
@@ -83,38 +87,40 @@ export const SIGHTING_SUMMARY_JSON = `json((
       WHERE sightingId = sighting.id AND profileId = sighting.profileId AND category.mode = 'bond')))
   FROM categories category WHERE category.id = sighting.categoryId))`;
 
+function buildSearchCondition(searchText: string): SqlCondition {
+  const noteCondition = buildContainsCondition("sighting.searchText", searchText);
+  const valueCondition = buildContainsCondition("entry.value", searchText);
+  return {
+    sql: `${noteCondition.sql} OR +sighting.id IN (
+      SELECT sightingId FROM field_defs field CROSS JOIN sighting_values entry ON entry.fieldId = field.id
+      WHERE field.type = 'text' AND field.deletedAt IS NULL AND ${valueCondition.sql})`,
+    parameters: [...noteCondition.parameters, ...valueCondition.parameters],
+  };
+}
+
 /** Builds the condition for a table aliased `sighting`. */
 export function buildSightingCondition(filter: Omit<SightingFilter, "option">): SqlCondition {
-  const candidates: [sql: string, parameter: string | undefined][] = [
-    // The unary plus keeps the planner on the more selective profile or place index.
-    [`${filter.profileId || filter.placeId ? "+" : ""}sighting.categoryId = ?`, filter.categoryId],
-    ["sighting.profileId = ?", filter.profileId ?? undefined],
-    ["sighting.placeId = ?", filter.placeId],
-    [
-      "sighting.id IN (SELECT value FROM json_each(?))",
-      filter.sightingIds && JSON.stringify(filter.sightingIds),
-    ],
-    ["sighting.takenAt >= ?", filter.takenFrom],
-    ["sighting.takenAt < ?", filter.takenBefore],
-  ];
-  const condition: SqlCondition = { sql: "TRUE", parameters: [] };
-  if (filter.hasPhoto) condition.sql += " AND sighting.hasPhoto";
-  if (filter.hasSetOption === false) condition.sql += " AND sighting.hasSetOption = 0";
-  if (filter.profileId === null) condition.sql += " AND sighting.profileId IS NULL";
-  for (const [sql, parameter] of candidates) {
-    if (parameter === undefined) continue;
-    condition.sql += ` AND ${sql}`;
-    condition.parameters.push(parameter);
+  const { categoryId, profileId, placeId, sightingIds, searchText } = filter;
+  const conditions: SqlCondition[] = [];
+
+  function addCondition(sql: string, ...parameters: string[]): void {
+    conditions.push({ sql, parameters });
   }
-  if (filter.searchText !== undefined) {
-    const noteCondition = buildContainsCondition("sighting.searchText", filter.searchText);
-    const valueCondition = buildContainsCondition("entry.value", filter.searchText);
-    condition.sql += ` AND (${noteCondition.sql} OR +sighting.id IN (
-      SELECT sightingId FROM field_defs field CROSS JOIN sighting_values entry ON entry.fieldId = field.id
-      WHERE field.type = 'text' AND field.deletedAt IS NULL AND ${valueCondition.sql}))`;
-    condition.parameters.push(...noteCondition.parameters, ...valueCondition.parameters);
-  }
-  return condition;
+
+  // The unary plus keeps the planner on the more selective profile or place index.
+  const categoryColumn = profileId || placeId ? "+sighting.categoryId" : "sighting.categoryId";
+  if (categoryId) addCondition(`${categoryColumn} = ?`, categoryId);
+  if (profileId) addCondition("sighting.profileId = ?", profileId);
+  if (profileId === null) addCondition("sighting.profileId IS NULL");
+  if (placeId) addCondition("sighting.placeId = ?", placeId);
+  if (sightingIds)
+    addCondition("sighting.id IN (SELECT value FROM json_each(?))", JSON.stringify(sightingIds));
+  if (filter.takenFrom) addCondition("sighting.takenAt >= ?", filter.takenFrom);
+  if (filter.takenBefore) addCondition("sighting.takenAt < ?", filter.takenBefore);
+  if (filter.hasPhoto) addCondition("sighting.hasPhoto");
+  if (filter.hasSetOption === false) addCondition("sighting.hasSetOption = 0");
+  if (searchText !== undefined) conditions.push(buildSearchCondition(searchText));
+  return joinConditions(conditions);
 }
 
 /** Pages by `(takenAt, id)`, newest first. */
@@ -128,10 +134,11 @@ export function selectSightingPage(
     ? {
         source:
           "sighting_values chosen CROSS JOIN sightings sighting ON sighting.id = chosen.sightingId",
-        condition: {
-          sql: `chosen.fieldId = ? AND chosen.value = ? AND ${condition.sql}`,
-          parameters: [option.fieldId, option.id, ...condition.parameters],
-        },
+        condition: joinConditions([
+          { sql: "chosen.fieldId = ?", parameters: [option.fieldId] },
+          { sql: "chosen.value = ?", parameters: [option.id] },
+          condition,
+        ]),
         sortColumn: "chosen.takenAt",
         idColumn: "chosen.sightingId",
       }
@@ -160,4 +167,14 @@ export function selectSightingSummaries(
      ORDER BY requested.key`,
     [JSON.stringify(sightingIds)],
   );
+}
+
+/** Throws `notFound` when no sighting has `sightingId`. */
+export async function selectSightingSummary(
+  executor: SqlExecutor,
+  sightingId: string,
+): Promise<SightingSummary> {
+  const [summary] = await selectSightingSummaries(executor, [sightingId]);
+  if (!summary) throw new DomainError("notFound", `sightings has no row with id "${sightingId}"`);
+  return summary;
 }

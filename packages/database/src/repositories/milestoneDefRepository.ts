@@ -10,7 +10,7 @@ const repository = createRepository<MilestoneDef>({
 export const milestoneDefRepository = {
   ...repository,
 
-  /** Orders by threshold, with `fieldTrue` milestones directly after the first meeting. */
+  /** Orders by threshold, with `fieldTrue` milestones directly after the first sighting. */
   listByCategory(executor: SqlExecutor, categoryId: string): Promise<MilestoneDef[]> {
     return repository.list(
       executor,

@@ -27,27 +27,27 @@ const QUALIFYING_SIGHTING_SQL = {
     WHERE profileId = profile.id AND fieldId = ?3 AND value = 1 ORDER BY takenAt, sightingId LIMIT 1`,
 };
 
-/**
- * Inserts and returns the unlocks of `milestone` that are earned but not yet stored.
- * Null `profileIds` evaluates every profile of the milestone's category.
- */
-async function insertDueForProfiles(
+/** The profiles to evaluate, as a condition on `profile` with its parameter ?1. */
+interface ProfileScope {
+  sql: string;
+  parameter: string;
+}
+
+/** Inserts and returns the unlocks of `milestone` that are earned but not yet stored. */
+async function insertDueUnlocks(
   executor: SqlExecutor,
   { milestone, createId }: UnlockEvaluation,
-  profileIds: string[] | null,
+  scope: ProfileScope,
 ): Promise<MilestoneUnlock[]> {
-  const scopeSql = profileIds
-    ? "profile.id IN (SELECT value FROM json_each(?1))"
-    : "profile.categoryId = ?1";
   const dueUnlocks = await executor.selectRows<DueUnlock>(
     `SELECT profile.id AS profileId, sighting.id AS sightingId, sighting.takenAt AS unlockedAt
      FROM profiles profile
      CROSS JOIN sightings sighting
        ON sighting.id = (${QUALIFYING_SIGHTING_SQL[milestone.triggerType]})
-     WHERE ${scopeSql} AND NOT EXISTS (
+     WHERE ${scope.sql} AND NOT EXISTS (
        SELECT 1 FROM milestone_unlocks WHERE profileId = profile.id AND milestoneId = ?2)`,
     [
-      profileIds ? JSON.stringify(profileIds) : milestone.categoryId,
+      scope.parameter,
       milestone.id,
       milestone.triggerType === "meetCount" ? milestone.threshold : milestone.fieldId,
     ],
@@ -75,14 +75,26 @@ export const milestoneUnlockRepository = {
     return executor.runStatement("DELETE FROM milestone_unlocks WHERE profileId = ?", [profileId]);
   },
 
-  insertDueForProfiles,
-
-  /** Like `insertDueForProfiles`, for one `profileId`, or for the whole category when it is null. */
-  insertDue(
+  insertDueForProfiles(
     executor: SqlExecutor,
-    { profileId, ...evaluation }: UnlockEvaluation & { profileId: string | null },
+    evaluation: UnlockEvaluation,
+    profileIds: string[],
   ): Promise<MilestoneUnlock[]> {
-    return insertDueForProfiles(executor, evaluation, profileId === null ? null : [profileId]);
+    return insertDueUnlocks(executor, evaluation, {
+      sql: "profile.id IN (SELECT value FROM json_each(?1))",
+      parameter: JSON.stringify(profileIds),
+    });
+  },
+
+  /** Evaluates every profile of the milestone's category. */
+  insertDueForCategory(
+    executor: SqlExecutor,
+    evaluation: UnlockEvaluation,
+  ): Promise<MilestoneUnlock[]> {
+    return insertDueUnlocks(executor, evaluation, {
+      sql: "profile.categoryId = ?1",
+      parameter: evaluation.milestone.categoryId,
+    });
   },
 
   updateUnlockedAt(

@@ -32,10 +32,6 @@ export const profileRepository = {
     ]);
   },
 
-  getMeetCount(executor: SqlExecutor, profileId: string): Promise<number> {
-    return selectCount(executor, "SELECT meetCount FROM profiles WHERE id = ?", [profileId]);
-  },
-
   async getMeetCountsById(executor: SqlExecutor, ids: string[]): Promise<Map<string, number>> {
     const rows = await executor.selectRows<{ id: string; meetCount: number }>(
       "SELECT id, meetCount FROM profiles WHERE id IN (SELECT value FROM json_each(?))",

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { timestampSchema } from "../time";
 
 export const SLOT_COUNT = 20;
-export const MAX_SLOT_CHROMA = 0.37;
+const MAX_SLOT_CHROMA = 0.37;
 
 const colorSlotSchema = z.object({
   h: z.number().min(0).max(360),

@@ -1,8 +1,8 @@
 import type { SkImage, SkRect } from "@shopify/react-native-skia";
 import { renderImage, scaleImage } from "../bitmap";
+import { createRect } from "../geometry";
 import { AlphaType, ColorType, FilterMode, MipmapMode } from "../skia";
 import type { DrawContext } from "./drawContext";
-import { createRect } from "./geometry";
 import { drawCutout } from "./pictures";
 
 interface DitherOptions {

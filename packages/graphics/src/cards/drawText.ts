@@ -1,8 +1,8 @@
 import type { SkParagraph, SkRect } from "@shopify/react-native-skia";
+import { createFill, createStroke, type PaintSource } from "../paints";
 import { TextAlign } from "../skia";
 import type { ParagraphOptions } from "./cardFonts";
 import type { DrawContext } from "./drawContext";
-import { createFill, createStroke, type PaintSource } from "./paints";
 
 export interface TextStyle extends Pick<ParagraphOptions, "fontName" | "fontSize"> {
   color: PaintSource;

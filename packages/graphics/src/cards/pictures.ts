@@ -1,7 +1,8 @@
 import type { SkImage, SkRect } from "@shopify/react-native-skia";
+import { clamp } from "es-toolkit";
 import { drawFittedImage } from "../bitmap";
+import { fitRect, getCenter, insetRect, createRoundedRect } from "../geometry";
 import type { DrawContext } from "./drawContext";
-import { fitRect, getCenter, insetRect, roundRect } from "./geometry";
 import { drawLandscape, drawMonogram, drawMonogramBorder } from "./placeholders";
 import { drawClipped, drawRotated, drawShadow, fillRect } from "./shapes";
 
@@ -12,7 +13,7 @@ const STICKER_BORDER_WIDTH = 20;
 function drawCroppedPhoto(context: DrawContext, photo: SkImage, frame: SkRect, radius = 0): void {
   const height = Math.max(frame.height, (frame.width * photo.height()) / photo.width());
   const y = frame.y - (height - frame.height) * TOP_CROP_RATIO;
-  drawClipped(context, roundRect(frame, radius), () =>
+  drawClipped(context, createRoundedRect(frame, radius), () =>
     // The extra pixel leaves the edge to the clip, which is antialiased.
     drawFittedImage(context.canvas, photo, insetRect({ ...frame, y, height }, -1), "cover"),
   );
@@ -24,7 +25,7 @@ export function getPhotoAspectRatio(
   minimum: number,
   maximum: number,
 ): number {
-  return photo ? Math.min(maximum, Math.max(minimum, photo.width() / photo.height())) : minimum;
+  return photo ? clamp(photo.width() / photo.height(), minimum, maximum) : minimum;
 }
 
 function fitPhotoCrop(context: DrawContext, frame: SkRect): SkRect {
@@ -37,7 +38,7 @@ export function drawPhoto(context: DrawContext, frame: SkRect): void {
   if (photo) {
     drawCroppedPhoto(context, photo, frame);
   } else {
-    drawClipped(context, roundRect(frame, 0), () => drawLandscape(context, frame));
+    drawClipped(context, createRoundedRect(frame, 0), () => drawLandscape(context, frame));
     drawSticker(context, insetRect(frame, frame.width * 0.16));
   }
 }

@@ -1,8 +1,8 @@
 import type { SkRect } from "@shopify/react-native-skia";
+import { createInclusiveRange, fitRect, getCenter, getPolarPoint, insetRect } from "../geometry";
+import { createFill, createStroke, createVerticalGradient } from "../paints";
 import type { DrawContext } from "./drawContext";
 import { drawText } from "./drawText";
-import { createRange, fitRect, getCenter, getPolarPoint, insetRect } from "./geometry";
-import { createFill, createStroke, createVerticalGradient } from "./paints";
 import { fillRect } from "./shapes";
 
 /** Each hill is a circle, in fractions of the frame. */
@@ -27,7 +27,7 @@ function drawScallopedDisc(
 ): void {
   const paint = createFill(context, color);
   context.canvas.drawOval(bounds, paint);
-  for (const degrees of createRange(0, 340, 20)) {
+  for (const degrees of createInclusiveRange(0, 340, 20)) {
     const { x, y } = getPolarPoint(getCenter(bounds), bounds.width * 0.46, degrees);
     context.canvas.drawCircle(x, y, bounds.width * scallopRatio, paint);
   }

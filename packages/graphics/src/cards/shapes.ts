@@ -1,9 +1,9 @@
 import type { SkPaint, SkPoint, SkRect, SkRRect } from "@shopify/react-native-skia";
+import { createRect, insetRect, createRoundedRect } from "../geometry";
+import { createFill, type PaintSource } from "../paints";
 import { BlurStyle, ClipOp } from "../skia";
 import { QR_CODE_COLORS, QR_CODE_SIZE } from "./cardModel";
 import type { DrawContext } from "./drawContext";
-import { createRect, insetRect, roundRect } from "./geometry";
-import { createFill, type PaintSource } from "./paints";
 
 /** Four modules, as scanners expect. */
 const QR_CODE_QUIET_ZONE = 20;
@@ -14,7 +14,7 @@ export function fillRect(
   source: PaintSource,
   radius = 0,
 ): void {
-  context.canvas.drawRRect(roundRect(rect, radius), createFill(context, source));
+  context.canvas.drawRRect(createRoundedRect(rect, radius), createFill(context, source));
 }
 
 export function drawPolygon(
@@ -36,7 +36,7 @@ export function drawShadow(
   const { skia, canvas, trackResource } = context;
   const paint = createFill(context, color);
   paint.setMaskFilter(trackResource(skia.MaskFilter.MakeBlur(BlurStyle.Normal, elevation, true)));
-  canvas.drawRRect(roundRect({ ...rect, y: rect.y + elevation * 0.8 }, radius), paint);
+  canvas.drawRRect(createRoundedRect({ ...rect, y: rect.y + elevation * 0.8 }, radius), paint);
 }
 
 export function drawRotated(

@@ -1,4 +1,5 @@
 import type { SkPoint } from "@shopify/react-native-skia";
+import { meanBy } from "es-toolkit";
 
 // These lengths are in screen points, so zooming in gives a finer outline.
 const SAMPLE_SPACING = 2;
@@ -34,8 +35,8 @@ function applyMovingAverage(points: SkPoint[]): SkPoint[] {
   return points.map((_point, index) => {
     const neighbors = wrappedPoints.slice(index, index + 2 * AVERAGE_RADIUS + 1);
     return {
-      x: neighbors.reduce((sum, { x }) => sum + x, 0) / neighbors.length,
-      y: neighbors.reduce((sum, { y }) => sum + y, 0) / neighbors.length,
+      x: meanBy(neighbors, ({ x }) => x),
+      y: meanBy(neighbors, ({ y }) => y),
     };
   });
 }

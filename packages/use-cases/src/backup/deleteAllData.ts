@@ -24,7 +24,7 @@ async function clearDirectory({ fileStore }: UseCaseContext, path: string): Prom
   await deleteFiles(uris, fileStore.deleteFile);
 }
 
-/** The system also keeps files here, so one that cannot be deleted does not stop the erasure. */
+/** The system also keeps files here, so one that cannot be deleted does not stop the deletion. */
 async function clearCacheDirectory(context: UseCaseContext): Promise<void> {
   const uris = await context.fileStore.listFiles(context.fileStore.cacheDirectoryUri);
   await deleteFiles(uris, (uri) => deleteCacheFile(context, uri));

@@ -11,6 +11,7 @@ import {
 } from "@oftmet/database/queries/backupSummaries";
 import { sumBy } from "es-toolkit";
 import type { UseCaseContext } from "../context";
+import { assertFreeSpace, getSpaceDeficit } from "../files/freeSpace";
 import { resolveDocumentUri, runWithNewFiles } from "../files/mediaFiles";
 import type { FileStore } from "../ports";
 import { updatePreferences } from "../settings/updatePreferences";
@@ -20,7 +21,7 @@ import {
   formatArchiveName,
   listStoredArchives,
 } from "./archiveFiles";
-import { assertFreeSpace, getSpaceDeficit, runArchiveTask } from "./archiveTask";
+import { runArchiveTask } from "./archiveTask";
 
 export interface BackupExport {
   archiveUri: string;

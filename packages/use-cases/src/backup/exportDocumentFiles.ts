@@ -4,8 +4,9 @@ import {
   writeZipArchive,
   type ZipSource,
 } from "@oftmet/backup";
+import { assertFreeSpace } from "../files/freeSpace";
 import type { FileStore } from "../ports";
-import { assertFreeSpace, runArchiveTask } from "./archiveTask";
+import { runArchiveTask } from "./archiveTask";
 
 /**
  * Zips the document directory as it is, for a journal whose database does not open.

@@ -8,7 +8,7 @@ const COUNTED_TABLE_NAMES = [
   "categories",
 ] as const;
 
-/** The row counts that the user compares before a restore or an erasure. */
+/** The row counts that the user compares before a restore or `deleteAllData`. */
 export type JournalCounts = Record<(typeof COUNTED_TABLE_NAMES)[number], number>;
 
 export async function countJournalRows(executor: SqlExecutor): Promise<JournalCounts> {

@@ -5,8 +5,8 @@ import {
   type RestorePlan,
 } from "@oftmet/backup";
 import type { UseCaseContext } from "../context";
+import { assertFreeSpace } from "../files/freeSpace";
 import { createMediaPath, resolveDocumentUri } from "../files/mediaFiles";
-import { assertFreeSpace } from "./archiveTask";
 
 /** A row is stored with its indexes, in the write-ahead log and then in the database file. */
 const DATABASE_BYTES_PER_DUMP_BYTE = 6;

@@ -40,7 +40,7 @@ async function initializeMilestones(
 ): Promise<void> {
   const milestones = await milestoneDefRepository.listByCategory(executor, categoryId);
   for (const milestone of milestones)
-    await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });
+    await milestoneUnlockRepository.insertDueForCategory(executor, { milestone, createId });
 
   // A category with profiles has been in bond mode, so its missing milestones were deleted on purpose.
   const profileCount = await profileRepository.countByCategory(executor, categoryId);

@@ -9,7 +9,7 @@ import {
   runWithNewFiles,
 } from "../files/mediaFiles";
 import type { CutoutResult } from "../ports";
-import { waitForOutcome } from "./waitForOutcome";
+import { waitForOutcome } from "../waitForOutcome";
 
 const CUTOUT_TIMEOUT_MS = 10_000;
 
@@ -58,12 +58,13 @@ async function cutOutPhoto(
   signal: AbortSignal,
 ): Promise<void> {
   const request = context.cutout.run(resolveDocumentUri(context.fileStore, photo.fileUri));
-  const outcome = await waitForOutcome(request, CUTOUT_TIMEOUT_MS, signal);
-  if (typeof outcome === "object") return storeResult(context, photo, outcome);
+  const outcome = await waitForOutcome(request, { timeoutMs: CUTOUT_TIMEOUT_MS, signal });
+  if (outcome.status === "resolved") return storeResult(context, photo, outcome.value);
 
   // The request cannot be cancelled, so it can still write its files.
   request.then((lateResult) => deleteResultFiles(context, lateResult), noop);
-  if (outcome !== "aborted") await updatePendingPhoto(context, photo, { cutoutState: outcome });
+  if (outcome.status !== "aborted")
+    await updatePendingPhoto(context, photo, { cutoutState: outcome.status });
 }
 
 /** Cuts out the pending photos one at a time. An abort leaves the current photo pending. */

@@ -7,27 +7,9 @@ import type { GeocoderResult } from "../ports";
 
 type PendingPlace = Pick<Place, "id" | "lat" | "lng">;
 
-/** Lasts while the journal is open. The keys are those of `getLookupKey`. */
-interface GeocodingState {
-  /** The places that a run has taken. Later runs skip them until `retryGeocoding`. */
-  claimedKeys: Set<string>;
-  attemptCounts: Map<string, number>;
-}
-
 // iOS refuses more than about 50 lookups a minute, and the location card needs some of them.
 const LOOKUPS_PER_INTERVAL = 40;
 const PACING_INTERVAL_MS = 60_000;
-
-const statesByContext = new WeakMap<UseCaseContext, GeocodingState>();
-
-export function getGeocodingState(context: UseCaseContext): GeocodingState {
-  const state = statesByContext.get(context) ?? {
-    claimedKeys: new Set(),
-    attemptCounts: new Map(),
-  };
-  statesByContext.set(context, state);
-  return state;
-}
 
 /** Includes the coordinates, so a moved place counts as a new lookup. */
 function getLookupKey({ id, lat, lng }: PendingPlace): string {
@@ -36,7 +18,7 @@ function getLookupKey({ id, lat, lng }: PendingPlace): string {
 
 /** The fewest attempts come first, so a place that always fails cannot block the others. */
 async function claimPendingPlaces(context: UseCaseContext): Promise<PendingPlace[]> {
-  const { claimedKeys, attemptCounts } = getGeocodingState(context);
+  const { claimedKeys, attemptCounts } = context.geocodingState;
   const pendingPlaces = await context.database.runQuery(placeRepository.listNotGeocoded);
   const places = pendingPlaces.filter((place) => !claimedKeys.has(getLookupKey(place)));
   for (const place of places) claimedKeys.add(getLookupKey(place));
@@ -66,7 +48,7 @@ function storeResult(
 
 /** Looks up the pending places serially, and stops at the first failure. */
 export async function runGeocodingJob(context: UseCaseContext, signal: AbortSignal): Promise<void> {
-  const { claimedKeys, attemptCounts } = getGeocodingState(context);
+  const { claimedKeys, attemptCounts } = context.geocodingState;
   const places = await claimPendingPlaces(context);
 
   for (const [index, place] of places.entries()) {
@@ -77,9 +59,9 @@ export async function runGeocodingJob(context: UseCaseContext, signal: AbortSign
     const key = getLookupKey(place);
     attemptCounts.set(key, (attemptCounts.get(key) ?? 0) + 1);
     const outcome = await requestLookup(context.geocoder, place, signal);
-    if (typeof outcome === "string") break;
-    if (outcome !== null) {
-      await storeResult(context, place, outcome);
+    if (outcome.status !== "resolved") break;
+    if (outcome.value !== null) {
+      await storeResult(context, place, outcome.value);
       claimedKeys.delete(key);
     }
   }

@@ -8,6 +8,7 @@ import {
 } from "@oftmet/domain";
 import { type PhotoMetadata, readPhotoMetadata } from "@oftmet/exif";
 import type { UseCaseContext } from "../context";
+import { waitForOutcome } from "../waitForOutcome";
 import { deletePickerCopies } from "./deletePickerCopies";
 import { readSourceFile, storeNegative } from "./storeNegative";
 
@@ -37,7 +38,7 @@ export interface ImportResult {
   cancelledCount: number;
 }
 
-type ImportOutcome =
+type PhotoImportOutcome =
   | { kind: "imported"; negativeId: string }
   | { kind: "failed"; failure: ImportFailure }
   | { kind: "duplicate" | "cancelled" };
@@ -50,30 +51,17 @@ async function inspectSourceFile(
   return { ...readPhotoMetadata(bytes), contentHash: await context.hashBytes(bytes) };
 }
 
-/** Settles as `promise` does, or resolves to null as soon as `signal` aborts. */
-function raceWithAbort<Result>(
-  promise: Promise<Result>,
-  signal: AbortSignal | undefined,
-): Promise<Result | null> {
-  return new Promise((resolve, reject) => {
-    const handleAbort = (): void => resolve(null);
-    signal?.addEventListener("abort", handleAbort);
-    void promise
-      .then(resolve, reject)
-      .finally(() => signal?.removeEventListener("abort", handleAbort));
-  });
-}
-
 async function importPhoto(
   context: UseCaseContext,
   sourceUri: string,
   { draft, allowsDuplicates, signal }: ImportRequest,
-): Promise<ImportOutcome> {
+): Promise<PhotoImportOutcome> {
   if (signal?.aborted || context.closeSignal.aborted) return { kind: "cancelled" };
-  const sourceFile = await raceWithAbort(inspectSourceFile(context, sourceUri), signal);
-  if (!sourceFile) return { kind: "cancelled" };
+  const inspection = await waitForOutcome(inspectSourceFile(context, sourceUri), { signal });
+  if (inspection.status === "failed") throw inspection.error;
+  if (inspection.status !== "resolved") return { kind: "cancelled" };
 
-  const { contentHash, coordinates, localDateTime, utcOffset } = sourceFile;
+  const { contentHash, coordinates, localDateTime, utcOffset } = inspection.value;
   const isDuplicate = await context.database.runQuery((executor) =>
     hasContentHash(executor, contentHash),
   );
@@ -92,7 +80,7 @@ async function importPhoto(
   return { kind: "imported", negativeId: negative.id };
 }
 
-function convertToOutcome({ reportError }: UseCaseContext, error: unknown): ImportOutcome {
+function convertToOutcome({ reportError }: UseCaseContext, error: unknown): PhotoImportOutcome {
   if (error instanceof DomainError)
     return { kind: "failed", failure: { code: error.code, details: error.details } };
   reportError(error);

@@ -2,6 +2,7 @@ import { negativeRepository } from "@oftmet/database";
 import { DomainError, type ErrorCode, type Negative } from "@oftmet/domain";
 import { withTimeout } from "es-toolkit";
 import type { UseCaseContext } from "../context";
+import { runWithStorageCheck } from "../files/freeSpace";
 import {
   createMediaPath,
   deleteCacheFile,
@@ -18,8 +19,6 @@ const PHOTO_EDGE_PIXELS = 2560;
 const THUMBNAIL_EDGE_PIXELS = 480;
 const MAX_SOURCE_MEGABYTES = 100;
 const FILE_TIMEOUT_MS = 30_000;
-/** A write failure with less free space than this is reported as `storageFull`. */
-const MIN_FREE_BYTE_COUNT = 20_000_000;
 
 /** Runs one `step` on `sourceUri`, and converts its failure or timeout to an error with `code`. */
 async function runFileStep<Result>(
@@ -86,8 +85,8 @@ export async function storeNegative(
     createdAt: clock.getNow().toISOString(),
   };
 
-  try {
-    await runWithNewFiles(context, [photoUri, thumbnailUri], async () => {
+  await runWithStorageCheck(fileStore, () =>
+    runWithNewFiles(context, [photoUri, thumbnailUri], async () => {
       await writeJpeg(context, sourceUri, photoUri, PHOTO_EDGE_PIXELS);
       await writeJpeg(
         context,
@@ -96,11 +95,7 @@ export async function storeNegative(
         THUMBNAIL_EDGE_PIXELS,
       );
       await database.runTransaction((executor) => negativeRepository.insert(executor, negative));
-    });
-  } catch (error) {
-    const freeByteCount = await fileStore.getFreeByteCount();
-    if (freeByteCount >= MIN_FREE_BYTE_COUNT) throw error;
-    throw new DomainError("storageFull", `freeByteCount is ${freeByteCount}: ${String(error)}`);
-  }
+    }),
+  );
   return negative;
 }

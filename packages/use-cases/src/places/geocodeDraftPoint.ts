@@ -18,12 +18,12 @@ export async function geocodeDraftPoint(
   { sourceId, lat, lng }: DraftPoint,
 ): Promise<GeocoderResult | null> {
   const outcome = await requestLookup(geocoder, { lat, lng }, closeSignal);
-  if (outcome === null || typeof outcome === "string") return null;
+  if (outcome.status !== "resolved" || outcome.value === null) return null;
 
-  const placeLookup = { ...outcome, lat, lng };
+  const placeLookup = { ...outcome.value, lat, lng };
   await database.runTransaction(async (executor) => {
     const negative = await negativeRepository.findById(executor, sourceId);
     if (negative) await negativeRepository.update(executor, { ...negative, placeLookup });
   });
-  return outcome;
+  return outcome.value;
 }

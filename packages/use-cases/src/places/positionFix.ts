@@ -5,9 +5,9 @@ import {
   type SqlExecutor,
 } from "@oftmet/database";
 import { parseCoordinates } from "@oftmet/domain";
-import { withTimeout } from "es-toolkit";
 import type { UseCaseContext } from "../context";
 import type { PositionFix } from "../ports";
+import { waitForOutcome } from "../waitForOutcome";
 import { findOrCreatePlace } from "./resolvePlace";
 
 const POSITION_TIMEOUT_MS = 20_000;
@@ -17,16 +17,12 @@ export async function requestPositionFix({
   locationProvider,
   closeSignal,
 }: UseCaseContext): Promise<PositionFix | null> {
-  try {
-    const fix = await withTimeout(
-      () => locationProvider.getCurrentPosition(),
-      POSITION_TIMEOUT_MS,
-      { signal: closeSignal },
-    );
-    return fix && parseCoordinates(fix) ? fix : null;
-  } catch {
-    return null;
-  }
+  const outcome = await waitForOutcome(locationProvider.getCurrentPosition(), {
+    timeoutMs: POSITION_TIMEOUT_MS,
+    signal: closeSignal,
+  });
+  const fix = outcome.status === "resolved" ? outcome.value : null;
+  return fix && parseCoordinates(fix) ? fix : null;
 }
 
 async function applyFixToSighting(

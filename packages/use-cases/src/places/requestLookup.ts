@@ -1,6 +1,6 @@
 import type { Coordinates } from "@oftmet/domain";
-import { type Outcome, waitForOutcome } from "../jobs/waitForOutcome";
 import type { Geocoder, GeocoderResult } from "../ports";
+import { type Outcome, waitForOutcome } from "../waitForOutcome";
 
 const LOOKUP_TIMEOUT_MS = 8000;
 
@@ -9,5 +9,5 @@ export function requestLookup(
   { lat, lng }: Coordinates,
   signal: AbortSignal,
 ): Promise<Outcome<GeocoderResult | null>> {
-  return waitForOutcome(geocoder.lookup(lat, lng), LOOKUP_TIMEOUT_MS, signal);
+  return waitForOutcome(geocoder.lookup(lat, lng), { timeoutMs: LOOKUP_TIMEOUT_MS, signal });
 }

@@ -10,7 +10,7 @@ export type * from "./fileStore";
 export type * from "./geocoder";
 export type * from "./photoLibrary";
 
-export interface Clock {
+interface Clock {
   getNow(): Date;
 }
 

@@ -2,7 +2,7 @@ import { milestoneDefRepository, profileRepository, type SqlExecutor } from "@of
 import { type ProfileMerge, selectMergedCover } from "@oftmet/database/queries/profileMerge";
 import { selectTakenAtByIndex } from "@oftmet/database/queries/profileStatistics";
 import type { MilestoneDef, MilestoneUnlock } from "@oftmet/domain";
-import { sortBy } from "es-toolkit";
+import { sortBy, sum } from "es-toolkit";
 import type { UseCaseContext } from "../context";
 import {
   buildMilestoneStatuses,
@@ -42,8 +42,7 @@ export function previewProfileMerge(
   return database.runQuery(async (executor) => {
     const { category, target, unlocks } = await planProfileMerge(executor, merge);
     const definitions = await milestoneDefRepository.listByCategory(executor, category.id);
-    const sourceMeetCount = await profileRepository.getMeetCount(executor, sourceId);
-    const targetMeetCount = await profileRepository.getMeetCount(executor, targetId);
+    const meetCounts = await profileRepository.getMeetCountsById(executor, [sourceId, targetId]);
     const cover = await selectMergedCover(executor, merge);
     const milestones = await previewMilestones(
       executor,
@@ -51,7 +50,7 @@ export function previewProfileMerge(
       definitions,
       unlocks,
     );
-    const meetCount = sourceMeetCount + targetMeetCount;
+    const meetCount = sum([...meetCounts.values()]);
     return { id: targetId, name: target.name, category, meetCount, cover, milestones };
   });
 }

@@ -10,11 +10,10 @@ import {
   selectProfileMeetCounts,
   selectSetOptionMeetCounts,
 } from "@oftmet/database/queries/meetCounts";
-import { selectSightingSummaries } from "@oftmet/database/queries/sightingSummaries";
+import { selectSightingSummary } from "@oftmet/database/queries/sightingSummaries";
 import {
   type BilingualLabel,
   type BilingualName,
-  DomainError,
   getLocalDate,
   type LocalDate,
   type Photo,
@@ -45,8 +44,7 @@ export function getShareableSighting(
   sightingId: string,
 ): Promise<ShareableSighting> {
   return database.runQuery(async (executor) => {
-    const [summary] = await selectSightingSummaries(executor, [sightingId]);
-    if (!summary) throw new DomainError("notFound", `sightings has no row with id "${sightingId}"`);
+    const summary = await selectSightingSummary(executor, sightingId);
     const { category, profile, setOption, place } = summary;
     const sighting = await sightingRepository.getById(executor, sightingId);
     const fields = await fieldDefRepository.listByCategory(executor, category.id);

@@ -1,5 +1,5 @@
-import { DomainError } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
+import { runWithStorageCheck } from "../files/freeSpace";
 
 const NAME_SUFFIX_LENGTH = 8;
 
@@ -15,14 +15,7 @@ export async function writeSharedImage(
   for (const previousUri of await fileStore.listFiles(directoryUri))
     await fileStore.deleteFile(previousUri);
 
-  const freeByteCount = await fileStore.getFreeByteCount();
-  if (freeByteCount < bytes.length)
-    throw new DomainError(
-      "storageFull",
-      `freeByteCount is ${freeByteCount}, expected at least ${bytes.length}`,
-    );
-
   const uri = `${directoryUri}oftmet-${createId().slice(-NAME_SUFFIX_LENGTH)}.png`;
-  await fileStore.writeBytes(uri, bytes);
+  await runWithStorageCheck(fileStore, () => fileStore.writeBytes(uri, bytes));
   return uri;
 }

@@ -7,18 +7,10 @@ import {
   type SqlExecutor,
 } from "@oftmet/database";
 import {
-  selectSightingSummaries,
+  selectSightingSummary,
   type SightingSummary,
 } from "@oftmet/database/queries/sightingSummaries";
-import {
-  DomainError,
-  type FieldDef,
-  type FieldOption,
-  type FieldValue,
-  type Photo,
-  type Place,
-  type Sighting,
-} from "@oftmet/domain";
+import type { FieldDef, FieldOption, FieldValue, Photo, Place, Sighting } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
 
 export interface FieldEntry {
@@ -60,8 +52,7 @@ export function getSightingDetail(
   sightingId: string,
 ): Promise<SightingDetail> {
   return database.runQuery(async (executor) => {
-    const [summary] = await selectSightingSummaries(executor, [sightingId]);
-    if (!summary) throw new DomainError("notFound", `sightings has no row with id "${sightingId}"`);
+    const summary = await selectSightingSummary(executor, sightingId);
     const sighting = await sightingRepository.getById(executor, sightingId);
     const photo = await photoRepository.findBySighting(executor, sightingId);
     const place = await placeRepository.findById(executor, sighting.placeId);

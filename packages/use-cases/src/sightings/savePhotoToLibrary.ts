@@ -1,6 +1,7 @@
 import { DomainError } from "@oftmet/domain";
 import { writePhotoMetadata } from "@oftmet/exif";
 import type { UseCaseContext } from "../context";
+import { runWithStorageCheck } from "../files/freeSpace";
 import { deleteCacheFile } from "../files/mediaFiles";
 import { readMediaFile } from "../sharing/readMediaFile";
 import { getSightingDetail } from "./getSightingDetail";
@@ -21,7 +22,7 @@ export async function savePhotoToLibrary(
   });
   const copyUri = `${fileStore.cacheDirectoryUri}${createId()}.jpg`;
   try {
-    await fileStore.writeBytes(copyUri, taggedBytes);
+    await runWithStorageCheck(fileStore, () => fileStore.writeBytes(copyUri, taggedBytes));
     await photoLibrary.saveImage(copyUri);
   } finally {
     await deleteCacheFile(context, copyUri);

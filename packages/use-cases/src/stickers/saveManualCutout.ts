@@ -1,5 +1,6 @@
 import { photoRepository } from "@oftmet/database";
 import type { UseCaseContext } from "../context";
+import { runWithStorageCheck } from "../files/freeSpace";
 import { createMediaPath, resolveDocumentUri, runWithNewFiles } from "../files/mediaFiles";
 
 export interface ManualCutout {
@@ -19,7 +20,7 @@ export function saveManualCutout(
   const stickerUri = createMediaPath(context, "png");
   const cutoutUri = createMediaPath(context, "png");
 
-  return runWithNewFiles(context, [stickerUri, cutoutUri], async () => {
+  async function storeCutout(): Promise<void> {
     await fileStore.writeBytes(resolveDocumentUri(fileStore, stickerUri), stickerBytes);
     await fileStore.writeBytes(resolveDocumentUri(fileStore, cutoutUri), cutoutBytes);
     await database.runTransaction(async (executor) => {
@@ -31,5 +32,9 @@ export function saveManualCutout(
         cutoutState: "done",
       });
     });
-  });
+  }
+
+  return runWithStorageCheck(fileStore, () =>
+    runWithNewFiles(context, [stickerUri, cutoutUri], storeCutout),
+  );
 }

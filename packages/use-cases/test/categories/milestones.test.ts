@@ -1,5 +1,6 @@
 import type { MilestoneInput } from "@oftmet/domain";
 import { beforeEach, describe, expect, it } from "vitest";
+import { listUnlocks } from "../../../../test/support/profileFixtures";
 import {
   addSighting,
   createTestJournal,
@@ -21,12 +22,13 @@ const PALS: MilestoneInput = {
   fieldId: null,
 };
 
+let journal: TestJournal;
 let useCases: TestJournal["useCases"];
 let profileId: string;
 
 // The sightings are saved out of time order.
 beforeEach(async () => {
-  const journal = await createTestJournal({ cutout: "reject" });
+  journal = await createTestJournal({ cutout: "reject" });
   useCases = journal.useCases;
   ({ profileId } = await addSighting(journal, { profileName: "Ginger", takenAt: FIRST_TIME }));
   await addSighting(journal, { profileId, takenAt: THIRD_TIME });
@@ -37,30 +39,23 @@ function createMilestone(changes: Partial<MilestoneInput> = {}) {
   return useCases.createMilestone({ ...PALS, ...changes, categoryId: "cat" });
 }
 
-async function listUnlocks() {
-  const { milestones } = await useCases.getProfileDetail(profileId);
-  return milestones
-    .filter(({ unlockedAt }) => unlockedAt !== null)
-    .map(({ nameEn, unlockedAt }) => [nameEn, unlockedAt]);
-}
-
 describe("createMilestone", () => {
   it("unlocks a meetCount milestone at the qualifying sighting in time order", async () => {
     await createMilestone();
 
-    expect(await listUnlocks()).toContainEqual(["Pals", THIRD_TIME]);
+    expect(await listUnlocks(journal, profileId)).toContainEqual(["Pals", THIRD_TIME]);
   });
 
   it("leaves a milestone above the meet count locked", async () => {
     await createMilestone({ threshold: "4" });
 
-    expect(await listUnlocks()).toEqual(INITIAL_UNLOCKS);
+    expect(await listUnlocks(journal, profileId)).toEqual(INITIAL_UNLOCKS);
   });
 
   it("unlocks a fieldTrue milestone at the first sighting with a true value", async () => {
     await createMilestone({ triggerType: "fieldTrue", fieldId: "cat-fed" });
 
-    expect(await listUnlocks()).toContainEqual(["Pals", SECOND_TIME]);
+    expect(await listUnlocks(journal, profileId)).toContainEqual(["Pals", SECOND_TIME]);
   });
 
   it("rejects a threshold of 0", async () => {
@@ -96,7 +91,10 @@ describe("createMilestone", () => {
 
     await createMilestone();
 
-    expect(await listUnlocks()).toEqual([...INITIAL_UNLOCKS, ["Pals", THIRD_TIME]]);
+    expect(await listUnlocks(journal, profileId)).toEqual([
+      ...INITIAL_UNLOCKS,
+      ["Pals", THIRD_TIME],
+    ]);
   });
 });
 
@@ -106,7 +104,7 @@ describe("updateMilestone", () => {
 
     await useCases.updateMilestone({ ...PALS, milestoneId });
 
-    expect(await listUnlocks()).toContainEqual(["Pals", THIRD_TIME]);
+    expect(await listUnlocks(journal, profileId)).toContainEqual(["Pals", THIRD_TIME]);
   });
 
   it.each(["1", "100"])(
@@ -116,7 +114,10 @@ describe("updateMilestone", () => {
 
       await useCases.updateMilestone({ ...PALS, milestoneId, threshold });
 
-      expect(await listUnlocks()).toEqual([...INITIAL_UNLOCKS, ["Pals", THIRD_TIME]]);
+      expect(await listUnlocks(journal, profileId)).toEqual([
+        ...INITIAL_UNLOCKS,
+        ["Pals", THIRD_TIME],
+      ]);
     },
   );
 
@@ -125,7 +126,10 @@ describe("updateMilestone", () => {
 
     await useCases.updateMilestone({ ...PALS, milestoneId, nameEn: "Buddies" });
 
-    expect(await listUnlocks()).toEqual([...INITIAL_UNLOCKS, ["Buddies", THIRD_TIME]]);
+    expect(await listUnlocks(journal, profileId)).toEqual([
+      ...INITIAL_UNLOCKS,
+      ["Buddies", THIRD_TIME],
+    ]);
   });
 });
 
@@ -133,12 +137,12 @@ describe("earned unlocks", () => {
   it("keep their names and dates when the milestone is deleted", async () => {
     await useCases.deleteMilestone("cat-first-meeting");
 
-    expect(await listUnlocks()).toEqual(INITIAL_UNLOCKS);
+    expect(await listUnlocks(journal, profileId)).toEqual(INITIAL_UNLOCKS);
   });
 
   it("keep their names and dates when the milestone's field is deleted", async () => {
     await useCases.deleteField("cat-fed");
 
-    expect(await listUnlocks()).toEqual(INITIAL_UNLOCKS);
+    expect(await listUnlocks(journal, profileId)).toEqual(INITIAL_UNLOCKS);
   });
 });

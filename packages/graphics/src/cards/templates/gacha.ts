@@ -1,16 +1,13 @@
 import type { SkPoint } from "@shopify/react-native-skia";
-import { CARD_SIZE, joinDetails } from "../cardModel";
-import type { CardTemplate, DrawContext } from "../drawContext";
-import { drawText } from "../drawText";
 import {
-  createRange,
+  createInclusiveRange,
   createRect,
   getCenter,
   getPolarPoint,
   getStarPoints,
   insetRect,
-  roundRect,
-} from "../geometry";
+  createRoundedRect,
+} from "../../geometry";
 import {
   createFill,
   createLinearGradient,
@@ -18,7 +15,10 @@ import {
   createStroke,
   createSweepGradient,
   createVerticalGradient,
-} from "../paints";
+} from "../../paints";
+import { CARD_SIZE, joinDetails } from "../cardModel";
+import type { CardTemplate, DrawContext } from "../drawContext";
+import { drawText } from "../drawText";
 import { drawSticker } from "../pictures";
 import { drawClipped, drawPolygon, drawQrCodeBackground, fillRect } from "../shapes";
 
@@ -59,7 +59,7 @@ function drawFoil(context: DrawContext): void {
     createSweepGradient(context, center, FOIL_COLORS),
   );
   const rayPaint = createFill(context, "#ffffff38");
-  for (const degrees of createRange(0, 345, 15)) {
+  for (const degrees of createInclusiveRange(0, 345, 15)) {
     drawPolygon(
       context,
       [center, getPolarPoint(center, 800, degrees), getPolarPoint(center, 800, degrees + 6)],
@@ -76,7 +76,7 @@ function drawFoil(context: DrawContext): void {
 function drawSparkle(context: DrawContext, center: SkPoint, radius: number): void {
   const halo = createRadialGradient(context, center, radius, ["#ffffffb0", "#ffffff00"]);
   context.canvas.drawCircle(center.x, center.y, radius, createFill(context, halo));
-  const points = createRange(0, 350, 10).map((degrees) => {
+  const points = createInclusiveRange(0, 350, 10).map((degrees) => {
     const { x, y } = getPolarPoint({ x: 0, y: 0 }, 1, degrees);
     return { x: center.x + 0.8 * radius * x ** 3, y: center.y + radius * y ** 3 };
   });
@@ -142,7 +142,7 @@ function drawPanel(context: DrawContext): void {
   drawPolygon(context, outline, createStroke(context, "#ffdb70", 5));
 
   const starPaint = createFill(context, createVerticalGradient(context, 1086, 1140, GOLD_COLORS));
-  for (const x of createRange(126, 382, 64))
+  for (const x of createInclusiveRange(126, 382, 64))
     drawPolygon(context, getStarPoints({ x, y: 1116 }, 29, 5, 0.5), starPaint);
   drawText(context, title, createRect(98, 1156, 660, 120), {
     fontName: "Literata_600SemiBold",
@@ -164,8 +164,11 @@ function drawFrame(context: DrawContext): void {
     { x: CARD_SIZE.width, y: CARD_SIZE.height },
     colors,
   );
-  context.canvas.drawRRect(roundRect(FRAME, 48), createStroke(context, gold, 16));
-  context.canvas.drawRRect(roundRect(insetRect(FRAME, -19), 66), createStroke(context, gold, 2));
+  context.canvas.drawRRect(createRoundedRect(FRAME, 48), createStroke(context, gold, 16));
+  context.canvas.drawRRect(
+    createRoundedRect(insetRect(FRAME, -19), 66),
+    createStroke(context, gold, 2),
+  );
 
   const plate = createRect(420, 1372, 240, 48);
   fillRect(
@@ -186,7 +189,7 @@ function drawFrame(context: DrawContext): void {
 function drawCard(context: DrawContext): void {
   const { progress } = context.model;
   context.canvas.clear(context.skia.Color("#110a26"));
-  drawClipped(context, roundRect(FRAME, 48), () => {
+  drawClipped(context, createRoundedRect(FRAME, 48), () => {
     drawFoil(context);
     drawPanel(context);
   });

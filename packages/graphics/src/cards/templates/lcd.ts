@@ -1,10 +1,15 @@
 import type { SkPoint, SkRect } from "@shopify/react-native-skia";
+import { createInclusiveRange, createRect, insetRect } from "../../geometry";
+import {
+  createFill,
+  createRadialGradient,
+  createStroke,
+  createVerticalGradient,
+} from "../../paints";
 import { joinDetails } from "../cardModel";
 import type { CardTemplate, DrawContext } from "../drawContext";
 import { drawDitheredCutout } from "../drawDitheredCutout";
 import { drawText } from "../drawText";
-import { createRange, createRect, insetRect } from "../geometry";
-import { createFill, createRadialGradient, createStroke, createVerticalGradient } from "../paints";
 import { drawPolygon, drawQrCodeBackground, drawRotated, drawShadow, fillRect } from "../shapes";
 
 const BEZEL = createRect(52, 52, 976, 1040);
@@ -68,9 +73,9 @@ function drawProgressBar(context: DrawContext, frame: SkRect, ratio: number): vo
 function drawCellGrid(context: DrawContext): void {
   const { x, y, width, height } = SCREEN;
   const paint = createFill(context, "#cbd9a148");
-  for (const lineX of createRange(x, x + width - 1, CELL_SIZE))
+  for (const lineX of createInclusiveRange(x, x + width - 1, CELL_SIZE))
     context.canvas.drawRect(createRect(lineX, y, 1, height), paint);
-  for (const lineY of createRange(y, y + height - 1, CELL_SIZE))
+  for (const lineY of createInclusiveRange(y, y + height - 1, CELL_SIZE))
     context.canvas.drawRect(createRect(x, lineY, width, 1), paint);
 }
 

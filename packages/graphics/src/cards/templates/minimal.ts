@@ -1,7 +1,7 @@
+import { createRect, fitRect, insetRect } from "../../geometry";
 import { CARD_SIZE, joinDetails } from "../cardModel";
 import type { CardTemplate, DrawContext } from "../drawContext";
 import { drawText } from "../drawText";
-import { createRect, fitRect, insetRect } from "../geometry";
 import { drawPhoto, getPhotoAspectRatio } from "../pictures";
 import { drawShadow, fillRect } from "../shapes";
 

@@ -1,9 +1,15 @@
 import type { SkRect } from "@shopify/react-native-skia";
+import {
+  createInclusiveRange,
+  createRect,
+  getCenter,
+  insetRect,
+  createRoundedRect,
+} from "../../geometry";
+import { createFill, createStroke } from "../../paints";
 import { CARD_SIZE, joinDetails } from "../cardModel";
 import type { CardTemplate, DrawContext } from "../drawContext";
 import { drawText } from "../drawText";
-import { createRange, createRect, getCenter, insetRect, roundRect } from "../geometry";
-import { createFill, createStroke } from "../paints";
 import { drawPhoto, getPhotoAspectRatio } from "../pictures";
 import {
   drawClipped,
@@ -18,7 +24,7 @@ const PRINT_CENTER = { x: 540, y: 665 };
 const PRINT_BORDER_WIDTH = 44;
 const CAPTION_HEIGHT = 248;
 const QR_CODE_ORIGIN = { x: 840, y: 1194 };
-const HANDWRITING = { fontName: "Caveat_700Bold", color: "#2b2420" } as const;
+const HANDWRITING_TEXT_STYLE = { fontName: "Caveat_700Bold", color: "#2b2420" } as const;
 
 /** The handwriting leans past its advance, and would touch a Chinese character beside it. */
 function separateScripts(text: string): string {
@@ -29,8 +35,9 @@ function drawAlbumPage(context: DrawContext): void {
   const { canvas, skia } = context;
   canvas.clear(skia.Color("#e9dbc1"));
   const dotPaint = createFill(context, "#cfbc98");
-  for (const y of createRange(22, CARD_SIZE.height, 45)) {
-    for (const x of createRange(22, CARD_SIZE.width, 45)) canvas.drawCircle(x, y, 3, dotPaint);
+  for (const y of createInclusiveRange(22, CARD_SIZE.height, 45)) {
+    for (const x of createInclusiveRange(22, CARD_SIZE.width, 45))
+      canvas.drawCircle(x, y, 3, dotPaint);
   }
 }
 
@@ -60,7 +67,7 @@ function drawPrint(context: DrawContext, print: SkRect, photo: SkRect): void {
   const x = photo.x + 8;
   const y = photo.y + photo.height;
   drawText(context, separateScripts(greeting), createRect(x, y + 22, photo.width - 16, 120), {
-    ...HANDWRITING,
+    ...HANDWRITING_TEXT_STYLE,
     fontSize: 78,
   });
   drawText(
@@ -68,7 +75,7 @@ function drawPrint(context: DrawContext, print: SkRect, photo: SkRect): void {
     separateScripts(joinDetails(date.long, district)),
     createRect(x, y + 142, 620, 66),
     {
-      ...HANDWRITING,
+      ...HANDWRITING_TEXT_STYLE,
       fontSize: 35,
       color: "#6b6158",
     },
@@ -77,16 +84,16 @@ function drawPrint(context: DrawContext, print: SkRect, photo: SkRect): void {
 
 function drawTape(context: DrawContext, tape: SkRect): void {
   const { x, y, width, height } = tape;
-  const toothOffsets = createRange(0, height, 11);
+  const toothOffsets = createInclusiveRange(0, height, 11);
   const leftEdge = toothOffsets.map((offset, index) => ({ x: x - (index % 2) * 9, y: y + offset }));
   const rightEdge = toothOffsets.map((offset, index) => ({
     x: x + width + (index % 2) * 9,
     y: y + height - offset,
   }));
   drawPolygon(context, [...leftEdge, ...rightEdge], createFill(context, "#dd7f58d8"));
-  drawClipped(context, roundRect(tape, 0), () => {
+  drawClipped(context, createRoundedRect(tape, 0), () => {
     const stripePaint = createStroke(context, "#ffffff42", 12);
-    for (const stripeX of createRange(x - height, x + width, 40)) {
+    for (const stripeX of createInclusiveRange(x - height, x + width, 40)) {
       context.canvas.drawLine(stripeX, y + height + 10, stripeX + height, y - 10, stripePaint);
     }
   });
@@ -101,12 +108,12 @@ function drawCard(context: DrawContext): void {
   drawRotated(context, -2.2, PRINT_CENTER, () => drawPrint(context, print, photo));
   drawRotated(context, 3, getCenter(tape), () => drawTape(context, tape));
   drawText(context, labels.appName, createRect(124, 1278, 660, 62), {
-    ...HANDWRITING,
+    ...HANDWRITING_TEXT_STYLE,
     fontSize: 46,
     color: "#9c4021",
   });
   drawText(context, labels.tagline, createRect(126, 1340, 660, 44), {
-    ...HANDWRITING,
+    ...HANDWRITING_TEXT_STYLE,
     fontSize: 30,
     color: "#5f5040",
   });

@@ -1,9 +1,9 @@
+import { createInclusiveRange, createRect } from "../../geometry";
+import { createFill, createVerticalGradient } from "../../paints";
 import type { CardModel } from "../cardModel";
 import type { CardTemplate, DrawContext } from "../drawContext";
 import { drawDitheredCutout } from "../drawDitheredCutout";
 import { drawText, type TextStyle } from "../drawText";
-import { createRange, createRect } from "../geometry";
-import { createFill, createVerticalGradient } from "../paints";
 import { drawPolygon, drawShadow, fillRect } from "../shapes";
 
 type Row = [label: string, value: string];
@@ -17,10 +17,18 @@ const TOTAL_TOP = 1050;
 const TITLE_HEIGHT = 96;
 const ROW_HEIGHT = 52;
 const MAX_FIELD_ROW_COUNT = 2;
-const INK_COLOR = "#221c17";
+const TEXT_COLOR = "#221c17";
 const PAPER_COLOR = "#fdfcf7";
-const REGULAR: TextStyle = { fontName: "IBMPlexMono_400Regular", fontSize: 32, color: INK_COLOR };
-const BOLD: TextStyle = { fontName: "IBMPlexMono_600SemiBold", fontSize: 40, color: INK_COLOR };
+const REGULAR_TEXT_STYLE: TextStyle = {
+  fontName: "IBMPlexMono_400Regular",
+  fontSize: 32,
+  color: TEXT_COLOR,
+};
+const BOLD_TEXT_STYLE: TextStyle = {
+  fontName: "IBMPlexMono_600SemiBold",
+  fontSize: 40,
+  color: TEXT_COLOR,
+};
 
 function listRows({ labels, categoryName, date, district, checkedFieldNames }: CardModel): Row[] {
   const rows: Row[] = [
@@ -39,7 +47,7 @@ function drawPaper(context: DrawContext): void {
   fillRect(context, createRect(x - 60, y - 26, width + 120, 64), "#9d3f1e", 32);
   fillRect(context, createRect(x - 32, y - 6, width + 64, 24), "#36160b", 12);
   drawShadow(context, { ...PAPER, y: y + 30, height: height - 20 }, "#3a120580", 16);
-  const tornEdge = createRange(0, width, 18).map((offset, index) => ({
+  const tornEdge = createInclusiveRange(0, width, 18).map((offset, index) => ({
     x: x + offset,
     y: y + height + (index % 2) * 18,
   }));
@@ -56,8 +64,8 @@ function drawPaper(context: DrawContext): void {
 }
 
 function drawDivider(context: DrawContext, y: number): void {
-  const paint = createFill(context, INK_COLOR);
-  for (const x of createRange(CONTENT_X, CONTENT_X + CONTENT_WIDTH - 12, 21)) {
+  const paint = createFill(context, TEXT_COLOR);
+  for (const x of createInclusiveRange(CONTENT_X, CONTENT_X + CONTENT_WIDTH - 12, 21)) {
     context.canvas.drawRect(createRect(x, y, 12, 3), paint);
   }
 }
@@ -95,13 +103,13 @@ function drawCard(context: DrawContext): void {
 
   const heading = `${labels.receiptHeading.toUpperCase()} #${String(meetNumber).padStart(4, "0")}`;
   drawText(context, labels.appName.toUpperCase(), createRect(CONTENT_X, 104, CONTENT_WIDTH, 76), {
-    ...BOLD,
+    ...BOLD_TEXT_STYLE,
     fontSize: 58,
     align: "center",
     tracking: 0.25,
   });
   drawText(context, heading, createRect(CONTENT_X, 180, CONTENT_WIDTH, 44), {
-    ...REGULAR,
+    ...REGULAR_TEXT_STYLE,
     fontSize: 30,
     align: "center",
   });
@@ -115,28 +123,31 @@ function drawCard(context: DrawContext): void {
     createRect(CONTENT_X, PICTURE_TOP, CONTENT_WIDTH, titleTop - PICTURE_TOP),
     {
       cellSize: 4,
-      palette: [INK_COLOR, "#85807a", "#e9e6de"],
+      palette: [TEXT_COLOR, "#85807a", "#e9e6de"],
     },
   );
-  drawRow(context, [title, "×1"], titleTop + 8, TITLE_HEIGHT - 8, { ...BOLD, fontSize: 46 });
+  drawRow(context, [title, "×1"], titleTop + 8, TITLE_HEIGHT - 8, {
+    ...BOLD_TEXT_STYLE,
+    fontSize: 46,
+  });
   rows.forEach((row, index) =>
-    drawRow(context, row, rowsTop + index * ROW_HEIGHT, ROW_HEIGHT, REGULAR),
+    drawRow(context, row, rowsTop + index * ROW_HEIGHT, ROW_HEIGHT, REGULAR_TEXT_STYLE),
   );
 
   drawDivider(context, TOTAL_TOP);
-  drawRow(context, [labels.total, String(meetCount)], TOTAL_TOP + 12, 62, BOLD);
+  drawRow(context, [labels.total, String(meetCount)], TOTAL_TOP + 12, 62, BOLD_TEXT_STYLE);
   drawDivider(context, TOTAL_TOP + 82);
   drawText(
     context,
     labels.thanks.toUpperCase(),
     createRect(CONTENT_X, 1196, 480, ROW_HEIGHT),
-    REGULAR,
+    REGULAR_TEXT_STYLE,
   );
   drawText(
     context,
     labels.farewell.toUpperCase(),
     createRect(CONTENT_X, 1248, 480, ROW_HEIGHT),
-    REGULAR,
+    REGULAR_TEXT_STYLE,
   );
 }
 

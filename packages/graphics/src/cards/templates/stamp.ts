@@ -1,15 +1,15 @@
-import { joinDetails } from "../cardModel";
-import type { CardTemplate, DrawContext } from "../drawContext";
-import { drawText } from "../drawText";
 import {
-  createRange,
+  createInclusiveRange,
   createRect,
   getCenter,
   getPolarPoint,
   insetRect,
-  roundRect,
-} from "../geometry";
-import { createFill, createStroke } from "../paints";
+  createRoundedRect,
+} from "../../geometry";
+import { createFill, createStroke } from "../../paints";
+import { joinDetails } from "../cardModel";
+import type { CardTemplate, DrawContext } from "../drawContext";
+import { drawText } from "../drawText";
 import { drawSticker } from "../pictures";
 import { drawClipped, drawQrCodeBackground, drawRotated, fillRect } from "../shapes";
 
@@ -23,7 +23,7 @@ const QR_CODE_ORIGIN = { x: 786, y: 1200 };
 const BACKGROUND_COLOR = "#1d474a";
 const PAPER_COLOR = "#faf4e3";
 const POSTMARK_COLOR = "#b5391fe6";
-const SERIF = "Literata_600SemiBold";
+const SERIF_FONT_NAME = "Literata_600SemiBold";
 
 function drawPaper(context: DrawContext): void {
   const { x, y, width, height } = PAPER;
@@ -31,11 +31,11 @@ function drawPaper(context: DrawContext): void {
   const paint = createFill(context, BACKGROUND_COLOR);
   const drawHole = (holeX: number, holeY: number): void =>
     context.canvas.drawCircle(holeX, holeY, 15, paint);
-  for (const holeX of createRange(x, x + width, PERFORATION_PITCH)) {
+  for (const holeX of createInclusiveRange(x, x + width, PERFORATION_PITCH)) {
     drawHole(holeX, y);
     drawHole(holeX, y + height);
   }
-  for (const holeY of createRange(y, y + height, PERFORATION_PITCH)) {
+  for (const holeY of createInclusiveRange(y, y + height, PERFORATION_PITCH)) {
     drawHole(x, holeY);
     drawHole(x + width, holeY);
   }
@@ -47,12 +47,12 @@ function drawEngraving(context: DrawContext): void {
   const center = getCenter(STICKER);
   fillRect(context, ENGRAVING, "#c5e2da");
   const linePaint = createStroke(context, "#9dc9bf", 2);
-  for (const y of createRange(ENGRAVING.y, TITLE_BAND.y, 10)) {
+  for (const y of createInclusiveRange(ENGRAVING.y, TITLE_BAND.y, 10)) {
     canvas.drawLine(ENGRAVING.x, y, ENGRAVING.x + ENGRAVING.width, y, linePaint);
   }
   canvas.drawCircle(center.x, center.y, 316, createFill(context, "#f6e7bd"));
   const rosettePaint = createStroke(context, "#dfc283", 1.5);
-  for (const degrees of createRange(0, 350, 10)) {
+  for (const degrees of createInclusiveRange(0, 350, 10)) {
     const { x, y } = getPolarPoint(center, 110, degrees);
     canvas.drawCircle(x, y, 190, rosettePaint);
   }
@@ -70,7 +70,7 @@ function drawPostmark(context: DrawContext): void {
   canvas.drawCircle(center.x, center.y, radius, linePaint);
   canvas.drawCircle(center.x, center.y, radius - 11, createStroke(context, POSTMARK_COLOR, 2));
   for (const offsetY of [-36, -12, 12, 36]) {
-    const points = createRange(0, 170, 5).map((distance) => ({
+    const points = createInclusiveRange(0, 170, 5).map((distance) => ({
       x: center.x - radius - 10 - distance,
       y: center.y + offsetY + 7 * Math.sin(distance / 13.5),
     }));
@@ -95,9 +95,9 @@ function drawCard(context: DrawContext): void {
   const { title, meetNumber, district, categoryName, labels } = context.model;
   context.canvas.clear(context.skia.Color(BACKGROUND_COLOR));
   drawPaper(context);
-  drawClipped(context, roundRect(ENGRAVING, 0), () => drawEngraving(context));
+  drawClipped(context, createRoundedRect(ENGRAVING, 0), () => drawEngraving(context));
   drawText(context, `№${meetNumber}`, createRect(204, 160, 320, 106), {
-    fontName: SERIF,
+    fontName: SERIF_FONT_NAME,
     fontSize: 84,
     color: BACKGROUND_COLOR,
   });
@@ -106,14 +106,14 @@ function drawCard(context: DrawContext): void {
 
   fillRect(context, TITLE_BAND, BACKGROUND_COLOR);
   drawText(context, title.toUpperCase(), insetRect(TITLE_BAND, 18), {
-    fontName: SERIF,
+    fontName: SERIF_FONT_NAME,
     fontSize: 62,
     color: PAPER_COLOR,
     align: "center",
     tracking: 0.1,
   });
   drawText(context, district ?? categoryName, createRect(PAPER.x, 1216, 620, 80), {
-    fontName: SERIF,
+    fontName: SERIF_FONT_NAME,
     fontSize: 54,
     color: PAPER_COLOR,
   });

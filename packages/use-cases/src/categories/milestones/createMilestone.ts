@@ -21,7 +21,7 @@ export function createMilestone(
     const milestone = { ...parseMilestoneInput(request, fields), id: createId(), categoryId };
     await milestoneDefRepository.insert(executor, milestone);
     await relinkUnlocks(executor, milestone);
-    await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });
+    await milestoneUnlockRepository.insertDueForCategory(executor, { milestone, createId });
     return milestone.id;
   });
 }

@@ -20,6 +20,6 @@ export function updateMilestone(
     const milestone = { ...parseMilestoneInput(request, fields), id, categoryId };
     await milestoneDefRepository.update(executor, milestone);
     await renameUnlocks(executor, milestone);
-    await milestoneUnlockRepository.insertDue(executor, { milestone, profileId: null, createId });
+    await milestoneUnlockRepository.insertDueForCategory(executor, { milestone, createId });
   });
 }

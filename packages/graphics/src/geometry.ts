@@ -4,7 +4,7 @@ export function createRect(x: number, y: number, width: number, height: number):
   return { x, y, width, height };
 }
 
-export function roundRect(rect: SkRect, radius: number): SkRRect {
+export function createRoundedRect(rect: SkRect, radius: number): SkRRect {
   return { rect, rx: radius, ry: radius };
 }
 
@@ -32,7 +32,7 @@ export function getPolarPoint(center: SkPoint, radius: number, degrees: number):
 }
 
 /** Returns the numbers from `start` to `end` inclusive, `step` apart. */
-export function createRange(start: number, end: number, step: number): number[] {
+export function createInclusiveRange(start: number, end: number, step: number): number[] {
   return Array.from(
     { length: Math.floor((end - start) / step) + 1 },
     (_, index) => start + index * step,
@@ -46,7 +46,7 @@ export function getStarPoints(
   tipCount: number,
   innerRatio: number,
 ): SkPoint[] {
-  return createRange(0, 2 * tipCount - 1, 1).map((index) =>
+  return createInclusiveRange(0, 2 * tipCount - 1, 1).map((index) =>
     getPolarPoint(center, index % 2 === 0 ? radius : radius * innerRatio, (180 * index) / tipCount),
   );
 }

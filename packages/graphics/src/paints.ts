@@ -1,18 +1,23 @@
 import type { SkPaint, SkPoint, SkShader } from "@shopify/react-native-skia";
-import { PaintStyle, StrokeJoin, TileMode } from "../skia";
-import type { DrawContext } from "./drawContext";
+import type { TrackResource } from "./bitmap";
+import { PaintStyle, type SkiaApi, StrokeJoin, TileMode } from "./skia";
+
+interface PaintContext {
+  skia: SkiaApi;
+  trackResource: TrackResource;
+}
 
 /** A CSS color or a gradient. */
 export type PaintSource = string | SkShader;
 
-export function createFill({ skia, trackResource }: DrawContext, source: PaintSource): SkPaint {
+export function createFill({ skia, trackResource }: PaintContext, source: PaintSource): SkPaint {
   const paint = trackResource(skia.Paint());
   if (typeof source === "string") paint.setColor(skia.Color(source));
   else paint.setShader(source);
   return paint;
 }
 
-export function createStroke(context: DrawContext, source: PaintSource, width: number): SkPaint {
+export function createStroke(context: PaintContext, source: PaintSource, width: number): SkPaint {
   const paint = createFill(context, source);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(width);
@@ -21,7 +26,7 @@ export function createStroke(context: DrawContext, source: PaintSource, width: n
 }
 
 export function createLinearGradient(
-  { skia, trackResource }: DrawContext,
+  { skia, trackResource }: PaintContext,
   start: SkPoint,
   end: SkPoint,
   colors: string[],
@@ -31,7 +36,7 @@ export function createLinearGradient(
 }
 
 export function createVerticalGradient(
-  context: DrawContext,
+  context: PaintContext,
   top: number,
   bottom: number,
   colors: string[],
@@ -40,7 +45,7 @@ export function createVerticalGradient(
 }
 
 export function createRadialGradient(
-  { skia, trackResource }: DrawContext,
+  { skia, trackResource }: PaintContext,
   center: SkPoint,
   radius: number,
   colors: string[],
@@ -50,7 +55,7 @@ export function createRadialGradient(
 }
 
 export function createSweepGradient(
-  { skia, trackResource }: DrawContext,
+  { skia, trackResource }: PaintContext,
   { x, y }: SkPoint,
   colors: string[],
 ): SkShader {
