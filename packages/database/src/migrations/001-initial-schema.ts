@@ -181,14 +181,24 @@ CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 CREATE TABLE pending_file_deletions (path TEXT PRIMARY KEY, reason TEXT NOT NULL) STRICT;
 `;
 
-/** Adds `delta` to the counts of the category, profile and place of `row`. */
-function buildCountUpdates(row: "NEW" | "OLD", delta: "+ 1" | "- 1"): string {
-  return `
-  UPDATE categories SET sightingCount = sightingCount ${delta} WHERE id = ${row}.categoryId;
-  UPDATE profiles SET meetCount = meetCount ${delta},
+type TriggerRow = "NEW" | "OLD";
+
+/** The NEW row of a sighting adds to a count, and its OLD row subtracts from it. */
+const COUNT_DELTAS = { NEW: "+ 1", OLD: "- 1" };
+
+function buildCategoryUpdate(row: TriggerRow): string {
+  return `UPDATE categories SET sightingCount = sightingCount ${COUNT_DELTAS[row]}
+    WHERE id = ${row}.categoryId;`;
+}
+
+function buildProfileUpdate(row: TriggerRow): string {
+  return `UPDATE profiles SET meetCount = meetCount ${COUNT_DELTAS[row]},
     lastMetAt = (SELECT max(takenAt) FROM sightings WHERE profileId = ${row}.profileId)
-    WHERE id = ${row}.profileId;
-  UPDATE places SET sightingCount = sightingCount ${delta},
+    WHERE id = ${row}.profileId;`;
+}
+
+function buildPlaceUpdate(row: TriggerRow): string {
+  return `UPDATE places SET sightingCount = sightingCount ${COUNT_DELTAS[row]},
     (lastTakenAt, lastCategoryId) = (SELECT takenAt, categoryId FROM sightings
       WHERE placeId = ${row}.placeId ORDER BY takenAt DESC LIMIT 1)
     WHERE id = ${row}.placeId;`;
@@ -216,21 +226,36 @@ const DELETE_UNUSED_PLACE = `
 
 const DERIVED_DATA_TRIGGERS = `
 CREATE TRIGGER sighting_inserted AFTER INSERT ON sightings BEGIN
-  ${buildCountUpdates("NEW", "+ 1")}
+  ${buildCategoryUpdate("NEW")}
+  ${buildProfileUpdate("NEW")}
+  ${buildPlaceUpdate("NEW")}
   ${INSERT_SIGHTING_VALUES}
   ${UPDATE_HAS_SET_OPTION} WHERE id = NEW.id;
 END;
-CREATE TRIGGER sighting_updated
-AFTER UPDATE OF categoryId, profileId, placeId, takenAt, "values" ON sightings BEGIN
-  ${buildCountUpdates("OLD", "- 1")}
-  ${buildCountUpdates("NEW", "+ 1")}
+CREATE TRIGGER sighting_category_updated AFTER UPDATE OF categoryId ON sightings BEGIN
+  ${buildCategoryUpdate("OLD")}
+  ${buildCategoryUpdate("NEW")}
+END;
+CREATE TRIGGER sighting_profile_updated AFTER UPDATE OF profileId, takenAt ON sightings BEGIN
+  ${buildProfileUpdate("OLD")}
+  ${buildProfileUpdate("NEW")}
+  UPDATE sighting_values SET profileId = NEW.profileId, takenAt = NEW.takenAt
+    WHERE sightingId = NEW.id;
+END;
+CREATE TRIGGER sighting_place_updated AFTER UPDATE OF placeId, takenAt, categoryId ON sightings BEGIN
+  ${buildPlaceUpdate("OLD")}
+  ${buildPlaceUpdate("NEW")}
   ${DELETE_UNUSED_PLACE}
+END;
+CREATE TRIGGER sighting_values_updated AFTER UPDATE OF "values", categoryId ON sightings BEGIN
   DELETE FROM sighting_values WHERE sightingId = OLD.id;
   ${INSERT_SIGHTING_VALUES}
   ${UPDATE_HAS_SET_OPTION} WHERE id = NEW.id;
 END;
 CREATE TRIGGER sighting_deleted AFTER DELETE ON sightings BEGIN
-  ${buildCountUpdates("OLD", "- 1")}
+  ${buildCategoryUpdate("OLD")}
+  ${buildProfileUpdate("OLD")}
+  ${buildPlaceUpdate("OLD")}
   ${DELETE_UNUSED_PLACE}
 END;
 CREATE TRIGGER sighting_value_inserted AFTER INSERT ON sighting_values BEGIN

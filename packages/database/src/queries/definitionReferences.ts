@@ -19,8 +19,18 @@ export async function selectHasFieldValues(
   return matchCount > 0;
 }
 
-export function deleteCategorySightings(executor: SqlExecutor, categoryId: string): Promise<void> {
-  return executor.runStatement("DELETE FROM sightings WHERE categoryId = ?", [categoryId]);
+/** Deletes table by table, because one cascade through all their indexes overflows the page cache. */
+export async function deleteCategorySightings(
+  executor: SqlExecutor,
+  categoryId: string,
+): Promise<void> {
+  for (const tableName of ["sighting_values", "photos"]) {
+    await executor.runStatement(
+      `DELETE FROM ${tableName} WHERE sightingId IN (SELECT id FROM sightings WHERE categoryId = ?)`,
+      [categoryId],
+    );
+  }
+  await executor.runStatement("DELETE FROM sightings WHERE categoryId = ?", [categoryId]);
 }
 
 export function clearCategoryFromDrafts(executor: SqlExecutor, categoryId: string): Promise<void> {

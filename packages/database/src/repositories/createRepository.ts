@@ -1,7 +1,7 @@
 import { DomainError } from "@oftmet/domain";
-import { chunk } from "es-toolkit";
+import { chunk, zip } from "es-toolkit";
 import type * as z from "zod";
-import { selectCount, type SqlExecutor, type SqlValue } from "../connection";
+import { selectCount, selectRow, type SqlExecutor, type SqlValue } from "../connection";
 
 export const TABLE_NAMES = [
   "categories",
@@ -35,13 +35,17 @@ export interface Repository<Entity> {
   columnList: string;
   /** `clauses` is the SQL after `FROM <table>`. */
   list(executor: SqlExecutor, clauses?: string, parameters?: SqlValue[]): Promise<Entity[]>;
+  /** Omits unknown ids. The order is unspecified. */
+  listByIds(executor: SqlExecutor, ids: string[]): Promise<Entity[]>;
   count(executor: SqlExecutor): Promise<number>;
   findById(executor: SqlExecutor, id: string | null): Promise<Entity | null>;
   /** Throws `notFound` when no row has `id`. */
   getById(executor: SqlExecutor, id: string): Promise<Entity>;
+  /** Returns the entities in the order of `ids`. Throws `notFound` when one is missing. */
+  getByIds(executor: SqlExecutor, ids: string[]): Promise<Entity[]>;
   insert(executor: SqlExecutor, entity: Entity): Promise<void>;
   insertMany(executor: SqlExecutor, entities: Entity[]): Promise<void>;
-  /** Writes every column of the row with `entity.id`. */
+  /** Writes the changed columns of the row with `entity.id`. */
   update(executor: SqlExecutor, entity: Entity): Promise<void>;
   deleteByIds(executor: SqlExecutor, ids: string[]): Promise<void>;
 }
@@ -88,6 +92,10 @@ export function createRepository<Entity extends { id: string }>(
     return row as Entity;
   }
 
+  function throwNotFound(id: string): never {
+    throw new DomainError("notFound", `${tableName} has no row with id "${id}"`);
+  }
+
   const repository: Repository<Entity> = {
     tableName,
     schema,
@@ -101,6 +109,11 @@ export function createRepository<Entity extends { id: string }>(
       return rows.map(decodeRow);
     },
 
+    listByIds: (executor, ids) =>
+      repository.list(executor, "WHERE id IN (SELECT value FROM json_each(?))", [
+        JSON.stringify(ids),
+      ]),
+
     count: (executor) => selectCount(executor, `SELECT count(*) FROM ${tableName}`),
 
     async findById(executor, id) {
@@ -110,9 +123,13 @@ export function createRepository<Entity extends { id: string }>(
     },
 
     async getById(executor, id) {
-      const entity = await repository.findById(executor, id);
-      if (!entity) throw new DomainError("notFound", `${tableName} has no row with id "${id}"`);
-      return entity;
+      return (await repository.findById(executor, id)) ?? throwNotFound(id);
+    },
+
+    async getByIds(executor, ids) {
+      const entities = await repository.listByIds(executor, ids);
+      const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
+      return ids.map((id) => entitiesById.get(id) ?? throwNotFound(id));
     },
 
     insert: (executor, entity) => repository.insertMany(executor, [entity]),
@@ -127,11 +144,24 @@ export function createRepository<Entity extends { id: string }>(
       }
     },
 
-    update: (executor, entity) =>
-      executor.runStatement(
-        `UPDATE ${tableName} SET (${formatColumnList(writtenColumns)}) = (${placeholders}) WHERE id = ?`,
-        [...encodeEntity(entity), entity.id],
-      ),
+    async update(executor, entity) {
+      const storedRow = await selectRow<Record<string, SqlValue>>(
+        executor,
+        `SELECT ${formatColumnList(writtenColumns)} FROM ${tableName} WHERE id = ?`,
+        [entity.id],
+      );
+      if (!storedRow) return;
+      // SQLite runs the triggers and rewrites the indexes of every assigned column, changed or not.
+      const changes = zip(writtenColumns, encodeEntity(entity)).filter(
+        ([column, value]) => value !== storedRow[column],
+      );
+      if (changes.length === 0) return;
+      const assignments = changes.map(([column]) => `"${column}" = ?`).join(", ");
+      await executor.runStatement(`UPDATE ${tableName} SET ${assignments} WHERE id = ?`, [
+        ...changes.map(([, value]) => value),
+        entity.id,
+      ]);
+    },
 
     deleteByIds: (executor, ids) =>
       executor.runStatement(

@@ -1,4 +1,4 @@
-import { DomainError, normalizeSearchText, type Profile, profileSchema } from "@oftmet/domain";
+import { normalizeSearchText, type Profile, profileSchema } from "@oftmet/domain";
 import { selectCount, type SqlExecutor } from "../connection";
 import { createRepository } from "./createRepository";
 
@@ -11,20 +11,6 @@ const repository = createRepository<Profile>({
 
 export const profileRepository = {
   ...repository,
-
-  /** Returns the profiles in the order of `ids`. Throws `notFound` when one is missing. */
-  async getByIds(executor: SqlExecutor, ids: string[]): Promise<Profile[]> {
-    const profiles = await repository.list(
-      executor,
-      "WHERE id IN (SELECT value FROM json_each(?))",
-      [JSON.stringify(ids)],
-    );
-    return ids.map((id) => {
-      const profile = profiles.find((candidate) => candidate.id === id);
-      if (!profile) throw new DomainError("notFound", `profiles has no row with id "${id}"`);
-      return profile;
-    });
-  },
 
   countByCategory(executor: SqlExecutor, categoryId: string): Promise<number> {
     return selectCount(executor, "SELECT count(*) FROM profiles WHERE categoryId = ?", [

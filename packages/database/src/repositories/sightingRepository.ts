@@ -22,6 +22,29 @@ export const sightingRepository = {
     return executor.runStatement("DELETE FROM sightings WHERE profileId = ?", [profileId]);
   },
 
+  /** Returns those of `ids` that have no place, unless the user removed it. */
+  async listUnlocatedIds(executor: SqlExecutor, ids: string[]): Promise<string[]> {
+    const rows = await executor.selectRows<{ id: string }>(
+      `SELECT sighting.id FROM json_each(?) requested
+       CROSS JOIN sightings sighting ON sighting.id = requested.value
+       WHERE sighting.placeId IS NULL AND NOT sighting.isPlaceUserSet`,
+      [JSON.stringify(ids)],
+    );
+    return rows.map(({ id }) => id);
+  },
+
+  assignPlace(
+    executor: SqlExecutor,
+    ids: string[],
+    { placeId, accuracyMeters }: Pick<Sighting, "placeId" | "accuracyMeters">,
+  ): Promise<void> {
+    return executor.runStatement(
+      `UPDATE sightings SET placeId = ?, accuracyMeters = ?
+       WHERE id IN (SELECT value FROM json_each(?))`,
+      [placeId, accuracyMeters, JSON.stringify(ids)],
+    );
+  },
+
   /** Points every sighting whose `column` is `sourceId` at `targetId`. */
   replaceReference(
     executor: SqlExecutor,

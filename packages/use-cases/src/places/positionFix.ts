@@ -25,23 +25,21 @@ export async function requestPositionFix({
   return fix && parseCoordinates(fix) ? fix : null;
 }
 
-async function applyFixToSighting(
+async function applyFixToSightings(
   context: UseCaseContext,
   executor: SqlExecutor,
-  sightingId: string,
+  ids: string[],
   fix: PositionFix,
 ): Promise<void> {
-  const sighting = await sightingRepository.findById(executor, sightingId);
-  if (!sighting || sighting.isPlaceUserSet || sighting.placeId !== null) return;
+  const sightingIds = await sightingRepository.listUnlocatedIds(executor, ids);
+  if (sightingIds.length === 0) return;
 
   const place = await findOrCreatePlace(context, executor, fix);
-  await sightingRepository.update(executor, {
-    ...sighting,
+  await sightingRepository.assignPlace(executor, sightingIds, {
     placeId: place.id,
     accuracyMeters: fix.accuracyMeters,
   });
-  const photo = await photoRepository.findBySighting(executor, sightingId);
-  if (photo) await photoRepository.update(executor, { ...photo, lat: fix.lat, lng: fix.lng });
+  await photoRepository.updateCoordinates(executor, sightingIds, fix);
 }
 
 /**
@@ -58,12 +56,9 @@ export async function applyPositionFix(
 
   await context.database
     .runTransaction(async (executor) => {
-      for (const id of ids) {
-        const negative = await negativeRepository.findById(executor, id);
-        if (negative)
-          await negativeRepository.update(executor, { ...negative, ...fix, isLocating: false });
-        else if (fix) await applyFixToSighting(context, executor, id, fix);
-      }
+      for (const negative of await negativeRepository.listByIds(executor, ids))
+        await negativeRepository.update(executor, { ...negative, ...fix, isLocating: false });
+      if (fix) await applyFixToSightings(context, executor, ids, fix);
     })
     .catch(context.reportError);
 }

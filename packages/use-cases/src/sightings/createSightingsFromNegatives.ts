@@ -44,6 +44,10 @@ function applyOverrides(negative: Negative, overrides: Partial<SightingDraft>): 
   return { ...negative, draft: { ...negative.draft, ...overrides, values } };
 }
 
+function movesPlace({ location: { point } }: SightingDraft): boolean {
+  return point.kind === "coordinates" && point.movedPlaceId !== null;
+}
+
 function buildPhoto(id: string, negative: Negative, isBatch: boolean): Photo {
   const isPlaceRemoved = negative.draft.location.point.kind === "none";
   return {
@@ -99,7 +103,7 @@ export function createSightingsFromNegatives(
     const profileId = profile?.id ?? null;
     const createdAt = context.clock.getNow().toISOString();
 
-    async function insertSighting(negative: Negative): Promise<void> {
+    async function prepareSighting(negative: Negative): Promise<Sighting> {
       const { draft } = negative;
       const takenAt = draft.takenAt ?? negative.takenAt ?? fallbackTakenAt;
       if (!takenAt)
@@ -108,7 +112,7 @@ export function createSightingsFromNegatives(
       const isPlaceUserSet = draft.location.point.kind !== "original";
       const hiddenValues = await resolveHiddenFieldValues(executor, hiddenFields, draft.values);
 
-      await sightingRepository.insert(executor, {
+      return {
         id: negative.id,
         categoryId: category.id,
         profileId,
@@ -120,19 +124,23 @@ export function createSightingsFromNegatives(
         ...(await parseDraftInput(executor, fields, negative.id, draft, hiddenValues)),
         createdAt,
         updatedAt: createdAt,
-      });
+      };
     }
 
+    const storedNegatives = await negativeRepository.getByIds(executor, negativeIds);
+    const negatives = storedNegatives.map((negative) => applyOverrides(negative, overrides));
+    const isBatch = negatives.length > 1;
+    const photos = negatives.map((negative) => buildPhoto(context.createId(), negative, isBatch));
     const scope = { category, profiles: profile ? [profile] : [] };
     const achievements = await trackAchievements(context, executor, scope, async () => {
-      const photos: Photo[] = [];
-      // A later draft can merge two places, which updates only the sightings already inserted.
-      for (const negativeId of negativeIds) {
-        const storedNegative = await negativeRepository.getById(executor, negativeId);
-        const negative = applyOverrides(storedNegative, overrides);
-        await insertSighting(negative);
-        photos.push(buildPhoto(context.createId(), negative, negativeIds.length > 1));
+      const pendingSightings: Sighting[] = [];
+      for (const negative of negatives) {
+        // Moving a place can merge it into another, which updates only the inserted sightings.
+        if (movesPlace(negative.draft))
+          await sightingRepository.insertMany(executor, pendingSightings.splice(0));
+        pendingSightings.push(await prepareSighting(negative));
       }
+      await sightingRepository.insertMany(executor, pendingSightings);
       await photoRepository.insertMany(executor, photos);
       await negativeRepository.deleteByIds(executor, negativeIds);
     });
