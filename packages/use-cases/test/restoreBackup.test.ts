@@ -141,9 +141,10 @@ describe("restoreBackup", () => {
     expect(snapshot).toEqual(await takeJournalSnapshot(sourceJournal));
   });
 
-  it("keeps the picked file and deletes its own copy", async () => {
+  it("keeps the user's file and deletes its own copy", async () => {
     const { journal, archive } = await prepareRestore();
-    const sourceUri = await journal.environment.writeCacheFile(archive);
+    const sourceUri = `${journal.environment.rootDirectory}/downloads/backup.zip`;
+    await journal.environment.fileStore.writeBytes(sourceUri, archive);
 
     await journal.useCases.restoreBackup((await journal.useCases.stageBackup({ sourceUri }))!);
 
