@@ -43,5 +43,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  divider: { height: 1, marginLeft: 14, backgroundColor: palette.border },
+  divider: { height: 1, marginLeft: 14, backgroundColor: palette.divider },
 }));

@@ -21,5 +21,5 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  divider: { height: 1, marginLeft: 14, backgroundColor: palette.border },
+  divider: { height: 1, marginLeft: 14, backgroundColor: palette.divider },
 }));
