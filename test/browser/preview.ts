@@ -168,7 +168,7 @@ export const test = base.extend<{ openPreview: (options?: PreviewOptions) => Pro
             localStorage.setItem(key, JSON.stringify(value));
         },
         {
-          fakeSettings: settings,
+          fakeSettings: { localeTag: variant.language, ...settings },
           launchRequest: {
             journal: journal === "sample" ? undefined : journal,
             appearance: { language: variant.language, track: variant.track },

@@ -2,7 +2,7 @@ import { test, VARIANTS } from "../browser/preview";
 
 for (const variant of Object.values(VARIANTS)) {
   test(`entry form, ${variant.name}`, async ({ openPreview }) => {
-    const { t, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
       variant,
       journal: "sample",
     });
@@ -19,6 +19,8 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("entry-form-close");
     await pressButton(t("common.cancel"));
     await pressButton(t("common.save"));
+    await page.getByText(t("profiles.meetCount", { count: 3 })).waitFor();
+    await page.locator('img[src$=".png"]:visible').waitFor();
     await saveScreenshot("entry-form-saved");
   });
 }

@@ -1,4 +1,4 @@
-import { formatUtcFields, parseAsUtcDate } from "@oftmet/domain";
+import { addDays, formatUtcFields, parseAsUtcDate } from "@oftmet/domain";
 import SystemDateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
@@ -13,12 +13,14 @@ import { useTheme } from "../ui/theme";
 
 export function DateTimePicker({ value, onChange }: DateTimePickerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatTime, localeTag } = useFormatter();
+  const { formatDate, formatTime, localeTag, today } = useFormatter();
   const { palette, scheme } = useTheme();
   // In UTC the picker edits wall-clock fields, with no daylight-saving gaps.
   const pickerProps = {
     value: parseAsUtcDate(value),
     timeZoneName: "UTC",
+    // The end of tomorrow, since a photo's time zone can be ahead of the phone's.
+    maximumDate: parseAsUtcDate(addDays(today, 2)),
     onValueChange: (_event: unknown, date: Date) => onChange(formatUtcFields(date)),
   };
 

@@ -1,5 +1,5 @@
 import { applyOpacity } from "@oftmet/color";
-import type { Icon } from "phosphor-react-native";
+import type { Icon, IconWeight } from "phosphor-react-native";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { AppText } from "./AppText";
@@ -13,6 +13,7 @@ export interface ActionButtonProps {
   onPress: PressHandler;
   variant?: "primary" | "secondary" | "danger";
   icon?: Icon;
+  iconWeight?: IconWeight;
   /** What is missing. When set, the button fades and a press shows this text instead of acting. */
   blockedReason?: string | null;
   style?: StyleProp<ViewStyle>;
@@ -29,6 +30,7 @@ export function ActionButton({
   onPress,
   variant = "primary",
   icon: ButtonIcon,
+  iconWeight = variant === "primary" ? "fill" : "regular",
   blockedReason,
   style,
 }: ActionButtonProps): ReactNode {
@@ -44,13 +46,7 @@ export function ActionButton({
       onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
       style={[styles.button, styles[variant], Boolean(blockedReason) && styles.blocked, style]}
     >
-      {ButtonIcon && (
-        <ButtonIcon
-          size={20}
-          color={palette[color]}
-          weight={variant === "primary" ? "fill" : "regular"}
-        />
-      )}
+      {ButtonIcon && <ButtonIcon size={20} color={palette[color]} weight={iconWeight} />}
       <AppText variant="button" color={color} isCentered style={styles.label}>
         {label}
       </AppText>

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 8,
     paddingHorizontal: 20,
-    paddingVertical: 56,
+    paddingVertical: 32,
   },
   icon: { marginBottom: 12, transform: [{ rotate: "-6deg" }] },
   actions: { minWidth: 220, maxWidth: "100%", gap: 8, marginTop: 12 },

@@ -15,6 +15,9 @@ interface MediaImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Above the center, where a portrait photo usually has its subject's head. */
+const CROP_POSITION = { top: "30%", left: "50%" };
+
 /** A stored picture, or a placeholder when its file is missing. */
 export function MediaImage({
   path,
@@ -48,6 +51,7 @@ export function MediaImage({
         recyclingKey={path}
         cachePolicy="memory"
         contentFit={contentFit}
+        contentPosition={contentFit === "cover" ? CROP_POSITION : "center"}
         allowDownscaling={allowDownscaling}
         onError={() => setMissingPath(path)}
         style={StyleSheet.absoluteFill}

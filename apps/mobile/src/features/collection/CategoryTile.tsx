@@ -83,7 +83,7 @@ export function CategoryTile({
 const styles = StyleSheet.create({
   cell: { width: "50%", padding: GRID_CELL_PADDING },
   tile: {
-    minHeight: 154,
+    minHeight: 160,
     justifyContent: "space-between",
     paddingHorizontal: 14,
     paddingTop: 12,
@@ -93,9 +93,9 @@ const styles = StyleSheet.create({
   sticker: {
     position: "absolute",
     right: 4,
-    bottom: 4,
+    bottom: 2,
     width: "66%",
-    maxWidth: 112,
+    maxWidth: 104,
     aspectRatio: 1,
   },
   icon: { position: "absolute", right: 12, bottom: 10 },

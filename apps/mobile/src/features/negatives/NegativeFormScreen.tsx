@@ -152,7 +152,7 @@ export function NegativeFormScreen({ route }: StackScreenProps<"NegativeForm">):
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  photo: { aspectRatio: 2.2, borderRadius: RADIUS.card },
+  photo: { aspectRatio: 2.6, borderRadius: RADIUS.card },
   keepButton: {
     position: "absolute",
     right: 20,
@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
     width: 54,
     height: 54,
     borderWidth: 1,
-    borderColor: FIXED_COLORS.darkControl,
+    borderColor: FIXED_COLORS.darkOutline,
     backgroundColor: FIXED_COLORS.darkSurface,
     boxShadow: SHADOWS.floating,
   },

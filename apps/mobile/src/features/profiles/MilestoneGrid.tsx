@@ -1,4 +1,5 @@
 import type { MilestoneStatus } from "@oftmet/use-cases";
+import { clamp } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -10,6 +11,7 @@ import { createThemedStyles, useTheme } from "../../ui/theme";
 import { RADIUS } from "../../ui/tokens";
 import { getMilestoneIcon } from "./getMilestoneIcon";
 
+const MIN_COLUMN_WIDTH = 90;
 const SEAL_SIZE = 52;
 
 export function MilestoneGrid({
@@ -23,7 +25,9 @@ export function MilestoneGrid({
   const { t } = useTranslation();
   const { palette } = useTheme();
   const formatter = useFormatter();
-  const width = useWindowDimensions().fontScale > 1.3 ? "50%" : "25%";
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const columnCount = clamp(Math.floor(windowWidth / (MIN_COLUMN_WIDTH * fontScale)), 2, 4);
+  const width = `${Math.floor(100 / columnCount)}%` as const;
 
   function formatStatus({ unlockedAt, definition }: MilestoneStatus): string {
     if (unlockedAt) return formatCompactDate(unlockedAt, formatter);

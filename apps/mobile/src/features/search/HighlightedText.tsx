@@ -12,13 +12,15 @@ interface HighlightedTextProps {
 }
 
 /** A longer prefix is cut, so that the match stays within the two visible lines. */
-const MAX_PREFIX_LENGTH = 16;
+const MAX_PREFIX_LENGTH = 20;
 const MAX_SUFFIX_LENGTH = 160;
 
 function shortenPrefix(prefix: string): string {
   const characters = Array.from(prefix.replace(/\s+/g, " "));
-  const ellipsis = characters.length > MAX_PREFIX_LENGTH ? "…" : "";
-  return ellipsis + characters.slice(-MAX_PREFIX_LENGTH).join("");
+  if (characters.length <= MAX_PREFIX_LENGTH) return characters.join("");
+  const lastCharacters = characters.slice(-MAX_PREFIX_LENGTH).join("");
+  // Drops the rest of a word that the cut has split.
+  return `…${lastCharacters.replace(/^\S* /, "")}`;
 }
 
 export function HighlightedText({ texts, searchText, variant }: HighlightedTextProps): ReactNode {

@@ -92,6 +92,7 @@ export function CardComposer({
       <ScreenFooter>
         <ActionButton
           icon={ExportIcon}
+          iconWeight="bold"
           label={t(isCapturing ? "sharing.preparingCard" : "sharing.shareCard")}
           onPress={async () => shareCard(getCurrentCard(shareTemplate))}
         />

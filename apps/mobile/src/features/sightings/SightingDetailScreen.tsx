@@ -56,6 +56,7 @@ function SightingOverview({ detail }: { detail: SightingDetail }): ReactNode {
           )}
           <ActionButton
             icon={ExportIcon}
+            iconWeight="bold"
             label={t("common.share")}
             onPress={() => navigation.navigate("Share", { sightingId })}
             style={styles.action}

@@ -86,6 +86,7 @@ export function StickerScreen({ navigation, route }: StackScreenProps<"Sticker">
             <ScreenFooter>
               <ActionButton
                 icon={ExportIcon}
+                iconWeight="bold"
                 label={t("common.share")}
                 onPress={() => navigation.navigate("Share", { sightingId })}
               />

@@ -16,6 +16,6 @@ export const timeline: Translation<typeof en.timeline> = {
   newSlot: "新收集",
   anniversaryTitle: "那年今日",
   anniversary_other: "{{count}} 年前的今天",
-  firstMet: "你第一次遇见{{name}}",
-  met: "你遇见了{{name}}",
+  firstMet: "你第一次遇见 {{name}}",
+  met: "你遇见了 {{name}}",
 };
