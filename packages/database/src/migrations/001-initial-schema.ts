@@ -61,6 +61,7 @@ CREATE TABLE places (
   lastCategoryId TEXT -- derived: the category of the sighting at lastTakenAt
 ) STRICT;
 CREATE INDEX places_by_position ON places (lat, lng, sightingCount, lastCategoryId, lastTakenAt);
+CREATE INDEX places_by_longitude ON places (lng, lat, sightingCount, lastCategoryId, lastTakenAt);
 CREATE INDEX places_by_time ON places (lastTakenAt, id, sightingCount, lastCategoryId, searchText);
 CREATE INDEX places_to_geocode ON places (lastTakenAt) WHERE NOT isGeocoded;
 

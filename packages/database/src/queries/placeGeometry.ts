@@ -1,10 +1,4 @@
-import {
-  type BoundingBox,
-  type Coordinates,
-  type GridCellSize,
-  getGridCell,
-  wrapLongitude,
-} from "@oftmet/domain";
+import { type BoundingBox, type Coordinates, type GridCellSize, getGridCell } from "@oftmet/domain";
 import { selectJsonItems, selectRow, type SqlExecutor } from "../connection";
 import { buildBoundingBoxCondition, joinConditions, type SqlCondition } from "../sqlFragments";
 import type { MapFilter } from "./placeSightings";
@@ -71,22 +65,40 @@ export function selectNewestPlacePosition(
   );
 }
 
+/** Finds each edge with an index seek. `area` must not cross the antimeridian. */
+function selectEdges(
+  executor: SqlExecutor,
+  filter: MapFilter,
+  area: BoundingBox,
+): Promise<BoundingBox | null> {
+  const { sql, parameters } = buildViewportCondition(filter, area);
+  const fromMatchingPlaces = `FROM places place WHERE ${sql}`;
+  return selectRow(
+    executor,
+    `SELECT (SELECT min(lat) ${fromMatchingPlaces}) AS south,
+       (SELECT max(lat) ${fromMatchingPlaces}) AS north,
+       (SELECT min(lng) ${fromMatchingPlaces}) AS west,
+       (SELECT max(lng) ${fromMatchingPlaces}) AS east
+     WHERE south IS NOT NULL`,
+    [...parameters, ...parameters, ...parameters, ...parameters],
+  );
+}
+
 /** Returns the smallest box around the matching places within `area`, or null for none. */
 export async function selectPlaceBounds(
   executor: SqlExecutor,
   filter: MapFilter,
   area: BoundingBox,
 ): Promise<BoundingBox | null> {
-  const condition = buildViewportCondition(filter, area);
-  const continuousLng = area.west > area.east ? "iif(lng < 0, lng + 360, lng)" : "lng";
-  const bounds = await selectRow<BoundingBox>(
-    executor,
-    `SELECT min(lat) AS south, max(lat) AS north,
-       min(${continuousLng}) AS west, max(${continuousLng}) AS east
-     FROM places place WHERE ${condition.sql} HAVING south IS NOT NULL`,
-    condition.parameters,
-  );
-  return (
-    bounds && { ...bounds, west: wrapLongitude(bounds.west), east: wrapLongitude(bounds.east) }
-  );
+  if (area.west <= area.east) return selectEdges(executor, filter, area);
+
+  const westPart = await selectEdges(executor, filter, { ...area, east: 180 });
+  const eastPart = await selectEdges(executor, filter, { ...area, west: -180 });
+  if (!westPart || !eastPart) return westPart ?? eastPart;
+  return {
+    south: Math.min(westPart.south, eastPart.south),
+    north: Math.max(westPart.north, eastPart.north),
+    west: westPart.west,
+    east: eastPart.east,
+  };
 }
