@@ -76,10 +76,9 @@ export async function collectBackupContents(
 
   const missingPaths: string[] = [];
   for (const path of filePaths) {
-    const uri = fileStore.documentDirectoryUri + path;
-    const byteCount = await fileStore.getFileSize(uri);
+    const byteCount = await fileStore.getFileSize(fileStore.documentDirectoryUri + path);
     if (byteCount === null) missingPaths.push(path);
-    else sources.push({ name: path, uri, byteCount });
+    else sources.push({ name: path, byteCount });
     await tracker.yieldToEventLoop();
   }
 

@@ -47,7 +47,7 @@ const FIXED_COLUMNS: (BilingualName & { getCell: CellGetter })[] = [
   { nameEn: "District", nameZh: "城区", getCell: (row) => row.place?.district },
   { nameEn: "Latitude", nameZh: "纬度", getCell: (row) => row.place?.lat },
   { nameEn: "Longitude", nameZh: "经度", getCell: (row) => row.place?.lng },
-  { nameEn: "Note", nameZh: "备注", getCell: (row) => row.note },
+  { nameEn: "Note", nameZh: "笔记", getCell: (row) => row.note },
   { nameEn: "Photo", nameZh: "照片", getCell: (row) => row.fileUri },
   { nameEn: "ID", nameZh: "编号", getCell: (row) => row.id },
 ];

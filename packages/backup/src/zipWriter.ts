@@ -3,11 +3,12 @@ import { type ArchiveFileStore, runWithOpenFile } from "./files";
 import type { ProgressTracker } from "./progress";
 import { RandomAccessReader, ZipWriter } from "./zipLibrary";
 
-/** One entry to write, from the file at `uri` or from `chunks`, which writing consumes. */
-export type ZipSource = { name: string; byteCount: number } & (
-  | { uri: string }
-  | { chunks: Uint8Array[] }
-);
+export interface ZipSource {
+  name: string;
+  byteCount: number;
+  /** Writing consumes them. Without them, `name` is a file's path in the document directory. */
+  chunks?: Uint8Array[];
+}
 
 /** Covers an entry's local header and central directory record. */
 const ENTRY_OVERHEAD_BYTE_COUNT = 300;
@@ -41,11 +42,12 @@ async function addEntry(
   tracker: ProgressTracker,
 ): Promise<unknown> {
   const options = { dataDescriptor: source.byteCount > MAX_BUFFERED_BYTE_COUNT };
-  if ("chunks" in source) {
+  if (source.chunks) {
     const reader = { readable: createChunkStream(source.chunks, tracker), size: source.byteCount };
     return zipWriter.add(source.name, reader, options);
   }
-  return runWithOpenFile(await fileStore.openForReading(source.uri), (file) => {
+  const uri = fileStore.documentDirectoryUri + source.name;
+  return runWithOpenFile(await fileStore.openForReading(uri), (file) => {
     const reader = new RandomAccessReader(file.byteCount, async (offset, length) => {
       await tracker.addCompletedUnits(length);
       return file.readBytes(offset, length);

@@ -27,7 +27,7 @@ export async function exportDocumentFiles(
       for (const uri of await fileStore.listFiles(documentDirectoryUri)) {
         const name = uri.slice(documentDirectoryUri.length);
         const byteCount = await fileStore.getFileSize(uri);
-        if (byteCount !== null) sources.push({ name, uri, byteCount });
+        if (byteCount !== null) sources.push({ name, byteCount });
         await tracker.yieldToEventLoop();
       }
       await assertFreeSpace(fileStore, getArchiveByteCount(sources));
