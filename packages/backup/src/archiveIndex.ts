@@ -18,6 +18,10 @@ function hasRelativeName({ name }: ZipEntry, relativeName: string): boolean {
   return name === relativeName || name.endsWith(`/${relativeName}`);
 }
 
+export function isTableEntry({ name }: ZipEntry): boolean {
+  return DUMP_TABLES.some(({ entryName }) => name.endsWith(entryName));
+}
+
 /** Keeps only the size of a media entry, because a whole entry takes about 2 KB. */
 export async function readArchiveIndex(
   file: RandomAccessFile,
@@ -33,8 +37,7 @@ export async function readArchiveIndex(
     entryCount += 1;
     assertWithinLimit(limits, "entryCount", entryCount);
     if (hasRelativeName(entry, MANIFEST_ENTRY_NAME)) manifestEntries.push(entry);
-    else if (DUMP_TABLES.some(({ entryName }) => entry.name.endsWith(entryName)))
-      tableEntries.set(entry.name, entry);
+    else if (isTableEntry(entry)) tableEntries.set(entry.name, entry);
     else byteCounts.set(entry.name, entry.byteCount);
     return tracker.yieldToEventLoop();
   });

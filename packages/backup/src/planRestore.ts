@@ -1,20 +1,17 @@
 import { DomainError } from "@oftmet/domain";
 import { sumBy } from "es-toolkit";
 import { type ArchiveIndex, readArchiveIndex } from "./archiveIndex";
+import { readManifest, readRows } from "./dumpReader";
 import { type ArchiveFileStore, runWithOpenFile } from "./files";
 import {
   type ArchiveLimits,
   assertWithinLimit,
   DUMP_TABLES,
   type DumpRow,
-  type DumpTable,
   FILE_COLUMNS,
   type Manifest,
-  parseJson,
-  parseManifest,
 } from "./format";
 import type { ProgressTracker } from "./progress";
-import type { ZipEntry } from "./zipReader";
 
 interface RestorePlanRequest {
   archiveUri: string;
@@ -23,11 +20,13 @@ interface RestorePlanRequest {
   createPath: (extension: "jpg" | "png") => string;
 }
 
+/** Holds no rows. `replaceRows` streams them from the archive again. */
 export interface RestorePlan {
   archiveUri: string;
   manifest: Manifest;
-  /** In insertion order. Every file column holds a new path of its own. */
-  tables: (DumpTable & { rows: DumpRow[] })[];
+  rootPrefix: string;
+  /** One new path per file reference, in the order of the dump. A missing file has one too. */
+  targetPaths: string[];
   /** The new paths that each entry is extracted to. */
   targetPathsByEntryName: Map<string, string[]>;
   dumpByteCount: number;
@@ -35,37 +34,8 @@ export interface RestorePlan {
   missingFileCount: number;
 }
 
-/** Calls `consumeLine` for each line of the UTF-8 `entry` that is not blank. */
-async function readLines(
-  entry: ZipEntry,
-  tracker: ProgressTracker,
-  consumeLine: (line: string) => void,
-): Promise<void> {
-  const decoder = new TextDecoder();
-  let partialLine = "";
-
-  function consumeText(text: string): void {
-    const lines = text.split("\n");
-    lines[0] = partialLine + lines[0];
-    partialLine = lines.pop() ?? "";
-    for (const line of lines) if (line.trim() !== "") consumeLine(line);
-  }
-
-  await entry.readChunks(async (chunk) => {
-    consumeText(decoder.decode(chunk, { stream: true }));
-    await tracker.addCompletedUnits(chunk.length);
-  });
-  consumeText(`${decoder.decode()}\n`);
-}
-
-async function readManifest(entry: ZipEntry, tracker: ProgressTracker): Promise<Manifest> {
-  const lines: string[] = [];
-  await readLines(entry, tracker, (line) => lines.push(line));
-  return parseManifest(lines.join("\n"));
-}
-
 /** A path in the archive is only a lookup key, so it cannot choose where a file is written. */
-function assignNewPaths(
+function addTargetPaths(
   row: DumpRow,
   plan: RestorePlan,
   { rootPrefix, byteCounts }: ArchiveIndex,
@@ -75,7 +45,7 @@ function assignNewPaths(
     const archivedPath = row[column];
     if (typeof archivedPath !== "string") continue;
     const targetPath = createPath(archivedPath.endsWith(".png") ? "png" : "jpg");
-    row[column] = targetPath;
+    plan.targetPaths.push(targetPath);
 
     const entryName = rootPrefix + archivedPath;
     const byteCount = byteCounts.get(entryName);
@@ -104,26 +74,27 @@ async function readPlan(
   const plan: RestorePlan = {
     archiveUri: request.archiveUri,
     manifest: await readManifest(index.manifestEntry, tracker),
-    tables: DUMP_TABLES.map((table) => ({ ...table, rows: [] })),
+    rootPrefix: index.rootPrefix,
+    targetPaths: [],
     targetPathsByEntryName: new Map(),
     dumpByteCount,
     mediaByteCount: 0,
     missingFileCount: 0,
   };
-  for (const { name, entryName, repository, rows } of plan.tables) {
-    const entry = index.tableEntries.get(index.rootPrefix + entryName);
+  for (const table of DUMP_TABLES) {
+    const entry = index.tableEntries.get(index.rootPrefix + table.entryName);
+    let rowCount = 0;
     if (entry) {
-      await readLines(entry, tracker, (line) => {
-        const row = parseJson(line, repository.schema, entryName);
-        assignNewPaths(row, plan, index, request);
-        rows.push(row);
+      await readRows(entry, table, tracker, (rows) => {
+        for (const row of rows) addTargetPaths(row, plan, index, request);
+        rowCount += rows.length;
       });
     }
-    const expectedRowCount = plan.manifest.rowCounts[name];
-    if (rows.length !== expectedRowCount) {
+    const expectedRowCount = plan.manifest.rowCounts[table.name];
+    if (rowCount !== expectedRowCount) {
       throw new DomainError(
         "backupDamaged",
-        `entry "${entryName}" has ${rows.length} rows, expected ${expectedRowCount}`,
+        `entry "${table.entryName}" has ${rowCount} rows, expected ${expectedRowCount}`,
       );
     }
   }

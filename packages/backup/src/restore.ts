@@ -1,8 +1,16 @@
-import { negativeRepository, settingsRepository, type Database } from "@oftmet/database";
+import {
+  negativeRepository,
+  settingsRepository,
+  type Database,
+  type SqlExecutor,
+} from "@oftmet/database";
 import { deleteAllRows } from "@oftmet/database/queries/journalRows";
 import { DomainError } from "@oftmet/domain";
-import { chunk, sum } from "es-toolkit";
-import { type ArchiveFileStore, runWithOpenFile } from "./files";
+import { chunk, sumBy } from "es-toolkit";
+import { isTableEntry } from "./archiveIndex";
+import { readRows } from "./dumpReader";
+import { type ArchiveFileStore, type RandomAccessFile, runWithOpenFile } from "./files";
+import { DUMP_TABLES, type DumpRow, FILE_COLUMNS } from "./format";
 import type { RestorePlan } from "./planRestore";
 import type { ProgressTracker } from "./progress";
 import { visitZipEntries, type ZipEntry } from "./zipReader";
@@ -40,22 +48,59 @@ export async function extractFiles(
   );
 }
 
-/** Replaces every row and setting in one transaction. */
-export async function replaceRows(
-  database: Database,
-  { manifest: { createdAt, rowCounts, settings }, tables }: RestorePlan,
+async function findTableEntries(
+  file: RandomAccessFile,
+  tracker: ProgressTracker,
+): Promise<Map<string, ZipEntry>> {
+  const tableEntries = new Map<string, ZipEntry>();
+  await visitZipEntries(file, (entry) => {
+    if (isTableEntry(entry)) tableEntries.set(entry.name, entry);
+    return tracker.yieldToEventLoop();
+  });
+  return tableEntries;
+}
+
+/** Replaces each file reference of `row` with the next of `targetPaths`. */
+function assignTargetPaths(row: DumpRow, targetPaths: Iterator<string, undefined>): void {
+  for (const column of FILE_COLUMNS)
+    if (typeof row[column] === "string") row[column] = targetPaths.next().value;
+}
+
+async function insertRows(
+  executor: SqlExecutor,
+  file: RandomAccessFile,
+  plan: RestorePlan,
   tracker: ProgressTracker,
 ): Promise<void> {
-  tracker.startPhase("writingRows", sum(Object.values(rowCounts)));
+  const tableEntries = await findTableEntries(file, tracker);
+  const tableByteCount = sumBy([...tableEntries.values()], ({ byteCount }) => byteCount);
+  tracker.startPhase("writingRows", tableByteCount);
+
+  const targetPaths = plan.targetPaths.values();
+  for (const table of DUMP_TABLES) {
+    const entry = tableEntries.get(plan.rootPrefix + table.entryName);
+    if (!entry) continue;
+    await readRows(entry, table, tracker, async (rows) => {
+      for (const row of rows) assignTargetPaths(row, targetPaths);
+      for (const batch of chunk(rows, ROWS_PER_BATCH))
+        await table.repository.insertMany(executor, batch);
+    });
+  }
+}
+
+/** Replaces every row and setting in one transaction. */
+export async function replaceRows(
+  { database, fileStore }: { database: Database; fileStore: ArchiveFileStore },
+  plan: RestorePlan,
+  tracker: ProgressTracker,
+): Promise<void> {
+  const { createdAt, settings } = plan.manifest;
   try {
     await database.runTransaction(async (executor) => {
       await deleteAllRows(executor);
-      for (const { repository, rows } of tables) {
-        for (const batch of chunk(rows, ROWS_PER_BATCH)) {
-          await repository.insertMany(executor, batch);
-          await tracker.addCompletedUnits(batch.length);
-        }
-      }
+      await runWithOpenFile(await fileStore.openForReading(plan.archiveUri), (file) =>
+        insertRows(executor, file, plan, tracker),
+      );
       await negativeRepository.clearLocatingFlags(executor);
       await settingsRepository.setThemeSettings(executor, settings.theme);
       // This archive is the latest backup of the journal that it restores.

@@ -27,7 +27,7 @@ async function replaceJournal(
   const plan = await planStagedRestore(context, stagedPath, tracker);
   await runWithNewFiles(context, [...plan.targetPathsByEntryName.values()].flat(), async () => {
     await extractFiles(context.fileStore, plan, tracker);
-    await replaceRows(context.database, plan, tracker);
+    await replaceRows(context, plan, tracker);
   });
   return { sightingCount: plan.manifest.rowCounts.sightings };
 }
