@@ -15,7 +15,7 @@ export interface BilingualLabel {
 }
 
 /** Counts code points, so that an emoji or a rare Chinese character counts once. */
-function exceedsLength(text: string, limit: number): boolean {
+export function exceedsLength(text: string, limit: number): boolean {
   if (text.length <= limit) return false;
   return text.length > limit * 2 || Array.from(text).length > limit;
 }

@@ -173,7 +173,15 @@ describe("achievements", () => {
   });
 });
 
-describe("sightings without a slot", () => {
+describe("box slots", () => {
+  it("takes the photo with the greatest takenAt as an option's cover", async () => {
+    const journal = await createTestJournal();
+    const draft = { categoryId: "bird", values: { "bird-kind": "bird-kind-owl" } };
+    const { sightingId } = await addSighting(journal, { ...draft, takenAt: "2026-01-01T00:00:00" });
+    await addSighting(journal, { ...draft, takenAt: "2019-01-01T00:00:00" });
+    expect(await journal.useCases.getOptionCover("bird-kind-owl")).toMatchObject({ sightingId });
+  });
+
   it("lists a box sighting that has no set option", async () => {
     const journal = await createTestJournal();
     await addSighting(journal, { categoryId: "bird", values: { "bird-kind": "bird-kind-owl" } });

@@ -1,5 +1,5 @@
 import type { FileStore } from "@oftmet/use-cases";
-import { Mutex } from "es-toolkit";
+import { Mutex } from "async-mutex";
 
 /** Returns a function that resolves to the bytes of the file that `removeBackground` writes. */
 export function createSubjectExtractor(
@@ -21,8 +21,5 @@ export function createSubjectExtractor(
     }
   }
 
-  return async (photoUri) => {
-    await mutex.acquire();
-    return extractSubject(photoUri).finally(() => mutex.release());
-  };
+  return (photoUri) => mutex.runExclusive(() => extractSubject(photoUri));
 }

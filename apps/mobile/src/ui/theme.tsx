@@ -17,7 +17,7 @@ interface Theme {
   getTileColors: (hue: number) => TileColors;
 }
 
-export const TRACK_SCHEMES: Record<ThemeTrack, ColorScheme> = { A: "light", B: "dark" };
+const TRACK_SCHEMES: Record<ThemeTrack, ColorScheme> = { A: "light", B: "dark" };
 
 const ThemeContext = createContext<Theme | null>(null);
 

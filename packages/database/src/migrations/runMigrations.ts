@@ -1,9 +1,10 @@
 import { selectCount, type SqlConnection } from "../connection";
 import { runInTransaction } from "../runInTransaction";
-import { INITIAL_SCHEMA } from "./001-initial-schema";
+import { INITIAL_TABLES } from "./001-initial-schema/tables";
+import { INITIAL_TRIGGERS } from "./001-initial-schema/triggers";
 
 /** Forward-only: append a script, and never edit a released one. `user_version` counts those applied. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_TABLES + INITIAL_TRIGGERS];
 
 export async function runMigrations(connection: SqlConnection): Promise<void> {
   const currentVersion = await selectCount(

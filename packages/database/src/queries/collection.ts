@@ -15,7 +15,6 @@ export interface BoxSlot extends BilingualLabel {
   optionId: string;
   sightingCount: number;
   firstSeenAt: LocalDateTime | null;
-  cover: PhotoPreview | null;
 }
 
 export function selectCategorySummaries(executor: SqlExecutor): Promise<CategorySummary[]> {
@@ -29,19 +28,39 @@ export function selectCategorySummaries(executor: SqlExecutor): Promise<Category
   );
 }
 
-/** Returns one slot per current option of `setFieldId`, with its latest photo as the cover. */
-export function selectBoxSlots(executor: SqlExecutor, setFieldId: string): Promise<BoxSlot[]> {
-  return selectJsonItems(
+/** Returns one slot per current option of `setFieldId`. */
+export async function selectBoxSlots(
+  executor: SqlExecutor,
+  setFieldId: string,
+): Promise<BoxSlot[]> {
+  const rows = await selectJsonItems<[string, string, string, number, LocalDateTime | null]>(
     executor,
-    `SELECT json_object('optionId', id, 'labelEn', labelEn, 'labelZh', labelZh,
-       'sightingCount', sightingCount,
-       'firstSeenAt', (SELECT min(takenAt) FROM sighting_values
-         WHERE fieldId = option.fieldId AND value = option.id),
-       'cover', json((SELECT ${PHOTO_PREVIEW_JSON}
-         FROM sighting_values entry CROSS JOIN photos photo ON photo.sightingId = entry.sightingId
-         WHERE entry.fieldId = option.fieldId AND entry.value = option.id
-         ORDER BY entry.takenAt DESC, entry.sightingId DESC LIMIT 1))) AS item
+    `SELECT json_array(id, labelEn, labelZh, sightingCount, (SELECT min(takenAt) FROM sighting_values
+       WHERE fieldId = option.fieldId AND value = option.id)) AS item
      FROM field_options option WHERE fieldId = ? AND deletedAt IS NULL ORDER BY sort`,
     [setFieldId],
   );
+  return rows.map(([optionId, labelEn, labelZh, sightingCount, firstSeenAt]) => ({
+    optionId,
+    labelEn,
+    labelZh,
+    sightingCount,
+    firstSeenAt,
+  }));
+}
+
+/** Returns the latest photo among the sightings that have `optionId`. */
+export async function selectOptionCover(
+  executor: SqlExecutor,
+  optionId: string,
+): Promise<PhotoPreview | null> {
+  const [cover] = await selectJsonItems<PhotoPreview>(
+    executor,
+    `SELECT ${PHOTO_PREVIEW_JSON} AS item FROM field_options option
+     CROSS JOIN sighting_values entry ON entry.fieldId = option.fieldId AND entry.value = option.id
+     CROSS JOIN photos photo ON photo.sightingId = entry.sightingId
+     WHERE option.id = ? ORDER BY entry.takenAt DESC, entry.sightingId DESC LIMIT 1`,
+    [optionId],
+  );
+  return cover ?? null;
 }

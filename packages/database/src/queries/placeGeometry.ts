@@ -12,6 +12,12 @@ export interface PlaceGroup extends Coordinates {
   placeCount: number;
 }
 
+const TILES_PER_DEGREE = 32;
+
+/** The first column of the index `places_by_tile`: a tile's row and column in one integer. */
+const TILE_KEY_SQL = `(CAST((lat + 90) * ${TILES_PER_DEGREE} AS INTEGER) << 32)
+  + CAST((lng + 180) * ${TILES_PER_DEGREE} AS INTEGER)`;
+
 function buildViewportCondition(filter: MapFilter, bounds?: BoundingBox): SqlCondition {
   const condition = buildPlaceCondition(filter);
   return bounds ? joinConditions([buildBoundingBoxCondition(bounds), condition]) : condition;
@@ -39,13 +45,21 @@ export async function selectPlaceGroups(
   cellSize: GridCellSize,
 ): Promise<PlaceGroup[]> {
   const condition = buildViewportCondition(filter, bounds);
-  // The row and column share one integer, which SQLite sorts faster than two.
+  const isTileAligned = Math.min(cellSize.latSpan, cellSize.lngSpan) >= 1 / TILES_PER_DEGREE;
+  // A cell of whole tiles adds up their totals, which the index yields without a sort.
+  const totalsSql = isTileAligned
+    ? `SELECT place.rowid AS placeRowid, lat, lng, count(*) AS placeCount,
+         total(lat) AS latSum, total(lng) AS lngSum
+       FROM places place INDEXED BY places_by_tile WHERE ${condition.sql} GROUP BY ${TILE_KEY_SQL}`
+    : `SELECT place.rowid AS placeRowid, lat, lng, 1 AS placeCount, lat AS latSum, lng AS lngSum
+       FROM places place WHERE ${condition.sql}`;
   const rows = await executor.selectRows<Omit<PlaceGroup, "cell">>(
-    `SELECT (SELECT id FROM places WHERE rowid = cell.placeRowid) AS placeId, placeCount, lat, lng
+    `SELECT (SELECT id FROM places WHERE rowid = cell.placeRowid) AS placeId, placeCount,
+       latSum / placeCount AS lat, lngSum / placeCount AS lng
      FROM (
-       SELECT place.rowid AS placeRowid, count(*) AS placeCount, avg(lat) AS lat, avg(lng) AS lng
-       FROM places place WHERE ${condition.sql}
-       GROUP BY (CAST((place.lat + 90) / ? AS INTEGER) << 32) + CAST((place.lng + 180) / ? AS INTEGER)
+       SELECT placeRowid, sum(placeCount) AS placeCount, total(latSum) AS latSum, total(lngSum) AS lngSum
+       FROM (${totalsSql})
+       GROUP BY (CAST((lat + 90) / ? AS INTEGER) << 32) + CAST((lng + 180) / ? AS INTEGER)
      ) cell`,
     [...condition.parameters, cellSize.latSpan, cellSize.lngSpan],
   );

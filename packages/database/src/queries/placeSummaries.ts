@@ -1,5 +1,5 @@
 import type { Category, LocalDateTime, PhotoPreview, Place } from "@oftmet/domain";
-import { selectJsonItems, type SqlExecutor } from "../connection";
+import { selectCount, selectJsonItems, type SqlExecutor } from "../connection";
 import { type Page, type PageCursor, selectPage } from "../paging";
 import {
   buildContainsCondition,
@@ -27,6 +27,14 @@ export interface PlaceListFilter extends MapFilter {
 }
 
 const PAGE_SIZE = 30;
+/** Up to this count, reading a category's sightings is faster than testing every place. */
+const MAX_RARE_SIGHTING_COUNT = 1000;
+
+/** Returns the index that leads from a place straight to its sightings that match `filter`. */
+function getSightingIndex({ profileId, categoryId }: MapFilter): string {
+  if (profileId) return "sightings_by_place_and_profile";
+  return categoryId ? "sightings_by_place_and_category" : "sightings_by_place";
+}
 
 /** Matches the rows of a table aliased `place` that have a sighting which matches `filter`. */
 export function buildPlaceCondition({ placeId, ...filter }: MapFilter): SqlCondition {
@@ -45,7 +53,7 @@ export function buildPlaceCondition({ placeId, ...filter }: MapFilter): SqlCondi
     // The indexed columns decide for most places, without a lookup of their sightings.
     conditions.push({
       sql: `place.lastCategoryId = ? OR (place.sightingCount > 1 AND EXISTS (
-        SELECT 1 FROM sightings sighting INDEXED BY sightings_by_place
+        SELECT 1 FROM sightings sighting INDEXED BY ${getSightingIndex(filter)}
         WHERE sighting.placeId = place.id AND ${matching.sql}))`,
       parameters: [filter.categoryId, ...matching.parameters],
     });
@@ -60,7 +68,7 @@ export function selectPlaceSummaries(
   filter: Omit<MapFilter, "placeId">,
 ): Promise<PlaceSummary[]> {
   const { sql, parameters } = buildSightingCondition(filter);
-  const sightings = "sightings sighting INDEXED BY sightings_by_place";
+  const sightings = `sightings sighting INDEXED BY ${getSightingIndex(filter)}`;
   const isMatching = `sighting.placeId = place.id AND ${sql}`;
   const newestOnly = "ORDER BY sighting.takenAt DESC, sighting.id DESC LIMIT 1";
   const sightingCountSql =
@@ -90,6 +98,11 @@ export function selectPlaceSummaries(
   );
 }
 
+async function isRareCategory(executor: SqlExecutor, categoryId: string): Promise<boolean> {
+  const sql = "SELECT sightingCount FROM categories WHERE id = ?";
+  return (await selectCount(executor, sql, [categoryId])) <= MAX_RARE_SIGHTING_COUNT;
+}
+
 /** Pages by the time of each place's newest sighting, newest first. */
 export async function selectPlacePage(
   executor: SqlExecutor,
@@ -98,6 +111,12 @@ export async function selectPlacePage(
 ): Promise<Page<PlaceSummary>> {
   const conditions = [buildPlaceCondition(filter)];
   if (searchText) conditions.push(buildContainsCondition("place.searchText", searchText));
+  if (filter.categoryId && (await isRareCategory(executor, filter.categoryId))) {
+    conditions.push({
+      sql: "place.id IN (SELECT placeId FROM sightings WHERE categoryId = ?)",
+      parameters: [filter.categoryId],
+    });
+  }
   const page = await selectPage<string>(
     executor,
     {

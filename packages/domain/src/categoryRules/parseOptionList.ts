@@ -1,5 +1,5 @@
 import { MAX_OPTION_COUNT } from "../entities/category";
-import { type BilingualLabel, MAX_NAME_LENGTH } from "../text";
+import { type BilingualLabel, exceedsLength, MAX_NAME_LENGTH } from "../text";
 import { getLabelKeys } from "./optionLabels";
 import { parseOptionLine } from "./parseOptionLine";
 
@@ -51,7 +51,7 @@ function rejectList(code: OptionListError["code"], lineNumber: number, line: str
 }
 
 function isLabelTooLong({ labelEn, labelZh }: BilingualLabel): boolean {
-  return [labelEn, labelZh].some((text) => Array.from(text).length > MAX_NAME_LENGTH);
+  return exceedsLength(labelEn, MAX_NAME_LENGTH) || exceedsLength(labelZh, MAX_NAME_LENGTH);
 }
 
 /** Parses pasted `text` with one option per line, and stops at the first line past a limit. */

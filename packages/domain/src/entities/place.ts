@@ -5,7 +5,7 @@ import { idSchema } from "./id";
 export const PLACE_MERGE_RADIUS_METERS = 30;
 
 /** A position fix with a larger `accuracyMeters` is labelled approximate. */
-export const MAX_PRECISE_ACCURACY_METERS = 100;
+const MAX_PRECISE_ACCURACY_METERS = 100;
 
 export function isApproximateFix(accuracyMeters: number | null): boolean {
   return accuracyMeters !== null && accuracyMeters > MAX_PRECISE_ACCURACY_METERS;

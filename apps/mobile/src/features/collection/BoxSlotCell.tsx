@@ -12,6 +12,7 @@ import { StickerImage } from "../../ui/StickerImage";
 import { createThemedStyles, useTheme } from "../../ui/theme";
 import { GRID_CELL_PADDING, RADIUS } from "../../ui/tokens";
 import { getCategoryAppearance } from "../categories/categoryAppearance";
+import { useGetOptionCoverQuery } from "./collectionEndpoints";
 
 interface BoxSlotCellProps {
   category: Category;
@@ -30,6 +31,7 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
     slot.firstSeenAt === null ? null : formatCompactDate(slot.firstSeenAt, formatter);
   const { CategoryIcon, hue } = getCategoryAppearance(category);
   const isFilled = slot.sightingCount > 0;
+  const { currentData: cover } = useGetOptionCoverQuery(slot.optionId, { skip: !isFilled });
   const ordinal = (
     <AppText
       variant="footnote"
@@ -60,9 +62,8 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
       {isFilled ? (
         <DottedTile hue={hue} style={styles.slot}>
           {ordinal}
-          {slot.cover ? (
-            <StickerImage photo={slot.cover} style={styles.sticker} />
-          ) : (
+          {cover && <StickerImage photo={cover} style={styles.sticker} />}
+          {cover === null && (
             <CategoryIcon size={52} weight="duotone" color={getTileColors(hue).foreground} />
           )}
           <View style={styles.countBadge}>
