@@ -14,12 +14,17 @@ function decodeCell(cell: string): string {
   return (quotedText?.replaceAll('""', '"') ?? cell).replace(/\s+/g, " ").trim();
 }
 
+function isUnquotedText(cell: string): boolean {
+  return cell.trim() !== "" && !QUOTED_CELL_PATTERN.test(cell);
+}
+
 /** Unquoted neighbours in one language are one label with punctuation, as in "Warbler, Yellow". */
 function isContinuation(previousCell: string, cell: string): boolean {
-  const arePlainText = [previousCell, cell].every(
-    (text) => text.trim() !== "" && !QUOTED_CELL_PATTERN.test(text),
+  return (
+    isUnquotedText(previousCell) &&
+    isUnquotedText(cell) &&
+    containsChinese(previousCell) === containsChinese(cell)
   );
-  return arePlainText && containsChinese(previousCell) === containsChinese(cell);
 }
 
 function splitAtPunctuation(line: string): string[] {
