@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
 import { useScreenLayout } from "./Screen";
@@ -15,6 +16,8 @@ interface ScreenListProps<Item> extends Omit<
 /** The padded, virtualized body of a `Screen`. */
 export function ScreenList<Item>({ cellPadding = 0, ...props }: ScreenListProps<Item>): ReactNode {
   const { topInset, bottomInset, onScroll } = useScreenLayout();
+  // A covered list can measure its rows as empty, and would then page through the whole journal.
+  const isFocused = useIsFocused();
   const padding = SCREEN_PADDING - cellPadding;
   return (
     <FlashList
@@ -23,6 +26,8 @@ export function ScreenList<Item>({ cellPadding = 0, ...props }: ScreenListProps<
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
       onScroll={onScroll}
+      onStartReached={isFocused ? props.onStartReached : undefined}
+      onEndReached={isFocused ? props.onEndReached : undefined}
       contentContainerStyle={{
         paddingTop: topInset + padding,
         paddingBottom: bottomInset + padding,
