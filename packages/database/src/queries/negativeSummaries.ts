@@ -19,21 +19,13 @@ export interface NegativeSummary {
 const HAS_DRAFT_SQL = "draft ->> '$.categoryId' IS NOT NULL OR draft ->> '$.note' != ''";
 
 /** Newest first, with undated negatives last. */
-export async function selectNegativeSummaries(executor: SqlExecutor): Promise<NegativeSummary[]> {
-  const rows = await selectJsonItems<
-    [string, string, LocalDateTime | null, string | null, ProfileChoice, boolean]
-  >(
+export function selectNegativeSummaries(executor: SqlExecutor): Promise<NegativeSummary[]> {
+  return selectJsonItems(
     executor,
-    `SELECT json_array(id, thumbnailUri, nullif(effectiveTakenAt, ''), draft ->> '$.categoryId',
-       draft -> '$.profile', ${buildBooleanJson(HAS_DRAFT_SQL)}) AS item
+    `SELECT json_object('id', id, 'thumbnailUri', thumbnailUri,
+       'takenAt', nullif(effectiveTakenAt, ''),
+       'categoryId', draft ->> '$.categoryId', 'profile', draft -> '$.profile',
+       'hasDraft', ${buildBooleanJson(HAS_DRAFT_SQL)}) AS item
      FROM negatives ORDER BY effectiveTakenAt DESC, id DESC`,
   );
-  return rows.map(([id, thumbnailUri, takenAt, categoryId, profile, hasDraft]) => ({
-    id,
-    thumbnailUri,
-    takenAt,
-    categoryId,
-    profile,
-    hasDraft,
-  }));
 }
