@@ -125,6 +125,30 @@ describe("getMapContent", () => {
     expect(zoomedContent.groups.length).toBeGreaterThan(1);
   });
 
+  it.each([
+    ["north", { lat: 40, lng: DEVICE_POSITION.lng }],
+    ["south", { lat: 20, lng: DEVICE_POSITION.lng }],
+    ["east", { lat: DEVICE_POSITION.lat, lng: 130 }],
+    ["west", { lat: DEVICE_POSITION.lat, lng: 110 }],
+  ])("omits a place %s of a grouped viewport", async (_direction, point) => {
+    const { places, groups } = await getContent(
+      await createPlacesJournal([point, ...createPoints(151)]),
+    );
+    expect(places.length + sumBy(groups, ({ placeCount }) => placeCount)).toBe(151);
+  });
+
+  it("groups the places on both sides of the antimeridian", async () => {
+    const fijiPoints = [179.9, -179.9].flatMap((lng) =>
+      range(80).map((index) => getPointNorth(index * 40, { lat: -17, lng })),
+    );
+    const journal = await createPlacesJournal([...fijiPoints, { lat: -17, lng: 0 }]);
+    const region = getRegionAround({ lat: -17, lng: 180 }, 50_000);
+    expect(await getContent(journal, {}, region)).toMatchObject({
+      places: [],
+      groups: [{ placeCount: 80 }, { placeCount: 80 }],
+    });
+  });
+
   it("finds the places of a viewport across the antimeridian", async () => {
     const fijiPoints = [
       { lat: -17, lng: 179.9 },

@@ -1,5 +1,5 @@
 import { type BoundingBox, type Coordinates, type GridCellSize, getGridCell } from "@oftmet/domain";
-import { selectJsonItems, selectRow, type SqlExecutor } from "../connection";
+import { selectJsonItems, selectRow, type SqlExecutor, type SqlValue } from "../connection";
 import { buildBoundingBoxCondition, joinConditions, type SqlCondition } from "../sqlFragments";
 import type { MapFilter } from "./placeSightings";
 import { buildPlaceCondition } from "./placeSummaries";
@@ -12,11 +12,17 @@ export interface PlaceGroup extends Coordinates {
   placeCount: number;
 }
 
+interface SqlQuery {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 const TILES_PER_DEGREE = 32;
+const TILE_ROW_SQL = `CAST((lat + 90) * ${TILES_PER_DEGREE} AS INTEGER)`;
+const TILE_COLUMN_SQL = `CAST((lng + 180) * ${TILES_PER_DEGREE} AS INTEGER)`;
 
 /** The first column of the index `places_by_tile`: a tile's row and column in one integer. */
-const TILE_KEY_SQL = `(CAST((lat + 90) * ${TILES_PER_DEGREE} AS INTEGER) << 32)
-  + CAST((lng + 180) * ${TILES_PER_DEGREE} AS INTEGER)`;
+const TILE_KEY_SQL = `(${TILE_ROW_SQL} << 32) + ${TILE_COLUMN_SQL}`;
 
 function buildViewportCondition(filter: MapFilter, bounds?: BoundingBox): SqlCondition {
   const condition = buildPlaceCondition(filter);
@@ -38,30 +44,51 @@ export function selectPlaceIds(
   );
 }
 
+/** Selects one row of totals per place within `bounds`. */
+function buildPlaceTotals(filter: MapFilter, bounds: BoundingBox): SqlQuery {
+  const { sql, parameters } = buildViewportCondition(filter, bounds);
+  return {
+    sql: `SELECT place.rowid AS placeRowid, lat, lng, 1 AS placeCount, lat AS latSum, lng AS lngSum
+      FROM places place WHERE ${sql}`,
+    parameters,
+  };
+}
+
+/** Selects one row of totals per tile that overlaps `bounds`, which the index yields without a sort. */
+function buildTileTotals(filter: MapFilter, { south, north, west, east }: BoundingBox): SqlQuery {
+  const { sql, parameters } = buildPlaceCondition(filter);
+  const tileRows = [south, north].map((lat) => Math.floor((lat + 90) * TILES_PER_DEGREE));
+  const tileColumns = [west, east].map((lng) => Math.floor((lng + 180) * TILES_PER_DEGREE));
+  // Testing the column once per tile, instead of the position of each place, saves a third.
+  return {
+    sql: `SELECT * FROM (
+        SELECT place.rowid AS placeRowid, lat, lng, count(*) AS placeCount,
+          total(lat) AS latSum, total(lng) AS lngSum
+        FROM places place INDEXED BY places_by_tile
+        WHERE ${TILE_KEY_SQL} >= ? << 32 AND ${TILE_KEY_SQL} < (? + 1) << 32 AND ${sql}
+        GROUP BY ${TILE_KEY_SQL})
+      WHERE ${TILE_COLUMN_SQL} >= ? ${west <= east ? "AND" : "OR"} ${TILE_COLUMN_SQL} <= ?`,
+    parameters: [...tileRows, ...parameters, ...tileColumns],
+  };
+}
+
 export async function selectPlaceGroups(
   executor: SqlExecutor,
   filter: MapFilter,
   bounds: BoundingBox,
   cellSize: GridCellSize,
 ): Promise<PlaceGroup[]> {
-  const condition = buildViewportCondition(filter, bounds);
   const isTileAligned = Math.min(cellSize.latSpan, cellSize.lngSpan) >= 1 / TILES_PER_DEGREE;
-  // A cell of whole tiles adds up their totals, which the index yields without a sort.
-  const totalsSql = isTileAligned
-    ? `SELECT place.rowid AS placeRowid, lat, lng, count(*) AS placeCount,
-         total(lat) AS latSum, total(lng) AS lngSum
-       FROM places place INDEXED BY places_by_tile WHERE ${condition.sql} GROUP BY ${TILE_KEY_SQL}`
-    : `SELECT place.rowid AS placeRowid, lat, lng, 1 AS placeCount, lat AS latSum, lng AS lngSum
-       FROM places place WHERE ${condition.sql}`;
+  const totals = isTileAligned ? buildTileTotals(filter, bounds) : buildPlaceTotals(filter, bounds);
   const rows = await executor.selectRows<Omit<PlaceGroup, "cell">>(
     `SELECT (SELECT id FROM places WHERE rowid = cell.placeRowid) AS placeId, placeCount,
        latSum / placeCount AS lat, lngSum / placeCount AS lng
      FROM (
        SELECT placeRowid, sum(placeCount) AS placeCount, total(latSum) AS latSum, total(lngSum) AS lngSum
-       FROM (${totalsSql})
+       FROM (${totals.sql})
        GROUP BY (CAST((lat + 90) / ? AS INTEGER) << 32) + CAST((lng + 180) / ? AS INTEGER)
      ) cell`,
-    [...condition.parameters, cellSize.latSpan, cellSize.lngSpan],
+    [...totals.parameters, cellSize.latSpan, cellSize.lngSpan],
   );
   return rows.map((row) => ({ ...row, cell: getGridCell(row, cellSize) }));
 }
