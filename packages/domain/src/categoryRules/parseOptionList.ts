@@ -70,7 +70,7 @@ export function parseOptionList(text: string, existingOptions: BilingualLabel[])
 
     const keys = getLabelKeys(label);
     const isDuplicate = keys.some((key) => knownKeys.has(key));
-    entries.push({ ...label, lineNumber, isDuplicate });
+    entries.push({ labelEn: label.labelEn, labelZh: label.labelZh, lineNumber, isDuplicate });
     if (isDuplicate) continue;
 
     for (const key of keys) knownKeys.add(key);
