@@ -2,9 +2,10 @@ import { selectCount, type SqlConnection } from "../connection";
 import { runInTransaction } from "../runInTransaction";
 import { INITIAL_TABLES } from "./001-initial-schema/tables";
 import { INITIAL_TRIGGERS } from "./001-initial-schema/triggers";
+import { HIDDEN_VALUES } from "./002-hidden-values";
 
 /** Forward-only: append a script, and never edit a released one. `user_version` counts those applied. */
-const MIGRATIONS = [INITIAL_TABLES + INITIAL_TRIGGERS];
+const MIGRATIONS = [INITIAL_TABLES + INITIAL_TRIGGERS, HIDDEN_VALUES];
 
 export async function runMigrations(connection: SqlConnection): Promise<void> {
   const currentVersion = await selectCount(

@@ -10,11 +10,11 @@ export async function selectHasFieldValues(
   const matchCount = await selectCount(
     executor,
     `SELECT 1 FROM sighting_values WHERE fieldId = ?1
+     UNION ALL SELECT 1 FROM hidden_values WHERE fieldId = ?1
      UNION ALL SELECT 1 FROM negatives, json_each(draft, '$.values') entry
        WHERE entry.key = ?1 AND entry.value != ''
-     UNION ALL SELECT 1 FROM sightings WHERE instr("values", ?2)
      LIMIT 1`,
-    [fieldId, `${JSON.stringify(fieldId)}:`],
+    [fieldId],
   );
   return matchCount > 0;
 }

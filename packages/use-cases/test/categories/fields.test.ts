@@ -127,6 +127,26 @@ describe("updateFieldType", () => {
     });
   });
 
+  it("accepts a field once the sighting with its hidden value is deleted", async () => {
+    const { sightingId } = await addSighting(journal, {
+      categoryId: "dog",
+      values: { "dog-breed": "Corgi" },
+    });
+    await useCases.updateSighting({ sightingId, changes: { categoryId: "bird" } });
+
+    await useCases.deleteSighting(sightingId);
+
+    expect(await useCases.hasFieldValues("dog-breed")).toBe(false);
+  });
+
+  it("rejects a field with a hidden value that a draft carried into another category", async () => {
+    await addSighting(journal, { categoryId: "bird", values: { "dog-breed": "Corgi" } });
+
+    await expect(useCases.updateFieldType(update)).rejects.toMatchObject({
+      code: "fieldTypeLocked",
+    });
+  });
+
   it("rejects a field with a value in a draft", async () => {
     await addDraftedNegative(journal, { categoryId: "dog", values: { "dog-breed": "Corgi" } });
 
