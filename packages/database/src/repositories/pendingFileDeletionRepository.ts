@@ -1,4 +1,6 @@
-import type { SqlExecutor } from "../connection";
+import { selectJsonItems, type SqlExecutor } from "../connection";
+
+const PATHS_PER_PAGE = 2000;
 
 /** Triggers remove a path when a row references it, and add it as `released` when the row drops it. */
 export const pendingFileDeletionRepository = {
@@ -21,14 +23,19 @@ export const pendingFileDeletionRepository = {
 
   /** Safe only at launch, when no write is in progress. */
   releaseAllUnfinishedWrites(executor: SqlExecutor): Promise<void> {
-    return executor.runStatement("UPDATE pending_file_deletions SET reason = 'released'");
+    return executor.runStatement(
+      "UPDATE pending_file_deletions SET reason = 'released' WHERE reason != 'released'",
+    );
   },
 
-  async listReleasedPaths(executor: SqlExecutor): Promise<string[]> {
-    const rows = await executor.selectRows<{ path: string }>(
-      "SELECT path FROM pending_file_deletions WHERE reason = 'released'",
+  /** Lists the page of released paths that sort after `previousPath`. */
+  listReleasedPaths(executor: SqlExecutor, previousPath: string): Promise<string[]> {
+    return selectJsonItems(
+      executor,
+      `SELECT json_quote(path) AS item FROM pending_file_deletions
+       WHERE path > ? AND reason = 'released' ORDER BY path LIMIT ${PATHS_PER_PAGE}`,
+      [previousPath],
     );
-    return rows.map((row) => row.path);
   },
 
   deleteByPaths(executor: SqlExecutor, paths: string[]): Promise<void> {

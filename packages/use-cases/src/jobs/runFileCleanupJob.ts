@@ -1,32 +1,47 @@
+import { createProgressTracker } from "@oftmet/backup";
 import { pendingFileDeletionRepository } from "@oftmet/database";
-import { chunk } from "es-toolkit";
 import type { UseCaseContext } from "../context";
 import { resolveDocumentUri } from "../files/mediaFiles";
 
-const BATCH_SIZE = 100;
+/** Returns those of `paths` that were deleted before `signal` aborted. */
+async function deleteFiles(
+  { fileStore, reportError }: UseCaseContext,
+  paths: string[],
+  signal: AbortSignal,
+): Promise<string[]> {
+  const tracker = createProgressTracker({});
+  const deletedPaths: string[] = [];
+  for (const path of paths) {
+    if (signal.aborted) break;
+    try {
+      await fileStore.deleteFile(resolveDocumentUri(fileStore, path));
+      deletedPaths.push(path);
+    } catch (error) {
+      reportError(error);
+    }
+    await tracker.yieldToEventLoop();
+  }
+  return deletedPaths;
+}
 
 /** Deletes the released files. A path whose deletion fails stays listed for the next run. */
 export async function runFileCleanupJob(
-  { database, fileStore, reportError }: UseCaseContext,
+  context: UseCaseContext,
   signal: AbortSignal,
 ): Promise<void> {
-  const releasedPaths = await database.runQuery((executor) =>
-    pendingFileDeletionRepository.listReleasedPaths(executor),
-  );
+  const { database } = context;
+  let previousPath = "";
+  while (!signal.aborted) {
+    const paths = await database.runQuery((executor) =>
+      pendingFileDeletionRepository.listReleasedPaths(executor, previousPath),
+    );
+    const lastPath = paths.at(-1);
+    if (lastPath === undefined) return;
 
-  for (const paths of chunk(releasedPaths, BATCH_SIZE)) {
-    if (signal.aborted) return;
-    const deletedPaths: string[] = [];
-    for (const path of paths) {
-      try {
-        await fileStore.deleteFile(resolveDocumentUri(fileStore, path));
-        deletedPaths.push(path);
-      } catch (error) {
-        reportError(error);
-      }
-    }
+    const deletedPaths = await deleteFiles(context, paths, signal);
     await database.runTransaction((executor) =>
       pendingFileDeletionRepository.deleteByPaths(executor, deletedPaths),
     );
+    previousPath = lastPath;
   }
 }
