@@ -1,5 +1,6 @@
 import {
   fieldOptionRepository,
+  negativeRepository,
   photoRepository,
   placeRepository,
   profileRepository,
@@ -7,7 +8,9 @@ import {
   type SqlExecutor,
 } from "@oftmet/database";
 import {
+  EMPTY_DRAFT,
   formatUtcFields,
+  type Negative,
   type Photo,
   type Place,
   type Profile,
@@ -23,6 +26,8 @@ export const JOURNAL_SHAPES = ["daily", "scattered"] as const;
 export interface GenerationRequest {
   shape: (typeof JOURNAL_SHAPES)[number];
   sightingCount: number;
+  /** The default is one per twenty sightings. */
+  negativeCount?: number;
   /** The thumbnail and sticker of every photo. Without it no photo has files. */
   picturePath?: string;
 }
@@ -36,7 +41,7 @@ export interface GeneratedRows {
 
 export const CITY_CENTER = { lat: 31.2, lng: 121.44 };
 
-const SIGHTING_INTERVAL_MS = 86_400_000 / 38;
+const PHOTO_INTERVAL_MS = 86_400_000 / 38;
 const NOTES = [
   "",
   "",
@@ -75,11 +80,38 @@ function createPhoto({ id: sightingId }: Sighting, picturePath?: string): Photo 
   };
 }
 
+function createNegative(date: Date, picturePath?: string): Negative {
+  const id = crypto.randomUUID();
+  return {
+    id,
+    photoUri: `media/${id}.jpg`,
+    thumbnailUri: picturePath ?? `media/${id}-thumbnail.jpg`,
+    contentHash: id,
+    draft: EMPTY_DRAFT,
+    source: "import",
+    lat: null,
+    lng: null,
+    accuracyMeters: null,
+    isLocating: false,
+    placeLookup: null,
+    takenAt: formatUtcFields(date),
+    utcOffset: null,
+    createdAt: date.toISOString(),
+  };
+}
+
 async function insertRows(
   executor: SqlExecutor,
-  { shape, sightingCount, picturePath }: GenerationRequest,
+  {
+    shape,
+    sightingCount,
+    negativeCount = Math.floor(sightingCount / 20),
+    picturePath,
+  }: GenerationRequest,
   now: Date,
 ): Promise<GeneratedRows> {
+  const getDate = (index: number): Date =>
+    new Date(now.getTime() - (index + 1) * PHOTO_INTERVAL_MS);
   const isDaily = shape === "daily";
   const birdOptions = await fieldOptionRepository.listByField(executor, "bird-kind");
   const places = range(isDaily ? 40 : sightingCount).map((index) =>
@@ -94,7 +126,7 @@ async function insertRows(
     createdAt: now.toISOString(),
   }));
   const sightings = range(sightingCount).map((index): Sighting => {
-    const date = new Date(now.getTime() - (index + 1) * SIGHTING_INTERVAL_MS);
+    const date = getDate(index);
     const subject: Pick<Sighting, "categoryId" | "profileId" | "values"> =
       index % 5 === 4
         ? {
@@ -127,6 +159,10 @@ async function insertRows(
   await photoRepository.insertMany(
     executor,
     sightings.map((sighting) => createPhoto(sighting, picturePath)),
+  );
+  await negativeRepository.insertMany(
+    executor,
+    range(negativeCount).map((index) => createNegative(getDate(index), picturePath)),
   );
   return { places, profiles, sightings };
 }

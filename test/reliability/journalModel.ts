@@ -104,9 +104,7 @@ export async function expectJournalToMatchModel(journal: TestJournal, model: Jou
     if (mode === "box") await expectSameCompletion(journal, id, sightings);
   }
   for (const profile of model.profiles) await expectSameProfile(journal, model, profile);
-  expect((await journal.useCases.listNegatives()).map(({ id }) => id).sort()).toEqual(
-    [...model.negativeIds].sort(),
-  );
+  expect((await journal.useCases.listNegativeIds()).sort()).toEqual([...model.negativeIds].sort());
 }
 
 export async function expectFilesToMatchRows(journal: TestJournal) {

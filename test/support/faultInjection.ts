@@ -46,6 +46,11 @@ export function interceptSteps(ports: Ports, beforeStep: (stepName: string) => v
   };
 }
 
+/** True for the step in which `selectPage` reads a page of any list. */
+export function isPageQuery(stepName: string) {
+  return stepName.includes("'sortKey'");
+}
+
 /** Returns null when `action` and the jobs that it starts have no step at `faultIndex`. */
 async function runWithFault(
   { environment }: TestJournal,

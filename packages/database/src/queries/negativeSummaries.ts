@@ -1,5 +1,6 @@
-import type { LocalDateTime, ProfileChoice } from "@oftmet/domain";
+import type { LocalDate, LocalDateTime, ProfileChoice } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
+import { type Page, type PageCursor, selectPage } from "../paging";
 import { buildBooleanJson } from "../sqlFragments";
 
 /** What a list cell shows of a negative. */
@@ -10,22 +11,75 @@ export interface NegativeSummary {
   takenAt: LocalDateTime | null;
   /** True when the draft has a category or a note. */
   hasDraft: boolean;
-  /** The draft's category. */
-  categoryId: string | null;
-  /** The draft's profile. */
-  profile: ProfileChoice;
 }
 
+/** The negatives whose drafts have the same category and profile, and that are all dated or all undated. */
+export interface DraftGroup {
+  categoryId: string | null;
+  profile: ProfileChoice;
+  lastTakenAt: LocalDateTime | null;
+  negativeCount: number;
+}
+
+const PAGE_SIZE = 60;
 const HAS_DRAFT_SQL = "draft ->> '$.categoryId' IS NOT NULL OR draft ->> '$.note' != ''";
+const NEGATIVE_SUMMARY_JSON = `json_object('id', id, 'thumbnailUri', thumbnailUri,
+  'takenAt', nullif(effectiveTakenAt, ''), 'hasDraft', ${buildBooleanJson(HAS_DRAFT_SQL)})`;
+const NEWEST_FIRST = "ORDER BY effectiveTakenAt DESC, id DESC";
 
 /** Newest first, with undated negatives last. */
-export function selectNegativeSummaries(executor: SqlExecutor): Promise<NegativeSummary[]> {
+export function selectNegativePage(
+  executor: SqlExecutor,
+  cursor: PageCursor | null,
+): Promise<Page<NegativeSummary>> {
+  return selectPage(
+    executor,
+    {
+      source: "negatives",
+      condition: { sql: "TRUE", parameters: [] },
+      sortColumn: "effectiveTakenAt",
+      idColumn: "id",
+      direction: "DESC",
+      itemJson: NEGATIVE_SUMMARY_JSON,
+      pageSize: PAGE_SIZE,
+    },
+    cursor,
+  );
+}
+
+/** In the order of `selectNegativePage`. */
+export function selectNegativeIds(executor: SqlExecutor): Promise<string[]> {
+  return selectJsonItems(executor, `SELECT json_quote(id) AS item FROM negatives ${NEWEST_FIRST}`);
+}
+
+/** Each list is in the order of `selectNegativePage`. The date "" selects the undated negatives. */
+export async function selectNegativeIdsByDate(
+  executor: SqlExecutor,
+  dates: LocalDate[],
+): Promise<Record<LocalDate, string[]>> {
+  const entries = await selectJsonItems<[LocalDate, string[]]>(
+    executor,
+    `SELECT json_array(day.value, json((
+       SELECT json_group_array(id) FROM (
+         SELECT id FROM negatives
+         WHERE effectiveTakenAt BETWEEN day.value AND iif(day.value = '', '', day.value || 'T24')
+         ${NEWEST_FIRST})))) AS item
+     FROM json_each(?) day`,
+    [JSON.stringify(dates)],
+  );
+  return Object.fromEntries(entries);
+}
+
+export function selectDraftGroups(
+  executor: SqlExecutor,
+  negativeIds: string[],
+): Promise<DraftGroup[]> {
   return selectJsonItems(
     executor,
-    `SELECT json_object('id', id, 'thumbnailUri', thumbnailUri,
-       'takenAt', nullif(effectiveTakenAt, ''),
-       'categoryId', draft ->> '$.categoryId', 'profile', draft -> '$.profile',
-       'hasDraft', ${buildBooleanJson(HAS_DRAFT_SQL)}) AS item
-     FROM negatives ORDER BY effectiveTakenAt DESC, id DESC`,
+    `SELECT json_object('categoryId', draft ->> '$.categoryId', 'profile', draft -> '$.profile',
+       'lastTakenAt', nullif(max(effectiveTakenAt), ''), 'negativeCount', count(*)) AS item
+     FROM json_each(?) requested CROSS JOIN negatives ON negatives.id = requested.value
+     GROUP BY draft ->> '$.categoryId', draft -> '$.profile', effectiveTakenAt = ''`,
+    [JSON.stringify(negativeIds)],
   );
 }

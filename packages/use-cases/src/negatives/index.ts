@@ -1,4 +1,4 @@
-export type { NegativeSummary } from "@oftmet/database/queries/negativeSummaries";
+export type { DraftGroup, NegativeSummary } from "@oftmet/database/queries/negativeSummaries";
 export * from "./countNegatives";
 export * from "./createNegativeFromCamera";
 export * from "./deleteNegatives";
@@ -6,5 +6,7 @@ export * from "./deletePickerCopies";
 export * from "./findNegativePlaceName";
 export * from "./getNegative";
 export * from "./importPhotos";
+export * from "./listDraftGroups";
+export * from "./listNegativeIds";
 export * from "./listNegatives";
 export * from "./updateNegativeDraft";

@@ -1,6 +1,6 @@
 import type { SightingDraft } from "@oftmet/domain";
-import type { NegativeSummary, SightingCreationResult } from "@oftmet/use-cases";
-import { isEqual } from "es-toolkit";
+import type { DraftGroup, SightingCreationResult } from "@oftmet/use-cases";
+import { isEqual, sumBy } from "es-toolkit";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,7 +21,8 @@ import { useAchievementToast } from "../sightings/useAchievementToast";
 import { useCreateSightingsFromNegativesMutation } from "./negativeEndpoints";
 
 interface BatchSaveSheetProps {
-  negatives: NegativeSummary[];
+  negativeIds: string[];
+  draftGroups: DraftGroup[];
   /** Its `takenAt` applies only to the undated negatives. */
   draft: SightingDraft;
   onChange: (changes: Partial<SightingDraft>) => void;
@@ -29,8 +30,8 @@ interface BatchSaveSheetProps {
   onClose: () => void;
 }
 
-/** True when `draft` replaces a category or a profile that the negative's own draft has. */
-function isOverriddenBy({ categoryId, profile }: NegativeSummary, draft: SightingDraft): boolean {
+/** True when `draft` replaces a category or a profile that the group's own drafts have. */
+function isOverriddenBy({ categoryId, profile }: DraftGroup, draft: SightingDraft): boolean {
   if (categoryId === null || draft.categoryId === null) return false;
   if (categoryId !== draft.categoryId) return true;
   return (
@@ -38,9 +39,14 @@ function isOverriddenBy({ categoryId, profile }: NegativeSummary, draft: Sightin
   );
 }
 
-/** Saves all `negatives` with one category, and one profile or set option. */
+function countNegatives(draftGroups: DraftGroup[]): number {
+  return sumBy(draftGroups, ({ negativeCount }) => negativeCount);
+}
+
+/** Saves all `negativeIds` with one category, and one profile or set option. */
 export function BatchSaveSheet({
-  negatives,
+  negativeIds,
+  draftGroups,
   draft,
   onChange,
   onSaved,
@@ -52,16 +58,20 @@ export function BatchSaveSheet({
   const showToast = useToast();
   const showAchievements = useAchievementToast();
   const [createSightings, { isLoading }] = useCreateSightingsFromNegativesMutation();
-  const count = negatives.length;
-  const undatedCount = negatives.filter(({ takenAt }) => takenAt === null).length;
+  const count = negativeIds.length;
+  const undatedCount = countNegatives(
+    draftGroups.filter(({ lastTakenAt }) => lastTakenAt === null),
+  );
   const { definition, blockedReason } = useDraftValidation(draft, {
-    originalTakenAt: undatedCount > 0 ? null : (negatives[0]?.takenAt ?? null),
+    originalTakenAt: undatedCount > 0 ? null : (draftGroups[0]?.lastTakenAt ?? null),
     requiresProfile: true,
     missingDateMessage: t("negatives.batchDateRequired", { count: undatedCount }),
   });
   const isBoxMode = definition?.category.mode === "box";
   const setField = isBoxMode ? definition.fields.find((field) => field.isSetField) : undefined;
-  const overriddenCount = negatives.filter((negative) => isOverriddenBy(negative, draft)).length;
+  const overriddenCount = countNegatives(
+    draftGroups.filter((group) => isOverriddenBy(group, draft)),
+  );
 
   function openCategoryEditor(): void {
     onClose();
@@ -91,7 +101,7 @@ export function BatchSaveSheet({
   async function saveBatch(): Promise<void> {
     const { categoryId, profile, values, takenAt } = draft;
     const { data, error } = await createSightings({
-      negativeIds: negatives.map(({ id }) => id),
+      negativeIds,
       draft: { categoryId, profile, values },
       fallbackTakenAt: takenAt ?? undefined,
     });

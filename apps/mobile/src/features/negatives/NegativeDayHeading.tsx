@@ -1,5 +1,4 @@
 import type { LocalDate } from "@oftmet/domain";
-import type { NegativeSummary } from "@oftmet/use-cases";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -13,7 +12,7 @@ import type { NegativeSelection } from "./useNegativeSelection";
 
 interface NegativeDayHeadingProps {
   date: LocalDate | null;
-  negatives: NegativeSummary[];
+  negativeIds: string[];
   selection: NegativeSelection;
 }
 
@@ -22,16 +21,16 @@ const MAX_LOOKUP_COUNT = 9;
 
 export function NegativeDayHeading({
   date,
-  negatives,
+  negativeIds,
   selection,
 }: NegativeDayHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
-  const lookupIds = negatives.slice(0, MAX_LOOKUP_COUNT).map(({ id }) => id);
+  const lookupIds = negativeIds.slice(0, MAX_LOOKUP_COUNT);
   const { currentData: placeName } = useFindNegativePlaceNameQuery(lookupIds, { skip: !date });
   const day = date ? formatRelativeDate(date) : t("common.noDate");
   const action = t(
-    selection.includesAll(negatives) ? "negatives.deselectDay" : "negatives.selectDay",
+    selection.includesAll(negativeIds) ? "negatives.deselectDay" : "negatives.selectDay",
   );
 
   return (
@@ -40,7 +39,7 @@ export function NegativeDayHeading({
     >
       <PressTarget
         label={t("common.labelAndValue", { label: action, value: day })}
-        onPress={() => selection.toggleAll(negatives)}
+        onPress={() => selection.toggleAll(negativeIds)}
         style={styles.button}
       >
         <AppText variant="link" color="accentText" maxFontSizeMultiplier={1.4}>

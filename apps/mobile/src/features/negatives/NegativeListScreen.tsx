@@ -1,10 +1,9 @@
-import type { NegativeSummary } from "@oftmet/use-cases";
-import { useIsFocused } from "@react-navigation/native";
 import { FilmStripIcon } from "phosphor-react-native/src/icons/FilmStrip";
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { getPagingProps } from "../../store/paging";
 import { ActionButton } from "../../ui/ActionButton";
 import { EmptyListView } from "../../ui/EmptyListView";
 import { QueryView } from "../../ui/QueryView";
@@ -15,24 +14,29 @@ import { TextButton } from "../../ui/TextButton";
 import { usePhotoPicker } from "../capture/usePhotoPicker";
 import { buildNegativeListItems } from "./buildNegativeListItems";
 import { NegativeDayHeading } from "./NegativeDayHeading";
-import { useListNegativesQuery } from "./negativeEndpoints";
+import { useListNegativeIdsQuery, useListNegativesInfiniteQuery } from "./negativeEndpoints";
 import { NegativeRow } from "./NegativeRow";
 import { NegativeSelectionFooter } from "./NegativeSelectionFooter";
 import { useBatchImport } from "./useBatchImport";
-import { type NegativeSelection, useNegativeSelection } from "./useNegativeSelection";
+import { useNegativeSelection } from "./useNegativeSelection";
 
-interface NegativeListProps {
-  negatives: NegativeSummary[];
-  selection: NegativeSelection;
-  onImportPress: () => Promise<void>;
-}
-
-function NegativeList({ negatives, selection, onImportPress }: NegativeListProps): ReactNode {
+export function NegativeListScreen(): ReactNode {
   const { t } = useTranslation();
-  const items = buildNegativeListItems(negatives);
-  const importAction = { icon: ImagesIcon, label: t("negatives.import"), onPress: onImportPress };
+  const selection = useNegativeSelection();
+  const { importBatch, isImporting, importOverlay } = useBatchImport(selection.startSelection);
+  const { pickPhotos, permissionSheet } = usePhotoPicker({
+    allowsMultiple: true,
+    onPicked: importBatch,
+  });
+  // A skipped query keeps its last data, so the imported photos do not each reload it.
+  const query = useListNegativesInfiniteQuery(undefined, { skip: isImporting });
+  const { data: negativeIds } = useListNegativeIdsQuery(undefined, {
+    skip: isImporting || !selection.isActive,
+  });
+  const items = buildNegativeListItems(query.data?.pages ?? []);
+  const importAction = { icon: ImagesIcon, label: t("negatives.import"), onPress: pickPhotos };
 
-  if (negatives.length === 0) {
+  function renderEmptyList(): ReactNode {
     return (
       <ScreenScrollView>
         <EmptyListView
@@ -45,47 +49,42 @@ function NegativeList({ negatives, selection, onImportPress }: NegativeListProps
       </ScreenScrollView>
     );
   }
-  return (
-    <>
-      <ScreenList
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        renderItem={({ item }) =>
-          item.kind === "heading" ? (
-            <NegativeDayHeading date={item.date} negatives={item.negatives} selection={selection} />
-          ) : (
-            <NegativeRow negatives={item.negatives} selection={selection} />
-          )
-        }
-        ListHeaderComponent={
-          <ActionButton {...importAction} variant="secondary" style={styles.importButton} />
-        }
-      />
-      {selection.isActive && (
-        <NegativeSelectionFooter negatives={negatives} selection={selection} />
-      )}
-    </>
-  );
-}
 
-export function NegativeListScreen(): ReactNode {
-  const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const selection = useNegativeSelection();
-  const { importBatch, isImporting, importOverlay } = useBatchImport(selection.startSelection);
-  const { pickPhotos, permissionSheet } = usePhotoPicker({
-    allowsMultiple: true,
-    onPicked: importBatch,
-  });
-  // A skipped query keeps its last data, so autosaves and imported photos do not each reload it.
-  const query = useListNegativesQuery(undefined, { skip: !isFocused || isImporting });
+  function renderList(): ReactNode {
+    return (
+      <>
+        <ScreenList
+          data={items}
+          keyExtractor={({ key }) => key}
+          getItemType={({ kind }) => kind}
+          renderItem={({ item }) =>
+            item.kind === "heading" ? (
+              <NegativeDayHeading
+                date={item.date}
+                negativeIds={item.negativeIds}
+                selection={selection}
+              />
+            ) : (
+              <NegativeRow negatives={item.negatives} selection={selection} />
+            )
+          }
+          ListHeaderComponent={
+            <ActionButton {...importAction} variant="secondary" style={styles.importButton} />
+          }
+          {...getPagingProps(query)}
+        />
+        {selection.isActive && negativeIds && (
+          <NegativeSelectionFooter negativeIds={negativeIds} selection={selection} />
+        )}
+      </>
+    );
+  }
 
   return (
     <Screen
       title={t("negatives.title")}
       actions={
-        query.data?.length ? (
+        items.length > 0 ? (
           <TextButton
             label={t(selection.isActive ? "common.done" : "negatives.select")}
             onPress={
@@ -96,11 +95,7 @@ export function NegativeListScreen(): ReactNode {
         ) : null
       }
     >
-      <QueryView query={query}>
-        {(negatives) => (
-          <NegativeList negatives={negatives} selection={selection} onImportPress={pickPhotos} />
-        )}
-      </QueryView>
+      <QueryView query={query}>{items.length > 0 ? renderList : renderEmptyList}</QueryView>
       {permissionSheet}
       {importOverlay}
     </Screen>

@@ -45,8 +45,8 @@ function NegativeCell({
   const { formatRelativeDateTime } = useFormatter();
   const navigation = useStackNavigation();
   const { id: negativeId, takenAt, thumbnailUri, hasDraft } = negative;
-  const isSelected = selection.includesAll([negative]);
-  const toggleNegative = (): void => selection.toggleAll([negative]);
+  const isSelected = selection.includesAll([negativeId]);
+  const toggleNegative = (): void => selection.toggleAll([negativeId]);
   const openForm = (): void =>
     navigation.navigate("NegativeForm", { negativeId, isNewShot: false });
 

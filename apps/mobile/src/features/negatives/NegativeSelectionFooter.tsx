@@ -1,5 +1,4 @@
 import { EMPTY_DRAFT } from "@oftmet/domain";
-import type { NegativeSummary } from "@oftmet/use-cases";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
@@ -15,29 +14,35 @@ import { createThemedStyles } from "../../ui/theme";
 import { RADIUS } from "../../ui/tokens";
 import { useToast } from "../../ui/useToast";
 import { BatchSaveSheet } from "./BatchSaveSheet";
-import { useDeleteNegativesMutation } from "./negativeEndpoints";
+import { useDeleteNegativesMutation, useLazyListDraftGroupsQuery } from "./negativeEndpoints";
 import type { NegativeSelection } from "./useNegativeSelection";
 
 interface NegativeSelectionFooterProps {
   /** Every negative, selected or not. */
-  negatives: NegativeSummary[];
+  negativeIds: string[];
   selection: NegativeSelection;
 }
 
 export function NegativeSelectionFooter({
-  negatives,
+  negativeIds,
   selection,
 }: NegativeSelectionFooterProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const showToast = useToast();
   const [deleteNegatives] = useDeleteNegativesMutation();
+  const [listDraftGroups, { data: draftGroups = [] }] = useLazyListDraftGroupsQuery();
   const [openSheet, setOpenSheet] = useState<"save" | "delete" | null>(null);
   // Held here, so that closing the sheet to change the selection keeps what was typed.
   const [batchDraft, setBatchDraft] = useState(EMPTY_DRAFT);
-  const selectedNegatives = negatives.filter((negative) => selection.includesAll([negative]));
-  const count = selectedNegatives.length;
+  const selectedIds = negativeIds.filter((id) => selection.includesAll([id]));
+  const count = selectedIds.length;
   const blockedReason = count === 0 ? t("negatives.selectionRequired") : null;
+
+  async function openSaveSheet(): Promise<void> {
+    await listDraftGroups(selectedIds).unwrap();
+    setOpenSheet("save");
+  }
 
   function handleDeleted(): void {
     showToast({ kind: "success", message: t("negatives.deleted", { count }) });
@@ -48,11 +53,11 @@ export function NegativeSelectionFooter({
     <ScreenFooter>
       <View style={[styles.row, styles.statusRow]}>
         <AppText aria-live="polite" variant="caption" color="secondaryText" style={styles.flexible}>
-          {t("negatives.selectedCount", { selectedCount: count, totalCount: negatives.length })}
+          {t("negatives.selectedCount", { selectedCount: count, totalCount: negativeIds.length })}
         </AppText>
         <TextButton
-          label={t(count === negatives.length ? "negatives.deselectAll" : "negatives.selectAll")}
-          onPress={() => selection.toggleAll(negatives)}
+          label={t(count === negativeIds.length ? "negatives.deselectAll" : "negatives.selectAll")}
+          onPress={() => selection.toggleAll(negativeIds)}
           style={styles.selectAllButton}
         />
       </View>
@@ -73,13 +78,14 @@ export function NegativeSelectionFooter({
               : t("negatives.batchSaveSelected", { selectedCount: count })
           }
           blockedReason={blockedReason}
-          onPress={() => setOpenSheet("save")}
+          onPress={openSaveSheet}
           style={styles.flexible}
         />
       </View>
       {openSheet === "save" && (
         <BatchSaveSheet
-          negatives={selectedNegatives}
+          negativeIds={selectedIds}
+          draftGroups={draftGroups}
           draft={batchDraft}
           onChange={(changes) => setBatchDraft({ ...batchDraft, ...changes })}
           onSaved={selection.endSelection}
@@ -90,7 +96,7 @@ export function NegativeSelectionFooter({
         <DeletionSheet
           title={t("negatives.deleteTitle", { count })}
           message={t("negatives.deleteMessage", { count })}
-          onConfirm={() => deleteNegatives(selectedNegatives.map(({ id }) => id))}
+          onConfirm={() => deleteNegatives(selectedIds)}
           onDeleted={handleDeleted}
           onClose={() => setOpenSheet(null)}
         />

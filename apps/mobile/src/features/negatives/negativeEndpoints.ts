@@ -1,14 +1,16 @@
 import type { Negative } from "@oftmet/domain";
 import type {
   CameraShot,
+  DraftGroup,
   DraftUpdate,
   ImportRequest,
   ImportResult,
-  NegativeSummary,
+  NegativePage,
   SightingCreationRequest,
   SightingCreationResult,
 } from "@oftmet/use-cases";
 import { api, createQueryFn } from "../../store/api";
+import { type PageParam, PAGING_OPTIONS } from "../../store/paging";
 import { getTableTags } from "../../store/tags";
 
 export const {
@@ -20,7 +22,9 @@ export const {
   useFindNegativePlaceNameQuery,
   useGetNegativeQuery,
   useImportPhotosMutation,
-  useListNegativesQuery,
+  useLazyListDraftGroupsQuery,
+  useListNegativeIdsQuery,
+  useListNegativesInfiniteQuery,
   useUpdateNegativeDraftMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -30,9 +34,19 @@ export const {
       // The form reads the draft once, so it must never start from a cached one.
       keepUnusedDataFor: 0,
     }),
-    listNegatives: build.query<NegativeSummary[], void>({
-      queryFn: createQueryFn(({ useCases }) => useCases.listNegatives()),
+    listNegatives: build.infiniteQuery<NegativePage, void, PageParam>({
+      infiniteQueryOptions: PAGING_OPTIONS,
+      queryFn: createQueryFn(({ useCases }, { pageParam }) =>
+        useCases.listNegatives(pageParam.cursor),
+      ),
       providesTags: getTableTags("negatives"),
+    }),
+    listNegativeIds: build.query<string[], void>({
+      queryFn: createQueryFn(({ useCases }) => useCases.listNegativeIds()),
+      providesTags: getTableTags("negatives"),
+    }),
+    listDraftGroups: build.query<DraftGroup[], string[]>({
+      queryFn: createQueryFn(({ useCases }, negativeIds) => useCases.listDraftGroups(negativeIds)),
     }),
     countNegatives: build.query<number, void>({
       queryFn: createQueryFn(({ useCases }) => useCases.countNegatives()),

@@ -5,9 +5,9 @@ import { useHardwareBackPress } from "../../ui/useHardwareBackPress";
 export interface NegativeSelection {
   /** True in selection mode, where a press selects a negative instead of opening it. */
   isActive: boolean;
-  includesAll: (negatives: { id: string }[]) => boolean;
-  /** Deselects `negatives` when all are selected, and otherwise selects them. */
-  toggleAll: (negatives: { id: string }[]) => void;
+  includesAll: (negativeIds: string[]) => boolean;
+  /** Deselects `negativeIds` when all are selected, and otherwise selects them. */
+  toggleAll: (negativeIds: string[]) => void;
   startSelection: (negativeIds: string[]) => void;
   endSelection: () => void;
 }
@@ -20,14 +20,14 @@ export function useNegativeSelection(): NegativeSelection {
 
   useHardwareBackPress(isActive && isFocused, () => setSelectedIds(null));
 
-  function includesAll(negatives: { id: string }[]): boolean {
-    return negatives.every(({ id }) => selectedIds?.has(id));
+  function includesAll(negativeIds: string[]): boolean {
+    return negativeIds.every((id) => selectedIds?.has(id));
   }
 
-  function toggleAll(negatives: { id: string }[]): void {
+  function toggleAll(negativeIds: string[]): void {
     const nextIds = new Set(selectedIds);
-    if (includesAll(negatives)) for (const { id } of negatives) nextIds.delete(id);
-    else for (const { id } of negatives) nextIds.add(id);
+    if (includesAll(negativeIds)) for (const id of negativeIds) nextIds.delete(id);
+    else for (const id of negativeIds) nextIds.add(id);
     setSelectedIds(nextIds);
   }
 
