@@ -45,11 +45,15 @@ export async function selectPage<Item>(
      ORDER BY ${sortColumn} ${direction}, ${idColumn} ${direction} LIMIT ${pageSize + 1}`,
     [...condition.parameters, ...(cursor ? [cursor.sortKey, cursor.id] : [])],
   );
+  const previousPage = cursor && (await findPreviousPage(executor, query, cursor));
+  // A list that reloads an emptied page would otherwise read as empty, with earlier rows left.
+  if (rows.length === 0 && previousPage) return selectPage(executor, query, previousPage.cursor);
+
   const nextRow = rows[pageSize];
   return {
     items: rows.slice(0, pageSize).map((row) => row.item),
     nextCursor: nextRow ? { sortKey: nextRow.sortKey, id: nextRow.id } : null,
-    previousPage: cursor && (await findPreviousPage(executor, query, cursor)),
+    previousPage,
   };
 }
 

@@ -13,7 +13,7 @@ import { openNodeSqlConnection } from "../../../test/support/openNodeSqlConnecti
 const ROW_COUNT = 130;
 
 /** Every row has the same sort key, so only the id separates the pages. */
-async function readAllPages(sortOrder: ProfileFilter["sortOrder"]) {
+async function createProfileList(sortOrder: ProfileFilter["sortOrder"]) {
   const database = await openDatabase(openNodeSqlConnection(":memory:"));
   await database.runTransaction(async (executor) => {
     await categoryRepository.insert(executor, {
@@ -41,6 +41,10 @@ async function readAllPages(sortOrder: ProfileFilter["sortOrder"]) {
     database.runQuery((executor) =>
       selectProfilePage(executor, { categoryId: "cat", sortOrder }, cursor),
     );
+  return { database, readPage };
+}
+
+async function readAllPages({ readPage }: Awaited<ReturnType<typeof createProfileList>>) {
   const pages = [await readPage(null)];
   while (pages.at(-1)!.nextCursor) pages.push(await readPage(pages.at(-1)!.nextCursor));
   return pages;
@@ -48,17 +52,33 @@ async function readAllPages(sortOrder: ProfileFilter["sortOrder"]) {
 
 describe.each(PROFILE_SORT_ORDERS)("paging by %s", (sortOrder) => {
   it("returns every row once", async () => {
-    const ids = (await readAllPages(sortOrder)).flatMap(({ items }) => items.map(({ id }) => id));
+    const pages = await readAllPages(await createProfileList(sortOrder));
+    const ids = pages.flatMap(({ items }) => items.map(({ id }) => id));
     expect([ids.length, new Set(ids).size]).toEqual([ROW_COUNT, ROW_COUNT]);
   });
 
   it("links each page to the start of the preceding one", async () => {
-    const pages = await readAllPages(sortOrder);
+    const pages = await readAllPages(await createProfileList(sortOrder));
     expect(pages.map(({ previousPage }) => previousPage)).toEqual([
       null,
       { cursor: null },
       { cursor: pages[0]!.nextCursor },
       { cursor: pages[1]!.nextCursor },
     ]);
+  });
+
+  it("returns the last remaining page when every row from the cursor on is deleted", async () => {
+    const list = await createProfileList(sortOrder);
+    const [remainingPage, deletedPage] = (await readAllPages(list)).slice(-2);
+    const deletedIds = deletedPage!.items.map(({ id }) => id);
+
+    await list.database.runTransaction((executor) =>
+      profileRepository.deleteByIds(executor, deletedIds),
+    );
+
+    expect(await list.readPage(remainingPage!.nextCursor)).toEqual({
+      ...remainingPage,
+      nextCursor: null,
+    });
   });
 });
