@@ -4,6 +4,7 @@ import { delay } from "es-toolkit";
 import { interceptSteps, isPageQuery } from "../support/faultInjection";
 import { importFromNegativeList, openNegativeList } from "../support/negativeListActions";
 import {
+  advanceTime,
   pressButton,
   pressByRole,
   renderApp,
@@ -18,7 +19,7 @@ import { addNegative, addSighting, createTestJournal } from "../support/testJour
 const EXIF_TIMES = ["2027:01:09 11:02:00", "2027:01:09 11:15:00", "2027:01:03 16:04:00"];
 
 /** An undefined entry of `dateTimes` adds an undated negative. */
-async function openListWith(dateTimes: (string | undefined)[]) {
+async function openListWithNegatives(dateTimes: (string | undefined)[]) {
   const journal = await createTestJournal();
   for (const dateTime of dateTimes) await addNegative(journal, { dateTime });
   await renderApp(journal);
@@ -68,7 +69,7 @@ describe("closing the entry form", () => {
   });
 
   it("closes a reopened negative without a confirmation", async () => {
-    await openListWith(EXIF_TIMES);
+    await openListWithNegatives(EXIF_TIMES);
     await pressButton("Negative, Today, 11:02");
 
     await pressButton("Close");
@@ -95,7 +96,7 @@ describe("list", () => {
   });
 
   it("deletes the selected day after a confirmation", async () => {
-    await openListWith(EXIF_TIMES);
+    await openListWithNegatives(EXIF_TIMES);
     await pressButton("Select day, Today");
 
     await pressButton("Delete");
@@ -106,11 +107,23 @@ describe("list", () => {
   });
 });
 
+it("moves a negative to the day that its form sets", async () => {
+  await openListWithNegatives([undefined]);
+  await pressButton("Negative, No date");
+
+  await pressButton(/^When, /);
+  await typeText("System date picker", "2019-03-01T08:00:00");
+  await pressButton("Done");
+  await pressButton("Close");
+
+  expect(queryNegatives()).toEqual([screen.getByLabelText("Negative, 1 Mar 2019, 08:00")]);
+});
+
 describe("list with more negatives than a page holds", () => {
   const UNDATED_TIMES = Array<undefined>(61).fill(undefined);
 
   it("selects the unloaded negatives of a day", async () => {
-    await openListWith(UNDATED_TIMES);
+    await openListWithNegatives(UNDATED_TIMES);
 
     await pressButton("Select day, No date");
 
@@ -118,7 +131,7 @@ describe("list with more negatives than a page holds", () => {
   });
 
   it("selects the unloaded negatives with Select all", async () => {
-    await openListWith([...EXIF_TIMES, ...UNDATED_TIMES]);
+    await openListWithNegatives([...EXIF_TIMES, ...UNDATED_TIMES]);
     await pressButton("Select");
 
     await pressButton("Select all");
@@ -127,27 +140,50 @@ describe("list with more negatives than a page holds", () => {
   });
 });
 
-it("reloads the list once for an import of several photos", async () => {
-  const journal = await createTestJournal();
-  const { environment } = journal;
-  const statements: string[] = [];
-  environment.ports = interceptSteps(environment.ports, (stepName) => statements.push(stepName));
-  await renderApp(journal);
-  await openNegativeList();
-  const sourceUris = await Promise.all([1, 2, 3].map((seed) => environment.writeJpeg({ seed })));
-  // Without latency, the whole import finishes before React renders once.
-  const { readBytes } = environment.ports.fileStore;
-  environment.ports.fileStore.readBytes = (uri) => delay(100).then(() => readBytes(uri));
-  statements.length = 0;
+describe("list reloads", () => {
+  async function openListAndCountReloads() {
+    const journal = await createTestJournal();
+    await addNegative(journal);
+    const { environment } = journal;
+    const onListQuery = jest.fn();
+    environment.ports = interceptSteps(environment.ports, (stepName) => {
+      if (isPageQuery(stepName) && stepName.includes("effectiveTakenAt")) onListQuery();
+    });
+    await renderApp(journal);
+    await openNegativeList();
+    onListQuery.mockClear();
+    return { environment, onListQuery };
+  }
 
-  await importFromNegativeList(environment, sourceUris);
+  it("reloads once for a form with several autosaves", async () => {
+    const { onListQuery } = await openListAndCountReloads();
+    await pressButton("Negative, No date");
 
-  expect(statements.filter(isPageQuery)).toHaveLength(1);
+    for (const note of ["a", "ab", "abc"]) {
+      await typeText("Note", note);
+      await advanceTime(600);
+    }
+    await pressButton("Close");
+
+    expect(onListQuery).toHaveBeenCalledTimes(1);
+  });
+
+  it("reloads once for an import of several photos", async () => {
+    const { environment, onListQuery } = await openListAndCountReloads();
+    const sourceUris = await Promise.all([1, 2, 3].map((seed) => environment.writeJpeg({ seed })));
+    // Without latency, the whole import finishes before React renders once.
+    const { readBytes } = environment.ports.fileStore;
+    environment.ports.fileStore.readBytes = (uri) => delay(100).then(() => readBytes(uri));
+
+    await importFromNegativeList(environment, sourceUris);
+
+    expect(onListQuery).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe("batch save", () => {
   it("puts the negatives selected one by one on one new profile", async () => {
-    await openListWith(EXIF_TIMES);
+    await openListWithNegatives(EXIF_TIMES);
     await pressButton("Select");
     await pressByRole("checkbox", "Negative, Today, 11:02");
     await pressByRole("checkbox", "Negative, 3 Jan, 16:04");
@@ -163,7 +199,7 @@ describe("batch save", () => {
   });
 
   it("offers the set option in place of the profile for a box category", async () => {
-    await openListWith(EXIF_TIMES);
+    await openListWithNegatives(EXIF_TIMES);
     await pressButton("Select day, Today");
     await pressButton("Quick develop 2");
 
@@ -197,7 +233,7 @@ describe("batch save", () => {
   });
 
   it("requires one date for the undated negatives", async () => {
-    await openListWith([undefined, undefined]);
+    await openListWithNegatives([undefined, undefined]);
     await pressButton("Select day, No date");
     await pressButton("Quick develop 2");
     await pressByRole("radio", "Bird");

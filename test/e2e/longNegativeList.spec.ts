@@ -40,16 +40,16 @@ test("shows every negative while scrolling to the end of the list and back", asy
   expect((await scrollToEnd(preview.page, -SCROLL_DISTANCE)).size).toBe(NEGATIVE_COUNT);
 });
 
-// A browser resets the offset of a covered list, so only its pages can be compared.
-test("does not return to the first page after a negative is edited", async ({ openPreview }) => {
+test("keeps the last page loaded when one of its negatives is edited", async ({ openPreview }) => {
   const preview = await openPreview({ journal: JOURNAL });
   await openNegativeList(preview);
-  const labels = [...(await scrollToEnd(preview.page, SCROLL_DISTANCE))];
+  const editedLabel = [...(await scrollToEnd(preview.page, SCROLL_DISTANCE))].at(-1)!;
 
-  await preview.pressButton(labels.at(-1)!);
+  await preview.pressButton(editedLabel);
   await preview.typeText("Note", "By the gate");
   await preview.pressButton("Close");
-
   await preview.getByRole("button", "Negative, ").waitFor();
-  expect(await listVisibleNegatives(preview.page, 0)).not.toContain(labels[0]);
+
+  // A browser resets the offset of a covered list. One jump reaches only pages that are loaded.
+  expect(await listVisibleNegatives(preview.page, 100_000)).toContain(editedLabel);
 });

@@ -1,6 +1,7 @@
 import type { SqlConnection, SqlExecutor } from "./connection";
 import { ENTITY_REPOSITORIES } from "./repositories";
 import type { TableName } from "./repositories/createRepository";
+import { buildHasDraftCondition } from "./sqlFragments";
 
 /** The rows of one table that a transaction inserted, updated or deleted. */
 export interface TableChange {
@@ -11,23 +12,49 @@ export interface TableChange {
 
 const MAX_REPORTED_ID_COUNT = 100;
 
+interface LoggedTable {
+  tableName: TableName;
+  /** The table that holds the rows, when it is not `tableName`. */
+  sourceName?: TableName;
+  columnList: string;
+  /** Limits the logged updates. */
+  updateCondition?: string;
+}
+
+/** An autosaved draft changes its negative often, and what a list shows of it seldom. */
+const NEGATIVE_SUMMARIES: LoggedTable = {
+  tableName: "negative_summaries",
+  sourceName: "negatives",
+  columnList: "effectiveTakenAt, draft",
+  updateCondition: `OLD.effectiveTakenAt != NEW.effectiveTakenAt
+    OR ${buildHasDraftCondition("OLD")} != ${buildHasDraftCondition("NEW")}`,
+};
+
+function buildLogTriggers({
+  tableName,
+  sourceName = tableName,
+  columnList,
+  updateCondition = "TRUE",
+}: LoggedTable): string {
+  return `
+    CREATE TEMP TRIGGER log_${tableName}_insert AFTER INSERT ON main.${sourceName}
+    BEGIN INSERT INTO change_log VALUES ('${tableName}', NEW.id); END;
+    CREATE TEMP TRIGGER log_${tableName}_update AFTER UPDATE OF ${columnList} ON main.${sourceName}
+    WHEN ${updateCondition}
+    BEGIN INSERT INTO change_log VALUES ('${tableName}', NEW.id); END;
+    CREATE TEMP TRIGGER log_${tableName}_delete AFTER DELETE ON main.${sourceName}
+    BEGIN INSERT INTO change_log VALUES ('${tableName}', OLD.id); END;`;
+}
+
 /** Logs every change, cascades included. An update of derived columns alone is not a change. */
 export async function installChangeLog(connection: SqlConnection): Promise<void> {
-  const tables = [
+  const tables: LoggedTable[] = [
     ...Object.values(ENTITY_REPOSITORIES),
     { tableName: "settings", columnList: "value" },
+    NEGATIVE_SUMMARIES,
   ];
-  const triggers = tables.map(
-    ({ tableName, columnList }) => `
-      CREATE TEMP TRIGGER log_${tableName}_insert AFTER INSERT ON main.${tableName}
-      BEGIN INSERT INTO change_log VALUES ('${tableName}', NEW.id); END;
-      CREATE TEMP TRIGGER log_${tableName}_update AFTER UPDATE OF ${columnList} ON main.${tableName}
-      BEGIN INSERT INTO change_log VALUES ('${tableName}', NEW.id); END;
-      CREATE TEMP TRIGGER log_${tableName}_delete AFTER DELETE ON main.${tableName}
-      BEGIN INSERT INTO change_log VALUES ('${tableName}', OLD.id); END;`,
-  );
   await connection.runScript(
-    `CREATE TEMP TABLE change_log (tableName TEXT, id TEXT); ${triggers.join("")}`,
+    `CREATE TEMP TABLE change_log (tableName TEXT, id TEXT); ${tables.map(buildLogTriggers).join("")}`,
   );
 }
 

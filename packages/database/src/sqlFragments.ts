@@ -19,6 +19,16 @@ export function buildBooleanJson(conditionSql: string): string {
   return `json(iif(${conditionSql}, 'true', 'false'))`;
 }
 
+/** Matches the `LocalDateTime` in `column` to the `LocalDate` of `dateSql`, or "" to "". */
+export function buildDayCondition(column: string, dateSql: string): string {
+  return `${column} BETWEEN ${dateSql} AND iif(${dateSql} = '', '', ${dateSql} || 'T23:59:59')`;
+}
+
+/** True when the draft of the negatives row `alias` has a category or a note. */
+export function buildHasDraftCondition(alias: string): string {
+  return `(${alias}.draft ->> '$.categoryId' IS NOT NULL OR ${alias}.draft ->> '$.note' != '')`;
+}
+
 /** A `PhotoPreview` as JSON, from a table aliased `photo`. */
 export const PHOTO_PREVIEW_JSON = `json_object('id', photo.id, 'sightingId', photo.sightingId,
   'thumbnailUri', photo.thumbnailUri, 'stickerUri', photo.stickerUri)`;

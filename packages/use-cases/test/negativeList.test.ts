@@ -92,8 +92,8 @@ describe("listDraftGroups", () => {
     ];
 
     expect(await useCases.listDraftGroups(negativeIds)).toMatchObject([
-      { lastTakenAt: "2024-04-10T16:25:35", negativeCount: 1 },
-      { lastTakenAt: null, negativeCount: 1 },
+      { isDated: false, negativeCount: 1 },
+      { isDated: true, negativeCount: 1 },
     ]);
   });
 });

@@ -1,6 +1,6 @@
 import type { LocalDate, PhotoPreview } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
-import { buildBooleanJson, PHOTO_PREVIEW_JSON } from "../sqlFragments";
+import { buildBooleanJson, buildDayCondition, PHOTO_PREVIEW_JSON } from "../sqlFragments";
 import {
   buildSightingCondition,
   SIGHTING_SUMMARY_JSON,
@@ -29,7 +29,7 @@ export function selectDaySummaries(
   categoryId?: string,
 ): Promise<DaySummary[]> {
   const condition = buildSightingCondition({ categoryId });
-  const daySql = `${condition.sql} AND sighting.takenAt BETWEEN day.value AND day.value || 'T23:59:59'`;
+  const daySql = `${condition.sql} AND ${buildDayCondition("sighting.takenAt", "day.value")}`;
   return selectJsonItems(
     executor,
     `SELECT json_object('date', day.value,
@@ -56,7 +56,7 @@ export function selectAnniversarySightings(
      candidate AS MATERIALIZED (
        SELECT id, yearCount, hasPhoto, takenAt, id IS (SELECT id FROM sightings
          WHERE profileId = sighting.profileId ORDER BY takenAt, id LIMIT 1) AS isFirstSighting
-       FROM anniversary CROSS JOIN sightings sighting ON takenAt BETWEEN date AND date || 'T23:59:59'
+       FROM anniversary CROSS JOIN sightings sighting ON ${buildDayCondition("takenAt", "date")}
        WHERE yearCount > 0
        ORDER BY isFirstSighting DESC, hasPhoto DESC, takenAt DESC LIMIT ${MAX_ANNIVERSARY_COUNT})
      SELECT json_set(${SIGHTING_SUMMARY_JSON}, '$.yearCount', yearCount,

@@ -1,7 +1,7 @@
 import type { LocalDate, LocalDateTime, ProfileChoice } from "@oftmet/domain";
 import { selectJsonItems, type SqlExecutor } from "../connection";
 import { type Page, type PageCursor, selectPage } from "../paging";
-import { buildBooleanJson } from "../sqlFragments";
+import { buildBooleanJson, buildDayCondition, buildHasDraftCondition } from "../sqlFragments";
 
 /** What a list cell shows of a negative. */
 export interface NegativeSummary {
@@ -17,14 +17,13 @@ export interface NegativeSummary {
 export interface DraftGroup {
   categoryId: string | null;
   profile: ProfileChoice;
-  lastTakenAt: LocalDateTime | null;
+  isDated: boolean;
   negativeCount: number;
 }
 
 const PAGE_SIZE = 60;
-const HAS_DRAFT_SQL = "draft ->> '$.categoryId' IS NOT NULL OR draft ->> '$.note' != ''";
 const NEGATIVE_SUMMARY_JSON = `json_object('id', id, 'thumbnailUri', thumbnailUri,
-  'takenAt', nullif(effectiveTakenAt, ''), 'hasDraft', ${buildBooleanJson(HAS_DRAFT_SQL)})`;
+  'takenAt', nullif(effectiveTakenAt, ''), 'hasDraft', ${buildBooleanJson(buildHasDraftCondition("negatives"))})`;
 const NEWEST_FIRST = "ORDER BY effectiveTakenAt DESC, id DESC";
 
 /** Newest first, with undated negatives last. */
@@ -62,7 +61,7 @@ export async function selectNegativeIdsByDate(
     `SELECT json_array(day.value, json((
        SELECT json_group_array(id) FROM (
          SELECT id FROM negatives
-         WHERE effectiveTakenAt BETWEEN day.value AND iif(day.value = '', '', day.value || 'T24')
+         WHERE ${buildDayCondition("effectiveTakenAt", "day.value")}
          ${NEWEST_FIRST})))) AS item
      FROM json_each(?) day`,
     [JSON.stringify(dates)],
@@ -77,9 +76,9 @@ export function selectDraftGroups(
   return selectJsonItems(
     executor,
     `SELECT json_object('categoryId', draft ->> '$.categoryId', 'profile', draft -> '$.profile',
-       'lastTakenAt', nullif(max(effectiveTakenAt), ''), 'negativeCount', count(*)) AS item
+       'isDated', ${buildBooleanJson("effectiveTakenAt != ''")}, 'negativeCount', count(*)) AS item
      FROM json_each(?) requested CROSS JOIN negatives ON negatives.id = requested.value
-     GROUP BY draft ->> '$.categoryId', draft -> '$.profile', effectiveTakenAt = ''`,
+     GROUP BY draft ->> '$.categoryId', draft -> '$.profile', effectiveTakenAt != ''`,
     [JSON.stringify(negativeIds)],
   );
 }

@@ -15,6 +15,8 @@ export const TABLE_NAMES = [
   "milestone_unlocks",
   "negatives",
   "settings",
+  // Only in the change log: the `NegativeSummary` of each row of negatives.
+  "negative_summaries",
 ] as const;
 export type TableName = (typeof TABLE_NAMES)[number];
 

@@ -59,11 +59,9 @@ export function BatchSaveSheet({
   const showAchievements = useAchievementToast();
   const [createSightings, { isLoading }] = useCreateSightingsFromNegativesMutation();
   const count = negativeIds.length;
-  const undatedCount = countNegatives(
-    draftGroups.filter(({ lastTakenAt }) => lastTakenAt === null),
-  );
+  const undatedCount = countNegatives(draftGroups.filter(({ isDated }) => !isDated));
   const { definition, blockedReason } = useDraftValidation(draft, {
-    originalTakenAt: undatedCount > 0 ? null : (draftGroups[0]?.lastTakenAt ?? null),
+    isDated: undatedCount === 0,
     requiresProfile: true,
     missingDateMessage: t("negatives.batchDateRequired", { count: undatedCount }),
   });

@@ -49,7 +49,7 @@ function NegativeForm({
     parseCoordinates(negative),
   );
   const { definition, blockedReason } = useDraftValidation(draft, {
-    originalTakenAt: negative.takenAt,
+    isDated: negative.takenAt !== null,
     requiresProfile: true,
   });
   const { isConfirming, cancelClose, leaveScreen } = useCloseGuard(isNewShot);

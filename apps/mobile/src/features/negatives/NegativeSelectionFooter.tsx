@@ -36,8 +36,8 @@ export function NegativeSelectionFooter({
   // Held here, so that closing the sheet to change the selection keeps what was typed.
   const [batchDraft, setBatchDraft] = useState(EMPTY_DRAFT);
   const selectedIds = negativeIds.filter((id) => selection.includesAll([id]));
-  const count = selectedIds.length;
-  const blockedReason = count === 0 ? t("negatives.selectionRequired") : null;
+  const selectedCount = selectedIds.length;
+  const blockedReason = selectedCount === 0 ? t("negatives.selectionRequired") : null;
 
   async function openSaveSheet(): Promise<void> {
     await listDraftGroups(selectedIds).unwrap();
@@ -45,7 +45,7 @@ export function NegativeSelectionFooter({
   }
 
   function handleDeleted(): void {
-    showToast({ kind: "success", message: t("negatives.deleted", { count }) });
+    showToast({ kind: "success", message: t("negatives.deleted", { count: selectedCount }) });
     selection.endSelection();
   }
 
@@ -53,10 +53,12 @@ export function NegativeSelectionFooter({
     <ScreenFooter>
       <View style={[styles.row, styles.statusRow]}>
         <AppText aria-live="polite" variant="caption" color="secondaryText" style={styles.flexible}>
-          {t("negatives.selectedCount", { selectedCount: count, totalCount: negativeIds.length })}
+          {t("negatives.selectedCount", { selectedCount, totalCount: negativeIds.length })}
         </AppText>
         <TextButton
-          label={t(count === negativeIds.length ? "negatives.deselectAll" : "negatives.selectAll")}
+          label={t(
+            selectedCount === negativeIds.length ? "negatives.deselectAll" : "negatives.selectAll",
+          )}
           onPress={() => selection.toggleAll(negativeIds)}
           style={styles.selectAllButton}
         />
@@ -73,9 +75,9 @@ export function NegativeSelectionFooter({
         <ActionButton
           icon={LightningIcon}
           label={
-            count === 0
+            selectedCount === 0
               ? t("negatives.batchSave")
-              : t("negatives.batchSaveSelected", { selectedCount: count })
+              : t("negatives.batchSaveSelected", { selectedCount })
           }
           blockedReason={blockedReason}
           onPress={openSaveSheet}
@@ -94,8 +96,8 @@ export function NegativeSelectionFooter({
       )}
       {openSheet === "delete" && (
         <DeletionSheet
-          title={t("negatives.deleteTitle", { count })}
-          message={t("negatives.deleteMessage", { count })}
+          title={t("negatives.deleteTitle", { count: selectedCount })}
+          message={t("negatives.deleteMessage", { count: selectedCount })}
           onConfirm={() => deleteNegatives(selectedIds)}
           onDeleted={handleDeleted}
           onClose={() => setOpenSheet(null)}

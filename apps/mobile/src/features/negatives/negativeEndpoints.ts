@@ -39,18 +39,18 @@ export const {
       queryFn: createQueryFn(({ useCases }, { pageParam }) =>
         useCases.listNegatives(pageParam.cursor),
       ),
-      providesTags: getTableTags("negatives"),
+      providesTags: getTableTags("negative_summaries"),
     }),
     listNegativeIds: build.query<string[], void>({
       queryFn: createQueryFn(({ useCases }) => useCases.listNegativeIds()),
-      providesTags: getTableTags("negatives"),
+      providesTags: getTableTags("negative_summaries"),
     }),
     listDraftGroups: build.query<DraftGroup[], string[]>({
       queryFn: createQueryFn(({ useCases }, negativeIds) => useCases.listDraftGroups(negativeIds)),
     }),
     countNegatives: build.query<number, void>({
       queryFn: createQueryFn(({ useCases }) => useCases.countNegatives()),
-      providesTags: getTableTags("negatives"),
+      providesTags: getTableTags("negative_summaries"),
     }),
     findNegativePlaceName: build.query<string | null, string[]>({
       queryFn: createQueryFn(({ useCases }, ids) => useCases.findNegativePlaceName(ids)),

@@ -46,7 +46,7 @@ function SightingEditor({ detail }: { detail: SightingDetail }): ReactNode {
   const storedDraft = createDraft(sighting);
   const draft = { ...storedDraft, ...changes };
   const { definition, blockedReason } = useDraftValidation(draft, {
-    originalTakenAt: sighting.takenAt,
+    isDated: true,
     requiresProfile: false,
   });
   const { isConfirming, cancelClose, leaveScreen } = useCloseGuard(!isEqual(draft, storedDraft));

@@ -1,10 +1,4 @@
-import {
-  type LocalDateTime,
-  parseFieldValues,
-  parseOptionalName,
-  parseText,
-  type SightingDraft,
-} from "@oftmet/domain";
+import { parseFieldValues, parseOptionalName, parseText, type SightingDraft } from "@oftmet/domain";
 import type { CategoryDefinition } from "@oftmet/use-cases";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useTranslation } from "react-i18next";
@@ -18,7 +12,8 @@ interface DraftValidation {
 }
 
 interface DraftRequirements {
-  originalTakenAt: LocalDateTime | null;
+  /** False when `draft` must supply the time. */
+  isDated: boolean;
   /** Whether a bond category needs a profile. */
   requiresProfile: boolean;
   /** Replaces the default message, which is about a single photo. */
@@ -28,7 +23,7 @@ interface DraftRequirements {
 /** Loads the definition of the draft's category, and validates `draft` against it. */
 export function useDraftValidation(
   draft: SightingDraft,
-  { originalTakenAt, requiresProfile, missingDateMessage }: DraftRequirements,
+  { isDated, requiresProfile, missingDateMessage }: DraftRequirements,
 ): DraftValidation {
   const { t } = useTranslation();
   const getErrorMessage = useValidator();
@@ -39,7 +34,7 @@ export function useDraftValidation(
     const isBondMode = definition.category.mode === "bond";
     if (requiresProfile && isBondMode && draft.profile.kind === "none")
       return t("sightingForm.profileRequired");
-    if (!draft.takenAt && !originalTakenAt) return missingDateMessage ?? t("errors.dateRequired");
+    if (!draft.takenAt && !isDated) return missingDateMessage ?? t("errors.dateRequired");
     return getErrorMessage(() => {
       if (isBondMode && draft.profile.kind === "new") parseOptionalName(draft.profile.name);
       parseFieldValues(definition.fields, draft.values);
