@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 import {
   addDraftedNegative,
   addNegative,
+  addProfile,
   createTestJournal,
   type TestJournal,
 } from "../../../test/support/testJournal";
@@ -82,6 +83,20 @@ describe("listDraftGroups", () => {
 
     expect(await useCases.listDraftGroups([firstId, secondId])).toMatchObject([
       { ...draft, negativeCount: 2 },
+    ]);
+  });
+
+  it("names no profile once the profile of a draft is deleted", async () => {
+    const profileId = await addProfile(journal, "Ginger");
+    const negativeId = await addDraftedNegative(journal, {
+      categoryId: "cat",
+      profile: { kind: "existing", profileId },
+    });
+
+    await useCases.deleteProfile({ profileId, includesSightings: false });
+
+    expect(await useCases.listDraftGroups([negativeId])).toMatchObject([
+      { categoryId: "cat", profile: { kind: "none" } },
     ]);
   });
 

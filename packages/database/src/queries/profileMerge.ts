@@ -27,15 +27,3 @@ export async function selectMergedCover(
   );
   return photo ?? null;
 }
-
-/** Points the draft of every negative that names `sourceId` at `targetId`. */
-export function replaceDraftProfile(
-  executor: SqlExecutor,
-  { sourceId, targetId }: ProfileMerge,
-): Promise<void> {
-  return executor.runStatement(
-    `UPDATE negatives SET draft = json_set(draft, '$.profile.profileId', ?)
-     WHERE draft ->> '$.profile.profileId' = ?`,
-    [targetId, sourceId],
-  );
-}

@@ -107,4 +107,25 @@ export const milestoneUnlockRepository = {
       [unlockedAt, sightingId],
     );
   },
+
+  renameByMilestone(executor: SqlExecutor, { id, nameEn, nameZh }: MilestoneDef): Promise<void> {
+    return executor.runStatement(
+      `UPDATE milestone_unlocks SET nameEn = ?2, nameZh = ?3
+       WHERE milestoneId = ?1 AND (nameEn, nameZh) != (?2, ?3)`,
+      [id, nameEn, nameZh],
+    );
+  },
+
+  /** Links the unlocks of a deleted milestone to a new one of the same name and category. */
+  relinkByName(
+    executor: SqlExecutor,
+    { id, categoryId, nameEn, nameZh }: MilestoneDef,
+  ): Promise<void> {
+    return executor.runStatement(
+      `UPDATE OR IGNORE milestone_unlocks SET milestoneId = ?
+       WHERE milestoneId IS NULL AND (nameEn = nullif(?, '') OR nameZh = nullif(?, ''))
+         AND (SELECT categoryId FROM profiles WHERE id = profileId) = ?`,
+      [id, nameEn, nameZh, categoryId],
+    );
+  },
 };

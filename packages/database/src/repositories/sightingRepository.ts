@@ -57,4 +57,15 @@ export const sightingRepository = {
       sourceId,
     ]);
   },
+
+  /** Deletes table by table, because one cascade through all their indexes overflows the page cache. */
+  async deleteByCategory(executor: SqlExecutor, categoryId: string): Promise<void> {
+    for (const tableName of ["sighting_values", "photos"]) {
+      await executor.runStatement(
+        `DELETE FROM ${tableName} WHERE sightingId IN (SELECT id FROM sightings WHERE categoryId = ?)`,
+        [categoryId],
+      );
+    }
+    await executor.runStatement("DELETE FROM sightings WHERE categoryId = ?", [categoryId]);
+  },
 };

@@ -1,4 +1,4 @@
-import { profileRepository, sightingRepository } from "@oftmet/database";
+import { negativeRepository, profileRepository, sightingRepository } from "@oftmet/database";
 import type { UseCaseContext } from "../context";
 
 export interface ProfileDeletion {
@@ -13,6 +13,7 @@ export function deleteProfile(
 ): Promise<void> {
   return database.runTransaction(async (executor) => {
     if (includesSightings) await sightingRepository.deleteByProfile(executor, profileId);
+    await negativeRepository.replaceDraftProfile(executor, profileId, { kind: "none" });
     await profileRepository.deleteByIds(executor, [profileId]);
   });
 }

@@ -1,5 +1,10 @@
-import { milestoneUnlockRepository, profileRepository, sightingRepository } from "@oftmet/database";
-import { type ProfileMerge, replaceDraftProfile } from "@oftmet/database/queries/profileMerge";
+import {
+  milestoneUnlockRepository,
+  negativeRepository,
+  profileRepository,
+  sightingRepository,
+} from "@oftmet/database";
+import type { ProfileMerge } from "@oftmet/database/queries/profileMerge";
 import { type Achievement, trackAchievements } from "../achievements/trackAchievements";
 import type { UseCaseContext } from "../context";
 import { planProfileMerge } from "./planProfileMerge";
@@ -14,7 +19,10 @@ export function mergeProfiles(
     const { category, target, unlocks } = await planProfileMerge(executor, merge);
     return trackAchievements(context, executor, { category, profiles: [target] }, async () => {
       await sightingRepository.replaceReference(executor, "profileId", sourceId, targetId);
-      await replaceDraftProfile(executor, merge);
+      await negativeRepository.replaceDraftProfile(executor, sourceId, {
+        kind: "existing",
+        profileId: targetId,
+      });
       await profileRepository.deleteByIds(executor, [sourceId]);
       await milestoneUnlockRepository.deleteByProfile(executor, targetId);
       await milestoneUnlockRepository.insertMany(executor, unlocks);

@@ -1,4 +1,4 @@
-import { selectHasFieldValues } from "@oftmet/database/queries/definitionReferences";
+import { selectHasFieldValues } from "@oftmet/database/queries/fieldValues";
 import type { UseCaseContext } from "../../context";
 
 /** The type of a field that holds values is fixed. */

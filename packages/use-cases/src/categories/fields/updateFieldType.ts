@@ -1,5 +1,5 @@
 import { fieldDefRepository, milestoneDefRepository } from "@oftmet/database";
-import { selectHasFieldValues } from "@oftmet/database/queries/definitionReferences";
+import { selectHasFieldValues } from "@oftmet/database/queries/fieldValues";
 import { DomainError, type FieldDef } from "@oftmet/domain";
 import type { UseCaseContext } from "../../context";
 import { assertNotActiveSetField } from "./assertNotActiveSetField";

@@ -4,7 +4,6 @@ import {
   milestoneDefRepository,
   milestoneUnlockRepository,
 } from "@oftmet/database";
-import { relinkUnlocks } from "@oftmet/database/queries/definitionReferences";
 import { type MilestoneInput, parseMilestoneInput } from "@oftmet/domain";
 import type { UseCaseContext } from "../../context";
 
@@ -20,7 +19,7 @@ export function createMilestone(
     const fields = await fieldDefRepository.listByCategory(executor, categoryId);
     const milestone = { ...parseMilestoneInput(request, fields), id: createId(), categoryId };
     await milestoneDefRepository.insert(executor, milestone);
-    await relinkUnlocks(executor, milestone);
+    await milestoneUnlockRepository.relinkByName(executor, milestone);
     await milestoneUnlockRepository.insertDueForCategory(executor, { milestone, createId });
     return milestone.id;
   });

@@ -3,7 +3,6 @@ import {
   milestoneDefRepository,
   milestoneUnlockRepository,
 } from "@oftmet/database";
-import { renameUnlocks } from "@oftmet/database/queries/definitionReferences";
 import { type MilestoneInput, parseMilestoneInput } from "@oftmet/domain";
 import type { UseCaseContext } from "../../context";
 
@@ -19,7 +18,7 @@ export function updateMilestone(
     const fields = await fieldDefRepository.listByCategory(executor, categoryId);
     const milestone = { ...parseMilestoneInput(request, fields), id, categoryId };
     await milestoneDefRepository.update(executor, milestone);
-    await renameUnlocks(executor, milestone);
+    await milestoneUnlockRepository.renameByMilestone(executor, milestone);
     await milestoneUnlockRepository.insertDueForCategory(executor, { milestone, createId });
   });
 }
