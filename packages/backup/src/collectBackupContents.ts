@@ -1,7 +1,7 @@
 import { type Database, settingsRepository, type SqlExecutor } from "@oftmet/database";
 import { listRowsAfter } from "@oftmet/database/queries/journalRows";
 import { compact, sum } from "es-toolkit";
-import type { ArchiveFileStore } from "./files";
+import { type ArchiveFileStore, resolveDocumentUri } from "./files";
 import {
   CSV_ENTRY_NAME,
   DUMP_TABLES,
@@ -76,7 +76,7 @@ export async function collectBackupContents(
 
   const missingPaths: string[] = [];
   for (const path of filePaths) {
-    const byteCount = await fileStore.getFileSize(fileStore.documentDirectoryUri + path);
+    const byteCount = await fileStore.getFileSize(resolveDocumentUri(fileStore, path));
     if (byteCount === null) missingPaths.push(path);
     else sources.push({ name: path, byteCount });
     await tracker.yieldToEventLoop();

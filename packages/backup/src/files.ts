@@ -21,6 +21,10 @@ export interface ArchiveFileStore {
   getFileSize(uri: string): Promise<number | null>;
 }
 
+export function resolveDocumentUri(fileStore: ArchiveFileStore, path: string): string {
+  return fileStore.documentDirectoryUri + path;
+}
+
 /** Closes `file` when `callback` settles. */
 export async function runWithOpenFile<File extends { close(): Promise<void> }, Result>(
   file: File,

@@ -1,5 +1,6 @@
 export { collectBackupContents } from "./collectBackupContents";
-export type { ArchiveFileStore } from "./files";
+export { createYielder } from "./createYielder";
+export { type ArchiveFileStore, resolveDocumentUri } from "./files";
 export { ARCHIVE_LIMITS } from "./format";
 export { planRestore, type RestorePlan } from "./planRestore";
 export * from "./progress";

@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit";
+import { createYielder } from "./createYielder";
 
 interface ArchiveProgress {
   phase: "readingRows" | "copyingFiles" | "writingRows";
@@ -16,25 +16,19 @@ export interface ProgressTracker {
   startPhase(phase: ArchiveProgress["phase"], totalUnitCount: number): void;
   /** Reports progress, then does what `yieldToEventLoop` does. */
   addCompletedUnits(unitCount: number): Promise<void>;
-  /** Yields when `MAX_BLOCKING_MS` have passed since it last did. Rejects once `signal` aborts. */
+  /** Yields as `createYielder` describes. Rejects once `signal` aborts. */
   yieldToEventLoop(): Promise<void>;
 }
-
-/** File handles are synchronous, so awaiting them lets no render or press through. */
-const MAX_BLOCKING_MS = 25;
 
 export function createProgressTracker({ signal, onProgress }: ArchiveControls): ProgressTracker {
   let currentPhase: ArchiveProgress["phase"] = "readingRows";
   let totalCount = 0;
   let completedCount = 0;
-  let lastYieldTime = performance.now();
+  const yieldIfDue = createYielder();
   const getPercent = (): number => Math.floor((100 * completedCount) / Math.max(totalCount, 1));
 
   async function yieldToEventLoop(): Promise<void> {
-    if (performance.now() - lastYieldTime >= MAX_BLOCKING_MS) {
-      await delay(0);
-      lastYieldTime = performance.now();
-    }
+    await yieldIfDue();
     if (signal?.aborted) throw new Error(`signal aborted in phase "${currentPhase}"`);
   }
 

@@ -9,7 +9,12 @@ import { DomainError } from "@oftmet/domain";
 import { chunk, sumBy } from "es-toolkit";
 import { isTableEntry } from "./archiveIndex";
 import { readRows } from "./dumpReader";
-import { type ArchiveFileStore, type RandomAccessFile, runWithOpenFile } from "./files";
+import {
+  type ArchiveFileStore,
+  type RandomAccessFile,
+  resolveDocumentUri,
+  runWithOpenFile,
+} from "./files";
 import { DUMP_TABLES, type DumpRow, FILE_COLUMNS } from "./format";
 import type { RestorePlan } from "./planRestore";
 import type { ProgressTracker } from "./progress";
@@ -23,7 +28,7 @@ async function extractEntry(
   targetPath: string,
   tracker: ProgressTracker,
 ): Promise<void> {
-  const targetUri = fileStore.documentDirectoryUri + targetPath;
+  const targetUri = resolveDocumentUri(fileStore, targetPath);
   await runWithOpenFile(await fileStore.openForWriting(targetUri), (file) =>
     entry.readChunks(async (bytes) => {
       await file.appendBytes(bytes);
@@ -48,6 +53,7 @@ export async function extractFiles(
   );
 }
 
+/** Unlike `readArchiveIndex`, keeps nothing per media entry. */
 async function findTableEntries(
   file: RandomAccessFile,
   tracker: ProgressTracker,

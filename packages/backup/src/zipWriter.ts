@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { type ArchiveFileStore, runWithOpenFile } from "./files";
+import { type ArchiveFileStore, resolveDocumentUri, runWithOpenFile } from "./files";
 import type { ProgressTracker } from "./progress";
 import { RandomAccessReader, ZipWriter } from "./zipLibrary";
 
@@ -46,7 +46,7 @@ async function addEntry(
     const reader = { readable: createChunkStream(source.chunks, tracker), size: source.byteCount };
     return zipWriter.add(source.name, reader, options);
   }
-  const uri = fileStore.documentDirectoryUri + source.name;
+  const uri = resolveDocumentUri(fileStore, source.name);
   return runWithOpenFile(await fileStore.openForReading(uri), (file) => {
     const reader = new RandomAccessReader(file.byteCount, async (offset, length) => {
       await tracker.addCompletedUnits(length);

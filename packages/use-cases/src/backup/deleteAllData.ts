@@ -1,4 +1,4 @@
-import { createProgressTracker } from "@oftmet/backup";
+import { createYielder } from "@oftmet/backup";
 import { settingsRepository, type SqlExecutor } from "@oftmet/database";
 import { compactDatabase, deleteAllRows } from "@oftmet/database/queries/journalRows";
 import { DomainError } from "@oftmet/domain";
@@ -12,10 +12,10 @@ async function deleteFiles(
   uris: string[],
   deleteFile: (uri: string) => Promise<void>,
 ): Promise<void> {
-  const tracker = createProgressTracker({});
+  const yieldIfDue = createYielder();
   for (const uri of uris) {
     await deleteFile(uri);
-    await tracker.yieldToEventLoop();
+    await yieldIfDue();
   }
 }
 
@@ -49,8 +49,8 @@ async function purgeDeletedData(context: UseCaseContext): Promise<void> {
 }
 
 /**
- * Returns the journal to a fresh install in its current language. The copies go first, so that
- * after a crash either the journal is whole or the next launch deletes the rest.
+ * Returns the journal to a fresh install in its current language. Caches and archives are deleted
+ * first, so after a crash either the journal is whole or the next launch deletes the rest.
  */
 export function deleteAllData(context: UseCaseContext): Promise<void> {
   return context.jobs.runWhileSuspended(async () => {

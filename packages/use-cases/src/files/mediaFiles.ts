@@ -1,14 +1,11 @@
 import { pendingFileDeletionRepository } from "@oftmet/database";
 import type { UseCaseContext } from "../context";
-import type { FileStore } from "../ports";
+
+export { resolveDocumentUri } from "@oftmet/backup";
 
 /** Returns a new path relative to the document directory. Media files are never overwritten. */
 export function createMediaPath({ createId }: UseCaseContext, extension: "jpg" | "png"): string {
   return `media/${createId()}.${extension}`;
-}
-
-export function resolveDocumentUri(fileStore: FileStore, path: string): string {
-  return fileStore.documentDirectoryUri + path;
 }
 
 /**

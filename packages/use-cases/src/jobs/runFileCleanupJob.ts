@@ -1,4 +1,4 @@
-import { createProgressTracker } from "@oftmet/backup";
+import { createYielder } from "@oftmet/backup";
 import { pendingFileDeletionRepository } from "@oftmet/database";
 import type { UseCaseContext } from "../context";
 import { resolveDocumentUri } from "../files/mediaFiles";
@@ -9,7 +9,7 @@ async function deleteFiles(
   paths: string[],
   signal: AbortSignal,
 ): Promise<string[]> {
-  const tracker = createProgressTracker({});
+  const yieldIfDue = createYielder();
   const deletedPaths: string[] = [];
   for (const path of paths) {
     if (signal.aborted) break;
@@ -19,7 +19,7 @@ async function deleteFiles(
     } catch (error) {
       reportError(error);
     }
-    await tracker.yieldToEventLoop();
+    await yieldIfDue();
   }
   return deletedPaths;
 }
