@@ -46,7 +46,7 @@ export async function selectPage<Item>(
     [...condition.parameters, ...(cursor ? [cursor.sortKey, cursor.id] : [])],
   );
   const previousPage = cursor && (await findPreviousPage(executor, query, cursor));
-  // A list that reloads an emptied page would otherwise read as empty, with earlier rows left.
+  // With no row at or after `cursor`, the preceding page keeps a list from showing as empty.
   if (rows.length === 0 && previousPage) return selectPage(executor, query, previousPage.cursor);
 
   const nextRow = rows[pageSize];

@@ -92,7 +92,7 @@ describe("rankPlaces", () => {
     expect(getRanks()).toEqual({ oldest: 1, middle: 2, newest: 3 });
   });
 
-  it("lifts the selected place without changing the other ranks", () => {
+  it("ranks the selected place highest without changing the other ranks", () => {
     expect(getRanks("oldest")).toEqual({ oldest: 4, middle: 2, newest: 3 });
   });
 });

@@ -91,13 +91,13 @@ describe("a list", () => {
     ["spacing", "Barn Owl\nBarn   Owl"],
     ["apostrophe style", "Cetti's Warbler\nCetti’s Warbler"],
     ["the presence of an English label", "Owl, 猫头鹰\n猫头鹰"],
-  ])("marks a repeat that differs in %s", (_description, text) => {
+  ])("marks a duplicate that differs in %s", (_description, text) => {
     const { entries } = parseOptionList(text, []);
 
     expect(entries.map(({ isDuplicate }) => isDuplicate)).toEqual([false, true]);
   });
 
-  it("marks a repeat of an existing option in either language", () => {
+  it("marks a duplicate of an existing option in either language", () => {
     const { entries } = parseOptionList("OWL\n猫头鹰\nCrow", [
       { labelEn: "Owl", labelZh: "猫头鹰" },
     ]);
@@ -147,7 +147,7 @@ describe("limits", () => {
     });
   });
 
-  it("accepts 2,000 options and any repeats of them", () => {
+  it("accepts 2,000 options and any duplicates of them", () => {
     expect(parseOptionList(`${buildLines(2000)}\n${buildLines(5)}`, []).error).toBeNull();
   });
 
@@ -162,7 +162,7 @@ describe("limits", () => {
     });
   });
 
-  it("stops after 10,000 lines of repeats", () => {
+  it("stops after 10,000 lines of duplicates", () => {
     const { error } = parseOptionList("Owl\n".repeat(1_000_000), []);
 
     expect(error).toEqual({

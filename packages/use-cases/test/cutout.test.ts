@@ -237,7 +237,7 @@ describe("retryCutout", () => {
     expect(await listMediaFiles(journal)).toEqual(expectedUris);
   });
 
-  it("goes ahead of an import's backlog", async () => {
+  it("has priority over the pending cutouts of a batch", async () => {
     const [sightingId] = await addBatch(2);
     const completions = deferCutouts();
     await addBatch(3);
@@ -249,7 +249,7 @@ describe("retryCutout", () => {
     expect((await getPhoto(sightingId!)).cutoutState).toBe("done");
   });
 
-  it("rejects with photoMissing when the photo's file is gone", async () => {
+  it("rejects with photoMissing when the photo's file is missing", async () => {
     const { id, fileUri } = await addPhoto();
     const { fileStore } = journal.environment;
     await fileStore.deleteFile(fileStore.documentDirectoryUri + fileUri);

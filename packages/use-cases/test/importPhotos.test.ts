@@ -59,7 +59,7 @@ async function importBytes(bytes: Uint8Array, fileName = "photo.jpg") {
   return useCases.getNegative(negativeIds[0]!);
 }
 
-function suspendReadsOf(suspendedUri: string) {
+function suspendFileReads(suspendedUri: string) {
   const { readBytes } = environment.fileStore;
   return vi
     .spyOn(environment.fileStore, "readBytes")
@@ -186,7 +186,7 @@ describe("failures", () => {
   it("imports two of a valid, an empty, a never-resolving and a valid file", async () => {
     const [firstUri, suspendedUri, lastUri] = await writeJpegs(1, 2, 3);
     const emptyUri = await environment.writeCacheFile(new Uint8Array());
-    suspendReadsOf(suspendedUri!);
+    suspendFileReads(suspendedUri!);
     vi.useFakeTimers();
 
     const pendingResult = useCases.importPhotos({
@@ -284,7 +284,7 @@ describe("progress and cancellation", () => {
 
   it("keeps the finished photos when cancelled during a read that never resolves", async () => {
     const sourceUris = await writeJpegs(1, 2, 3);
-    const readBytes = suspendReadsOf(sourceUris[1]!);
+    const readBytes = suspendFileReads(sourceUris[1]!);
     const controller = new AbortController();
 
     const pendingResult = useCases.importPhotos({ sourceUris, signal: controller.signal });

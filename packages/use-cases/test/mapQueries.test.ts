@@ -82,7 +82,7 @@ describe("getMapContent", () => {
     expect(places).toEqual([]);
   });
 
-  it("omits a renamed place without sightings", async () => {
+  it("omits a renamed place once its last sighting is deleted", async () => {
     const journal = await createTestJournal();
     const { sightingId } = await addSightingAt(journal, DEVICE_POSITION, {
       placeName: "Red porch",

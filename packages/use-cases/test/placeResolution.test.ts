@@ -141,7 +141,7 @@ describe("editing a sighting's place", () => {
 });
 
 describe("moving a whole place", () => {
-  it.each([10, 200])("takes its other sightings along by %d m", async (distanceMeters) => {
+  it.each([10, 200])("moves its other sightings by %d m", async (distanceMeters) => {
     const journal = await createTestJournal();
     const other = await addSightingAt(journal, DEVICE_POSITION);
     await moveWholePlace(

@@ -180,7 +180,7 @@ describe("previewProfileMerge", () => {
     };
   }
 
-  async function previewAndMerge({ useCases }: TestJournal, merge: ProfileMerge) {
+  async function previewAndMergeProfiles({ useCases }: TestJournal, merge: ProfileMerge) {
     const preview = getVisibleProperties(await useCases.previewProfileMerge(merge));
     await useCases.mergeProfiles(merge);
     return {
@@ -196,7 +196,7 @@ describe("previewProfileMerge", () => {
   ])("equals the merged profile when %s", async (_condition, sourceDates, targetDates) => {
     const { journal, merge } = await prepareMerge(sourceDates, targetDates);
 
-    const { preview, result } = await previewAndMerge(journal, merge);
+    const { preview, result } = await previewAndMergeProfiles(journal, merge);
 
     expect(preview).toEqual(result);
   });
@@ -209,7 +209,7 @@ describe("previewProfileMerge", () => {
     });
     const { cover } = await journal.useCases.getProfileDetail(merge.targetId);
 
-    const { preview, result } = await previewAndMerge(journal, merge);
+    const { preview, result } = await previewAndMergeProfiles(journal, merge);
 
     expect([preview.coverId, result.coverId]).toEqual([cover!.id, cover!.id]);
   });

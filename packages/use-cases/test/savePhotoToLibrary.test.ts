@@ -65,7 +65,7 @@ it.each(["granted", "denied"] as const)(
   },
 );
 
-it("rejects with photoMissing when the file is gone", async () => {
+it("rejects with photoMissing when the file is missing", async () => {
   const { sightingId } = await addSighting(journal);
   for (const uri of await listMediaFiles(journal))
     await journal.environment.fileStore.deleteFile(uri);

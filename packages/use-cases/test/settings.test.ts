@@ -39,7 +39,7 @@ describe("getJournalTotals", () => {
     expect(await journal.useCases.getJournalTotals()).toMatchObject({ profileCount: 0 });
   });
 
-  it("excludes a renamed place without sightings", async () => {
+  it("excludes a renamed place once its last sighting is deleted", async () => {
     const journal = await createTestJournal();
     const { profileId } = await addSighting(journal, {
       profileName: "Ginger",

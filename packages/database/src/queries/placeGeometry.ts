@@ -59,7 +59,7 @@ function buildTileTotals(filter: MapFilter, { south, north, west, east }: Boundi
   const { sql, parameters } = buildPlaceCondition(filter);
   const tileRows = [south, north].map((lat) => Math.floor((lat + 90) * TILES_PER_DEGREE));
   const tileColumns = [west, east].map((lng) => Math.floor((lng + 180) * TILES_PER_DEGREE));
-  // Testing the column once per tile, instead of the position of each place, saves a third.
+  // The key range bounds the latitude, and the longitude is compared once per tile.
   return {
     sql: `SELECT * FROM (
         SELECT place.rowid AS placeRowid, lat, lng, count(*) AS placeCount,

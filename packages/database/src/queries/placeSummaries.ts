@@ -28,7 +28,7 @@ export interface PlaceListFilter extends MapFilter {
 
 const PAGE_SIZE = 30;
 /** Up to this count, reading a category's sightings is faster than testing every place. */
-const MAX_RARE_SIGHTING_COUNT = 1000;
+const MAX_SELECTIVE_SIGHTING_COUNT = 1000;
 
 /** Returns the index that leads from a place straight to its sightings that match `filter`. */
 function getSightingIndex({ profileId, categoryId }: MapFilter): string {
@@ -98,9 +98,9 @@ export function selectPlaceSummaries(
   );
 }
 
-async function isRareCategory(executor: SqlExecutor, categoryId: string): Promise<boolean> {
+async function isCategorySelective(executor: SqlExecutor, categoryId: string): Promise<boolean> {
   const sql = "SELECT sightingCount FROM categories WHERE id = ?";
-  return (await selectCount(executor, sql, [categoryId])) <= MAX_RARE_SIGHTING_COUNT;
+  return (await selectCount(executor, sql, [categoryId])) <= MAX_SELECTIVE_SIGHTING_COUNT;
 }
 
 /** Pages by the time of each place's newest sighting, newest first. */
@@ -111,7 +111,7 @@ export async function selectPlacePage(
 ): Promise<Page<PlaceSummary>> {
   const conditions = [buildPlaceCondition(filter)];
   if (searchText) conditions.push(buildContainsCondition("place.searchText", searchText));
-  if (filter.categoryId && (await isRareCategory(executor, filter.categoryId))) {
+  if (filter.categoryId && (await isCategorySelective(executor, filter.categoryId))) {
     conditions.push({
       sql: "place.id IN (SELECT placeId FROM sightings WHERE categoryId = ?)",
       parameters: [filter.categoryId],

@@ -38,7 +38,7 @@ export const fieldOptionRepository = {
 
   /** Includes removed options, whose labels still appear on sightings. */
   async listByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
-    // Arrays serialize about a third faster than objects, which matters at 2,000 options.
+    // A field can have 2,000 options, and arrays serialize faster than objects.
     const rows = await selectJsonItems<OptionRow>(
       executor,
       `SELECT json_array(id, labelEn, labelZh, sort, deletedAt) AS item

@@ -37,8 +37,8 @@ async function deleteStoredArchives(fileStore: FileStore, retainedUri?: string):
     if (uri !== retainedUri) await fileStore.deleteFile(uri);
 }
 
-/** Deletes the previous archive ahead of time only when the new one needs its space. */
-async function reserveSpace(fileStore: FileStore, byteCount: number): Promise<void> {
+/** Throws, and deletes nothing, when `byteCount` would not fit even without the stored archives. */
+async function deleteArchivesIfSpaceIsLow(fileStore: FileStore, byteCount: number): Promise<void> {
   if ((await getSpaceDeficit(fileStore, byteCount)) === 0) return;
   const storedArchives = await listStoredArchives(fileStore);
   const reclaimableByteCount = sumBy(storedArchives, (archive) => archive.byteCount);
@@ -57,7 +57,7 @@ async function writeBackup(
   const missingFiles = await database.runQuery((executor) =>
     listFileDescriptions(executor, missingPaths.slice(0, MAX_DESCRIBED_FILE_COUNT)),
   );
-  await reserveSpace(fileStore, getArchiveByteCount(sources));
+  await deleteArchivesIfSpaceIsLow(fileStore, getArchiveByteCount(sources));
 
   const archiveUri = resolveDocumentUri(fileStore, ARCHIVE_DIRECTORY + formatArchiveName(now));
   const stagingPath = createStagingPath(context);

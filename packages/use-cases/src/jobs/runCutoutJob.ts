@@ -19,7 +19,7 @@ async function deleteResultFiles(context: UseCaseContext, result: CutoutResult):
 }
 
 /** Does nothing when the row was deleted, or got a manual cutout, after `photo` was read. */
-function updatePendingPhoto(
+function updatePhotoIfStickerUnchanged(
   { database }: UseCaseContext,
   photo: Photo,
   changes: Partial<Photo>,
@@ -43,12 +43,16 @@ async function storeResult(
     await runWithNewFiles(context, [stickerUri, cutoutUri], async () => {
       await fileStore.moveFile(result.stickerUri, resolveDocumentUri(fileStore, stickerUri));
       await fileStore.moveFile(result.cutoutUri, resolveDocumentUri(fileStore, cutoutUri));
-      await updatePendingPhoto(context, photo, { stickerUri, cutoutUri, cutoutState: "done" });
+      await updatePhotoIfStickerUnchanged(context, photo, {
+        stickerUri,
+        cutoutUri,
+        cutoutState: "done",
+      });
     });
   } catch (error) {
     reportError(error);
     await deleteResultFiles(context, result);
-    await updatePendingPhoto(context, photo, { cutoutState: "failed" });
+    await updatePhotoIfStickerUnchanged(context, photo, { cutoutState: "failed" });
   }
 }
 
@@ -64,7 +68,7 @@ async function cutOutPhoto(
   // The request cannot be cancelled, so it can still write its files.
   request.then((lateResult) => deleteResultFiles(context, lateResult), noop);
   if (outcome.status !== "aborted")
-    await updatePendingPhoto(context, photo, { cutoutState: outcome.status });
+    await updatePhotoIfStickerUnchanged(context, photo, { cutoutState: outcome.status });
 }
 
 /** Cuts out the pending photos one at a time. An abort leaves the current photo pending. */

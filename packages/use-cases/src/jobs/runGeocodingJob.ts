@@ -8,8 +8,8 @@ import type { GeocoderResult } from "../ports";
 type PendingPlace = Pick<Place, "id" | "lat" | "lng">;
 
 // iOS refuses more than about 50 lookups a minute, and the location card needs some of them.
-const LOOKUPS_PER_INTERVAL = 40;
-const PACING_INTERVAL_MS = 60_000;
+const MAX_LOOKUPS_PER_WINDOW = 40;
+const RATE_LIMIT_WINDOW_MS = 60_000;
 
 /** Includes the coordinates, so a moved place counts as a new lookup. */
 function getLookupKey({ id, lat, lng }: PendingPlace): string {
@@ -52,8 +52,8 @@ export async function runGeocodingJob(context: UseCaseContext, signal: AbortSign
   const places = await claimPendingPlaces(context);
 
   for (const [index, place] of places.entries()) {
-    if (index > 0 && index % LOOKUPS_PER_INTERVAL === 0)
-      await delay(PACING_INTERVAL_MS, { signal }).catch(noop);
+    if (index > 0 && index % MAX_LOOKUPS_PER_WINDOW === 0)
+      await delay(RATE_LIMIT_WINDOW_MS, { signal }).catch(noop);
     if (signal.aborted) break;
 
     const key = getLookupKey(place);

@@ -6,7 +6,7 @@ import type { MapFilter } from "@oftmet/database/queries/placeSightings";
 import { getEnclosingRegion, getRegionBounds, type MapRegion } from "@oftmet/domain";
 import type { UseCaseContext } from "../context";
 
-/** A phone's map zooms out no further, so a wider frame could show only the sea between places. */
+/** A phone's map zooms out no further, so a wider frame could contain none of the places. */
 const MAX_LNG_SPAN = 120;
 
 /** Frames the matching places around the most recently visited one. Null when there are none. */

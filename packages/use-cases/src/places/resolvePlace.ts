@@ -126,9 +126,8 @@ export async function findOrCreatePlace(
   context: UseCaseContext,
   executor: SqlExecutor,
   coordinates: Coordinates,
-  placeLookup: PlaceLookup | null = null,
 ): Promise<Place> {
-  return applyPlan(context, executor, await planJoinOrCreate(executor, coordinates, placeLookup));
+  return applyPlan(context, executor, await planJoinOrCreate(executor, coordinates, null));
 }
 
 /** Applies `location` to the places table, and returns the placeId that the sighting must take. */

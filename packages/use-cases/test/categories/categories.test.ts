@@ -218,7 +218,7 @@ describe("updateCategoryMode", () => {
     expect(await listThresholds("bird")).toEqual([1, 10, 50]);
   });
 
-  it("does not bring back milestones that were deleted from a category with profiles", async () => {
+  it("does not recreate milestones that were deleted from a category with profiles", async () => {
     await addProfile(journal, "Ginger");
     const { milestones } = await useCases.getCategoryDefinition("cat");
     for (const { id } of milestones) await useCases.deleteMilestone(id);

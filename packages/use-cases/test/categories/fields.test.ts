@@ -56,7 +56,7 @@ describe("renameField", () => {
 });
 
 describe("moveField", () => {
-  it("passes over a deleted field", async () => {
+  it("skips a deleted field", async () => {
     await useCases.deleteField("dog-size");
 
     await useCases.moveField({ id: "dog-breed", direction: "previous" });
