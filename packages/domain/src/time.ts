@@ -1,5 +1,8 @@
 import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc";
 import * as z from "zod";
+
+dayjs.extend(utc);
 
 /** Wall-clock time without a zone, such as `2024-04-10T16:25:35`. Sorts as text. */
 export const localDateTimeSchema = z.iso.datetime({ local: true, precision: 0 }).length(19);
@@ -16,8 +19,6 @@ export const timestampSchema = z.iso.datetime();
 
 /** An offset such as `-05:00`. */
 export const utcOffsetSchema = z.string().regex(/^[+-](0\d|1[0-4]):[0-5]\d$/);
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the wall-clock time of `date` in the device's time zone. */
 export function getLocalDateTime(date: Date): LocalDateTime {
@@ -44,15 +45,11 @@ export function formatUtcFields(date: Date): LocalDateTime {
 }
 
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (
-    (parseAsUtcDate(endDate).getTime() - parseAsUtcDate(startDate).getTime()) / MILLISECONDS_PER_DAY
-  );
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  const result = parseAsUtcDate(date);
-  result.setUTCDate(result.getUTCDate() + dayCount);
-  return getLocalDate(formatUtcFields(result));
+  return dayjs.utc(date).add(dayCount, "day").format("YYYY-MM-DD");
 }
 
 export function getLocalMonth(date: LocalDate): LocalMonth {
@@ -60,12 +57,10 @@ export function getLocalMonth(date: LocalDate): LocalMonth {
 }
 
 export function addMonths(month: LocalMonth, monthCount: number): LocalMonth {
-  const result = parseAsUtcDate(`${month}-01`);
-  result.setUTCMonth(result.getUTCMonth() + monthCount);
-  return getLocalMonth(formatUtcFields(result));
+  return dayjs.utc(month).add(monthCount, "month").format("YYYY-MM");
 }
 
 export function listMonthDates(month: LocalMonth): LocalDate[] {
-  const dayCount = countDaysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+  const dayCount = dayjs.utc(month).daysInMonth();
   return Array.from({ length: dayCount }, (_, index) => addDays(`${month}-01`, index));
 }
