@@ -1,24 +1,14 @@
-import type { SkCanvas, SkImage, SkPaint, SkRect, SkSize } from "@shopify/react-native-skia";
-import { FilterMode, ImageFormat, MipmapMode, type SkiaApi } from "./skia";
-
-/** Registers a Skia object for disposal, and returns it. */
-export type TrackResource = <Resource extends { dispose(): void }>(resource: Resource) => Resource;
-
-/** Disposes every tracked object when `callback` ends, without waiting for the garbage collector. */
-export function runWithResources<Result>(
-  callback: (trackResource: TrackResource) => Result,
-): Result {
-  const resources: { dispose?(): void }[] = [];
-  try {
-    return callback((resource) => {
-      resources.push(resource);
-      return resource;
-    });
-  } finally {
-    // The native MaskFilter and ParagraphBuilder lack the `dispose` that their types declare.
-    for (const resource of resources.reverse()) resource.dispose?.();
-  }
-}
+import type {
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  SkRect,
+  SkSize,
+  SkSurface,
+} from "@shopify/react-native-skia";
+import { createRect, fitRect } from "./geometry";
+import { runWithResources, type TrackResource } from "./resources";
+import { ClipOp, FilterMode, ImageFormat, MipmapMode, type SkiaApi } from "./skia";
 
 /** The bytes of an image file, or their base64 text. */
 type EncodedImage = Uint8Array | string;
@@ -44,31 +34,65 @@ export function readImageSize(skia: SkiaApi, source: EncodedImage): SkSize {
   });
 }
 
+/** Returns a transparent raster surface, which the caller disposes. */
+export function createSurface(skia: SkiaApi, { width, height }: SkSize): SkSurface {
+  const surface = skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`no surface for width ${width} and height ${height}`);
+  return surface;
+}
+
 /** Runs `draw` on a transparent raster surface. The caller disposes the image. */
 export function renderImage(
   skia: SkiaApi,
-  { width, height }: SkSize,
+  size: SkSize,
   draw: (canvas: SkCanvas, trackResource: TrackResource) => void,
 ): SkImage {
   return runWithResources((trackResource) => {
-    const surface = skia.Surface.Make(width, height);
-    if (!surface) throw new Error(`no surface for width ${width} and height ${height}`);
-    draw(trackResource(surface).getCanvas(), trackResource);
+    const surface = trackResource(createSurface(skia, size));
+    draw(surface.getCanvas(), trackResource);
     return surface.makeImageSnapshot();
   });
 }
 
-/**
- * Returns a raster copy of `image`, which the caller disposes. Unlike `drawFittedImage`, it keeps
- * its mipmaps on native Skia, so it stays smooth at a `scale` below one half.
- */
-export function scaleImage(skia: SkiaApi, image: SkImage, scale: number): SkImage {
-  const width = Math.max(1, Math.round(image.width() * scale));
-  const height = Math.max(1, Math.round(image.height() * scale));
-  return renderImage(skia, { width, height }, (canvas) => {
-    canvas.scale(width / image.width(), height / image.height());
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
-  });
+export function getImageBounds(image: SkImage): SkRect {
+  return createRect(0, 0, image.width(), image.height());
+}
+
+/** Stretches the `source` area of `image` over `target`. */
+export function drawImageArea(
+  canvas: SkCanvas,
+  image: SkImage,
+  source: SkRect,
+  target: SkRect,
+  // The native canvas accepts null for no paint, and throws on undefined.
+  paint: SkPaint | null = null,
+): void {
+  canvas.save();
+  canvas.clipRect(target, ClipOp.Intersect, false);
+  canvas.translate(target.x, target.y);
+  canvas.scale(target.width / source.width, target.height / source.height);
+  // The native `drawImageRectOptions` ignores mipmaps, and `MipmapMode.Linear` samples two levels.
+  canvas.drawImageOptions(
+    image,
+    -source.x,
+    -source.y,
+    FilterMode.Linear,
+    MipmapMode.Nearest,
+    paint,
+  );
+  canvas.restore();
+}
+
+/** Returns a raster copy of the `source` area of `image`, which the caller disposes. */
+export function resizeImage(
+  skia: SkiaApi,
+  image: SkImage,
+  size: SkSize,
+  source = getImageBounds(image),
+): SkImage {
+  return renderImage(skia, size, (canvas) =>
+    drawImageArea(canvas, image, source, { x: 0, y: 0, ...size }),
+  );
 }
 
 /** The output holds no EXIF or XMP. */
@@ -87,24 +111,9 @@ export function drawFittedImage(
   image: SkImage,
   frame: SkRect,
   fit: "cover" | "contain",
-  // The native canvas accepts null for no paint, and throws on undefined.
-  paint: SkPaint | null = null,
 ): void {
-  const scales = [frame.width / image.width(), frame.height / image.height()];
-  const scale = fit === "cover" ? Math.max(...scales) : Math.min(...scales);
-  const width = Math.min(frame.width, image.width() * scale);
-  const height = Math.min(frame.height, image.height() * scale);
-  const source = {
-    x: (image.width() - width / scale) / 2,
-    y: (image.height() - height / scale) / 2,
-    width: width / scale,
-    height: height / scale,
-  };
-  const target = {
-    x: frame.x + (frame.width - width) / 2,
-    y: frame.y + (frame.height - height) / 2,
-    width,
-    height,
-  };
-  canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear, paint);
+  const bounds = getImageBounds(image);
+  if (fit === "cover")
+    drawImageArea(canvas, image, fitRect(bounds, frame.width / frame.height), frame);
+  else drawImageArea(canvas, image, bounds, fitRect(frame, bounds.width / bounds.height));
 }

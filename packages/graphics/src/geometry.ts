@@ -1,4 +1,4 @@
-import type { SkPoint, SkRect, SkRRect } from "@shopify/react-native-skia";
+import type { SkPoint, SkRect, SkRRect, SkSize } from "@shopify/react-native-skia";
 
 export function createRect(x: number, y: number, width: number, height: number): SkRect {
   return { x, y, width, height };
@@ -17,12 +17,32 @@ export function getCenter({ x, y, width, height }: SkRect): SkPoint {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export function centerSize(frame: SkRect, { width, height }: SkSize): SkRect {
+  const center = getCenter(frame);
+  return createRect(center.x - width / 2, center.y - height / 2, width, height);
+}
+
 /** Returns the largest rectangle of `aspectRatio` (width ÷ height) that is centered in `frame`. */
 export function fitRect(frame: SkRect, aspectRatio: number): SkRect {
   const width = Math.min(frame.width, frame.height * aspectRatio);
-  const height = width / aspectRatio;
-  const center = getCenter(frame);
-  return createRect(center.x - width / 2, center.y - height / 2, width, height);
+  return centerSize(frame, { width, height: width / aspectRatio });
+}
+
+export function getLongEdge({ width, height }: SkSize): number {
+  return Math.max(width, height);
+}
+
+/** Rounds to whole pixels, and to at least one. */
+export function scaleSize({ width, height }: SkSize, scale: number): SkSize {
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** Reduces `size` to `maxLongEdge`, and never enlarges it. */
+export function limitSize(size: SkSize, maxLongEdge: number): SkSize {
+  return scaleSize(size, Math.min(1, maxLongEdge / getLongEdge(size)));
 }
 
 /** `degrees` runs clockwise from the top. */

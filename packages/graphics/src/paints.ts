@@ -1,6 +1,6 @@
 import type { SkPaint, SkPoint, SkShader } from "@shopify/react-native-skia";
-import type { TrackResource } from "./bitmap";
-import { PaintStyle, type SkiaApi, StrokeJoin, TileMode } from "./skia";
+import type { TrackResource } from "./resources";
+import { BlurStyle, PaintStyle, type SkiaApi, StrokeJoin, TileMode } from "./skia";
 
 interface PaintContext {
   skia: SkiaApi;
@@ -14,6 +14,13 @@ export function createFill({ skia, trackResource }: PaintContext, source: PaintS
   const paint = trackResource(skia.Paint());
   if (typeof source === "string") paint.setColor(skia.Color(source));
   else paint.setShader(source);
+  return paint;
+}
+
+export function createBlurredFill(context: PaintContext, color: string, sigma: number): SkPaint {
+  const { skia, trackResource } = context;
+  const paint = createFill(context, color);
+  paint.setMaskFilter(trackResource(skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma, true)));
   return paint;
 }
 

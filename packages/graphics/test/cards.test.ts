@@ -1,7 +1,7 @@
 import { SHARE_TEMPLATES } from "@oftmet/domain";
 import { decodeImage, renderImage } from "@oftmet/graphics";
 import { CARD_SIZE, createCardRenderer } from "@oftmet/graphics/cards";
-import { describe, expect, it, vi } from "vitest";
+import { afterEach, describe, expect, it, vi } from "vitest";
 import { loadCardFonts } from "../../../test/support/loadCardFonts";
 import { loadSkia } from "../../../test/support/loadSkia";
 import { TEST_CARD_MODEL } from "../../../test/support/testCards";
@@ -11,6 +11,10 @@ import { drawText } from "../src/cards/drawText";
 const skia = await loadSkia();
 const fonts = await loadCardFonts();
 const NO_IMAGES = { photo: null, sticker: null, cutout: null };
+
+afterEach(() => {
+  vi.restoreAllMocks();
+});
 
 describe("createCardRenderer", () => {
   it("renders a 1080×1440 image", () => {
@@ -29,6 +33,16 @@ describe("createCardRenderer", () => {
     const renderer = createCardRenderer(skia, fonts, { ...NO_IMAGES, photo: createJpeg(skia) });
 
     for (const name of SHARE_TEMPLATES) renderer.renderCard(name, TEST_CARD_MODEL);
+
+    expect(decode).toHaveBeenCalledOnce();
+  });
+
+  it("decodes no file that the template does not draw", () => {
+    const jpeg = createJpeg(skia);
+    const renderer = createCardRenderer(skia, fonts, { photo: jpeg, sticker: jpeg, cutout: jpeg });
+    const decode = vi.spyOn(skia.Image, "MakeImageFromEncoded");
+
+    renderer.renderCard("minimal", TEST_CARD_MODEL);
 
     expect(decode).toHaveBeenCalledOnce();
   });

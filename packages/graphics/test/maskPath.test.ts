@@ -37,8 +37,8 @@ function buildMaskPath(...outlines: Outline[]) {
   );
 }
 
-function renderOutlines(...outlines: Outline[]) {
-  const images = renderMaskedSticker(
+async function renderOutlines(...outlines: Outline[]) {
+  const images = await renderMaskedSticker(
     skia,
     createJpeg(skia, PHOTO_SIZE),
     buildMaskPath(...outlines),
@@ -50,34 +50,37 @@ function renderOutlines(...outlines: Outline[]) {
 }
 
 describe("a mask", () => {
-  it("keeps the inside of an outline and nothing else", () => {
-    const { cutout } = renderOutlines(createCircle("add", 100, 50));
+  it("keeps the inside of an outline and nothing else", async () => {
+    const { cutout } = await renderOutlines(createCircle("add", 100, 50));
     expect(cutout).toMatchObject({ width: 100, height: 100 });
     expect([cutout.getAlpha(50, 50), cutout.getAlpha(5, 5)]).toEqual([255, 0]);
   });
 
-  it("gets the white border", () => {
-    const { sticker } = renderOutlines(createCircle("add", 100, 50));
+  it("gets the white border", async () => {
+    const { sticker } = await renderOutlines(createCircle("add", 100, 50));
     expect(sticker.getPixel(sticker.width / 2 + 51, sticker.height / 2)).toEqual([
       255, 255, 255, 255,
     ]);
   });
 
-  it("includes a further, separate outline", () => {
-    const { cutout } = renderOutlines(createCircle("add", 40, 20), createCircle("add", 160, 20));
+  it("includes a further, separate outline", async () => {
+    const { cutout } = await renderOutlines(
+      createCircle("add", 40, 20),
+      createCircle("add", 160, 20),
+    );
     expect([20, 80, 140].map((x) => cutout.getAlpha(x, 20))).toEqual([255, 0, 255]);
   });
 
-  it("has a hole where an outline was removed", () => {
-    const { cutout } = renderOutlines(
+  it("has a hole where an outline was removed", async () => {
+    const { cutout } = await renderOutlines(
       createCircle("add", 100, 50),
       createCircle("remove", 100, 20),
     );
     expect([10, 50].map((x) => cutout.getAlpha(x, 50))).toEqual([255, 0]);
   });
 
-  it("applies outlines in the order of drawing", () => {
-    const { cutout } = renderOutlines(
+  it("applies outlines in the order of drawing", async () => {
+    const { cutout } = await renderOutlines(
       createCircle("add", 100, 50),
       createCircle("remove", 100, 30),
       createCircle("add", 100, 10),
@@ -85,14 +88,15 @@ describe("a mask", () => {
     expect([10, 30, 50].map((x) => cutout.getAlpha(x, 50))).toEqual([255, 0, 255]);
   });
 
-  it("stays filled when the stroke circles the subject twice", () => {
+  it("stays filled when the stroke circles the subject twice", async () => {
     const points = [...createCircle("add", 100, 50).points, ...createCircle("add", 100, 45).points];
-    const { cutout } = renderOutlines({ mode: "add", points });
+    const { cutout } = await renderOutlines({ mode: "add", points });
     expect(cutout.getAlpha(50, 50)).toBe(255);
   });
 
-  it("ends at the photo's edges", () => {
-    expect(renderOutlines(createCircle("add", 100, 500)).cutout).toMatchObject(PHOTO_SIZE);
+  it("ends at the photo's edges", async () => {
+    const { cutout } = await renderOutlines(createCircle("add", 100, 500));
+    expect(cutout).toMatchObject(PHOTO_SIZE);
   });
 
   it("is empty for an outline beside the photo", () => {

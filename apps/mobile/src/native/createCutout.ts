@@ -1,4 +1,4 @@
-import { decodeImage, runWithResources, type SkiaApi } from "@oftmet/graphics";
+import { decodeImage, runWithResourcesAsync, type SkiaApi } from "@oftmet/graphics";
 import { renderSticker } from "@oftmet/graphics/stickers";
 import type { Cutout, Ports } from "@oftmet/use-cases";
 
@@ -18,7 +18,7 @@ export function createCutout({
   return {
     async run(photoUri) {
       const subjectBytes = await extractSubject(photoUri);
-      const { stickerBytes, cutoutBytes } = runWithResources((trackResource) =>
+      const { stickerBytes, cutoutBytes } = await runWithResourcesAsync((trackResource) =>
         renderSticker(skia, trackResource(decodeImage(skia, subjectBytes))),
       );
       const stickerUri = `${fileStore.cacheDirectoryUri}cutout/${createId()}.png`;

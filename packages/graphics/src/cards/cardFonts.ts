@@ -4,7 +4,7 @@ import type {
   SkParagraphBuilder,
   SkTypeface,
 } from "@shopify/react-native-skia";
-import { runWithResources } from "../bitmap";
+import { runWithResources } from "../resources";
 import { type SkiaApi, TextAlign } from "../skia";
 
 const FONT_NAMES = [

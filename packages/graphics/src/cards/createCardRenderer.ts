@@ -1,5 +1,7 @@
 import type { SkImage, SkPoint } from "@shopify/react-native-skia";
-import { renderImage, runWithResources, scaleImage, tryDecodeImage } from "../bitmap";
+import { getImageBounds, renderImage, resizeImage, tryDecodeImage } from "../bitmap";
+import { scaleSize } from "../geometry";
+import { runWithResources } from "../resources";
 import { ImageFormat, type SkiaApi } from "../skia";
 import type { CardFonts } from "./cardFonts";
 import { CARD_SIZE, type CardModel } from "./cardModel";
@@ -37,30 +39,38 @@ function rasterizeFile(skia: SkiaApi, bytes: Uint8Array | null): SkImage | null 
   const image = bytes && tryDecodeImage(skia, bytes);
   if (!image) return null;
   const scale = Math.min(1, MAX_SHORT_EDGE / Math.min(image.width(), image.height()));
-  return runWithResources((trackResource) => scaleImage(skia, trackResource(image), scale));
+  const size = scaleSize(getImageBounds(image), scale);
+  return runWithResources((trackResource) => resizeImage(skia, trackResource(image), size));
 }
 
-/** Decodes `files` once, for the first card. A file that cannot be decoded counts as missing. */
+/** Decodes each file once, when a card first draws it. One that cannot be decoded counts as missing. */
 export function createCardRenderer(
   skia: SkiaApi,
   fonts: CardFonts,
   files: CardImages<Uint8Array>,
 ): CardRenderer {
-  let decodedImages: CardImages<SkImage> | null = null;
+  const imagesByName = new Map<keyof typeof files, SkImage | null>();
 
-  function getImages(): CardImages<SkImage> {
-    decodedImages ??= {
-      photo: rasterizeFile(skia, files.photo),
-      sticker: rasterizeFile(skia, files.sticker),
-      cutout: rasterizeFile(skia, files.cutout),
-    };
-    return decodedImages;
+  function getImage(name: keyof typeof files): SkImage | null {
+    if (!imagesByName.has(name)) imagesByName.set(name, rasterizeFile(skia, files[name]));
+    return imagesByName.get(name) ?? null;
   }
+
+  const images: CardImages<SkImage> = {
+    get photo() {
+      return getImage("photo");
+    },
+    get sticker() {
+      return getImage("sticker");
+    },
+    get cutout() {
+      return getImage("cutout");
+    },
+  };
 
   return {
     renderCard(templateName, model) {
       const { drawCard, qrCodeOrigin } = TEMPLATES[templateName];
-      const images = getImages();
       const image = renderImage(skia, CARD_SIZE, (canvas, trackResource) =>
         drawCard({ skia, canvas, trackResource, fonts, images, model }),
       );
@@ -71,8 +81,8 @@ export function createCardRenderer(
     },
 
     dispose() {
-      if (decodedImages) for (const image of Object.values(decodedImages)) image?.dispose();
-      decodedImages = null;
+      for (const image of imagesByName.values()) image?.dispose();
+      imagesByName.clear();
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage, SkPoint } from "@shopify/react-native-skia";
-import type { TrackResource } from "../bitmap";
+import type { TrackResource } from "../resources";
 import type { SkiaApi } from "../skia";
 import type { CardFonts } from "./cardFonts";
 import type { CardModel } from "./cardModel";

@@ -1,6 +1,6 @@
 import type { SkImage, SkRect } from "@shopify/react-native-skia";
-import { renderImage, scaleImage } from "../bitmap";
-import { createRect } from "../geometry";
+import { renderImage } from "../bitmap";
+import { createRect, scaleSize } from "../geometry";
 import { AlphaType, ColorType, FilterMode, MipmapMode } from "../skia";
 import type { DrawContext } from "./drawContext";
 import { drawCutout } from "./pictures";
@@ -57,13 +57,12 @@ function ditherPixels(pixels: ArrayLike<number>, width: number, colors: number[]
 }
 
 /** Returns the picture of `drawCutout` with one pixel per cell. */
-function renderCells(context: DrawContext, { width, height }: SkRect, cellSize: number): SkImage {
-  const image = renderImage(context.skia, { width, height }, (canvas) =>
-    drawCutout({ ...context, canvas }, createRect(0, 0, width, height)),
-  );
-  return context.trackResource(
-    scaleImage(context.skia, context.trackResource(image), 1 / cellSize),
-  );
+function renderCells(context: DrawContext, frame: SkRect, cellSize: number): SkImage {
+  const image = renderImage(context.skia, scaleSize(frame, 1 / cellSize), (canvas) => {
+    canvas.scale(1 / cellSize, 1 / cellSize);
+    drawCutout({ ...context, canvas }, { ...frame, x: 0, y: 0 });
+  });
+  return context.trackResource(image);
 }
 
 /** Draws the subject as the dots of a screen or a printer. */

@@ -1,7 +1,7 @@
 import type { SkPaint, SkPoint, SkRect, SkRRect } from "@shopify/react-native-skia";
 import { createRect, insetRect, createRoundedRect } from "../geometry";
-import { createFill, type PaintSource } from "../paints";
-import { BlurStyle, ClipOp } from "../skia";
+import { createBlurredFill, createFill, type PaintSource } from "../paints";
+import { ClipOp } from "../skia";
 import { QR_CODE_COLORS, QR_CODE_SIZE } from "./cardModel";
 import type { DrawContext } from "./drawContext";
 
@@ -25,7 +25,10 @@ export function drawPolygon(
   canvas.drawPath(trackResource(skia.Path.Polygon(points, true)), paint);
 }
 
-/** `elevation` is both the blur's sigma and about the downward offset. */
+/**
+ * `elevation` is both the blur's sigma and about the downward offset. The inside of `rect` is
+ * skipped, so an opaque shape must cover it.
+ */
 export function drawShadow(
   context: DrawContext,
   rect: SkRect,
@@ -33,10 +36,14 @@ export function drawShadow(
   elevation: number,
   radius = 0,
 ): void {
-  const { skia, canvas, trackResource } = context;
-  const paint = createFill(context, color);
-  paint.setMaskFilter(trackResource(skia.MaskFilter.MakeBlur(BlurStyle.Normal, elevation, true)));
-  canvas.drawRRect(createRoundedRect({ ...rect, y: rect.y + elevation * 0.8 }, radius), paint);
+  const { canvas } = context;
+  canvas.save();
+  canvas.clipRRect(createRoundedRect(insetRect(rect, elevation), radius), ClipOp.Difference, false);
+  canvas.drawRRect(
+    createRoundedRect({ ...rect, y: rect.y + elevation * 0.8 }, radius),
+    createBlurredFill(context, color, elevation),
+  );
+  canvas.restore();
 }
 
 export function drawRotated(

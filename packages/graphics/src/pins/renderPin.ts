@@ -1,15 +1,9 @@
-import type { SkCanvas, SkFont, SkTypeface } from "@shopify/react-native-skia";
+import type { SkCanvas, SkFont, SkPaint, SkTypeface } from "@shopify/react-native-skia";
 import { sum } from "es-toolkit";
-import {
-  drawFittedImage,
-  renderImage,
-  runWithResources,
-  scaleImage,
-  type TrackResource,
-  tryDecodeImage,
-} from "../bitmap";
+import { drawFittedImage, renderImage, tryDecodeImage } from "../bitmap";
 import { createRect, createRoundedRect } from "../geometry";
-import { createFill } from "../paints";
+import { createBlurredFill, createFill } from "../paints";
+import { runWithResources, type TrackResource } from "../resources";
 import { ClipOp, ImageFormat, type SkiaApi } from "../skia";
 
 /** In points. The pin's tip is at the bottom center. */
@@ -48,22 +42,28 @@ const BORDER_WIDTH = 3;
 const TIP_HEIGHT = 8;
 const BADGE_HEIGHT = 23;
 const SHADOW_COLOR = "#221c1759";
+const SHADOW_SIGMA = 1.8;
+const SHADOW_OFFSET = 1;
 
-function drawOutline(context: PinDrawContext, { x, y, radius }: Circle, color: string): void {
+function drawSilhouette(context: PinDrawContext, { x, y, radius }: Circle, paint: SkPaint): void {
   const { skia, canvas, trackResource } = context;
-  const paint = createFill(context, color);
-  const layerPaint = trackResource(skia.Paint());
-  layerPaint.setImageFilter(
-    trackResource(skia.ImageFilter.MakeDropShadow(0, 1, 1.8, 1.8, skia.Color(SHADOW_COLOR))),
-  );
+  // The tip is the corner of a square whose diagonal passes through the circle's center.
+  const cornerOffset = (TIP_HEIGHT + radius) / Math.SQRT2 - radius;
+  const path = trackResource(skia.PathBuilder.Make())
+    .addCircle(x, y, radius)
+    .addRRect(createRoundedRect(createRect(x + cornerOffset, y + cornerOffset, radius, radius), 3))
+    .build();
 
-  canvas.saveLayer(layerPaint);
-  canvas.drawCircle(x, y, radius, paint);
-  // The tip is the corner of a rotated square.
-  canvas.translate(x, PIN_SIZE.height);
-  canvas.rotate(225, 0, 0);
-  canvas.drawRRect(createRoundedRect(createRect(0, 0, radius, radius), 3), paint);
+  canvas.save();
+  canvas.rotate(45, x, y);
+  canvas.drawPath(trackResource(path), paint);
   canvas.restore();
+}
+
+function drawOutline(context: PinDrawContext, circle: Circle, color: string): void {
+  const shadowPaint = createBlurredFill(context, SHADOW_COLOR, SHADOW_SIGMA);
+  drawSilhouette(context, { ...circle, y: circle.y + SHADOW_OFFSET }, shadowPaint);
+  drawSilhouette(context, circle, createFill(context, color));
 }
 
 function drawPhoto(
@@ -71,7 +71,7 @@ function drawPhoto(
   { x, y, radius }: Circle,
   bytes: Uint8Array | null,
 ): void {
-  const { skia, canvas, colors, pixelRatio, trackResource } = context;
+  const { skia, canvas, colors, trackResource } = context;
   const image = bytes && tryDecodeImage(skia, bytes);
   if (!image) {
     canvas.drawCircle(x, y, radius, createFill(context, colors.placeholder));
@@ -80,11 +80,9 @@ function drawPhoto(
   }
 
   const frame = createRect(x - radius, y - radius, 2 * radius, 2 * radius);
-  const scale = (frame.width * pixelRatio) / Math.min(image.width(), image.height());
-  const scaledImage = trackResource(scaleImage(skia, trackResource(image), scale));
   canvas.save();
   canvas.clipRRect(createRoundedRect(frame, radius), ClipOp.Intersect, true);
-  drawFittedImage(canvas, scaledImage, frame, "cover");
+  drawFittedImage(canvas, trackResource(image), frame, "cover");
   canvas.restore();
 }
 

@@ -1,16 +1,23 @@
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
-import { renderImage, runWithResources } from "../bitmap";
-import { type SkiaApi, TileMode } from "../skia";
-import { listVisibleSpans, type PixelSpan } from "./listVisibleSpans";
-import { createSilhouettePaint, drawScaledImage } from "./silhouette";
+import type { SkImage, SkRect } from "@shopify/react-native-skia";
+import { createSurface, drawImageArea, getImageBounds } from "../bitmap";
+import { centerSize, getLongEdge, insetRect, limitSize, scaleSize } from "../geometry";
+import { runWithResourcesAsync } from "../resources";
+import type { SkiaApi } from "../skia";
+import { waitForIdleCallback } from "../waitForIdleCallback";
+import { createSilhouettePaint } from "./createSilhouettePaint";
+import { renderBorderMask } from "./renderBorderMask";
 
+interface BorderInput {
+  subject: SkImage;
+  subjectBounds: SkRect;
+  /** A reduced copy of `subjectBounds`, at whose resolution the border is shaped. */
+  cutout: SkImage;
+}
+
+const MAX_SUBJECT_EDGE_PIXELS = 1024;
 /** The border's width as a fraction of the subject's long edge. */
 const BORDER_RATIO = 0.03;
 const MIN_BORDER_PIXELS = 2;
-/** The border is shaped on a reduced mask. A whole number keeps its spans on the pixel grid. */
-const MASK_MARGIN_PIXELS = 38;
-/** Low enough that whiskers and antennae get a border. */
-const MIN_BORDERED_ALPHA = 0.25;
 const SHADOW_COLOR = "#221c17";
 const SHADOW_OPACITY = 0.3;
 
@@ -19,61 +26,48 @@ const BLUR_SIGMA = 0.45;
 const SHADOW_OFFSET = 0.25;
 const MARGIN = 1 + SHADOW_OFFSET + 2.5 * BLUR_SIGMA;
 
-/** Draws `spans` grown by `radius` in every direction, then blurred. Skia's dilate filter is square. */
-function drawBorderMask(skia: SkiaApi, canvas: SkCanvas, spans: PixelSpan[], radius: number): void {
-  runWithResources((trackResource) => {
-    const sigma = BLUR_SIGMA * radius;
-    const blurPaint = trackResource(skia.Paint());
-    blurPaint.setImageFilter(
-      trackResource(skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)),
-    );
-    const spanPaint = trackResource(skia.Paint());
-    spanPaint.setColor(skia.Color(SHADOW_COLOR));
-    spanPaint.setAntiAlias(false);
-
-    canvas.saveLayer(blurPaint);
-    for (const { y, left, right } of spans) {
-      const width = right - left + 2 * radius;
-      const rect = { x: left - radius, y: y - radius, width, height: 1 + 2 * radius };
-      canvas.drawRRect({ rect, rx: radius, ry: radius }, spanPaint);
-    }
-    canvas.restore();
-  });
-}
-
-/** Returns `cutout` on an even white border with a soft shadow. The caller disposes the image. */
-export function addBorder(skia: SkiaApi, cutout: SkImage): SkImage {
-  const longEdge = Math.max(cutout.width(), cutout.height());
-  const borderWidth = Math.max(MIN_BORDER_PIXELS, BORDER_RATIO * longEdge);
+/** Returns the subject on an even white border with a soft shadow. The caller disposes the image. */
+export function addBorder(
+  skia: SkiaApi,
+  { subject, subjectBounds, cutout }: BorderInput,
+): Promise<SkImage> {
+  const subjectSize = limitSize(subjectBounds, MAX_SUBJECT_EDGE_PIXELS);
+  const borderWidth = Math.max(MIN_BORDER_PIXELS, BORDER_RATIO * getLongEdge(subjectSize));
   const margin = Math.ceil(MARGIN * borderWidth);
-  const width = cutout.width() + 2 * margin;
-  const height = cutout.height() + 2 * margin;
-  const maskScale = Math.min(1, MASK_MARGIN_PIXELS / margin);
-  const maskSize = { width: Math.ceil(width * maskScale), height: Math.ceil(height * maskScale) };
-  const spans = listVisibleSpans(skia, cutout, { scale: maskScale, minAlpha: MIN_BORDERED_ALPHA });
+  const subjectFrame = { x: margin, y: margin, ...subjectSize };
+  const maskScale = getLongEdge(getImageBounds(cutout)) / getLongEdge(subjectSize);
 
-  return renderImage(skia, { width, height }, (canvas, trackResource) => {
+  return runWithResourcesAsync(async (trackResource) => {
     const mask = trackResource(
-      renderImage(skia, maskSize, (maskCanvas) => {
-        maskCanvas.translate(margin * maskScale, margin * maskScale);
-        drawBorderMask(skia, maskCanvas, spans, borderWidth * maskScale);
+      renderBorderMask(skia, cutout, {
+        color: SHADOW_COLOR,
+        radius: borderWidth * maskScale,
+        sigma: BLUR_SIGMA * borderWidth * maskScale,
+        margin: Math.ceil(margin * maskScale),
       }),
     );
+    const maskBounds = getImageBounds(mask);
+    const borderFrame = centerSize(subjectFrame, scaleSize(maskBounds, 1 / maskScale));
+    const surface = trackResource(createSurface(skia, insetRect(subjectFrame, -margin)));
+    const canvas = surface.getCanvas();
 
+    await waitForIdleCallback();
     const shadowPaint = trackResource(skia.Paint());
     shadowPaint.setAlphaf(SHADOW_OPACITY);
-    canvas.save();
-    canvas.translate(0, SHADOW_OFFSET * borderWidth);
-    drawScaledImage(canvas, mask, 1 / maskScale, shadowPaint);
-    canvas.restore();
+    const shadowFrame = { ...borderFrame, y: borderFrame.y + SHADOW_OFFSET * borderWidth };
+    drawImageArea(canvas, mask, maskBounds, shadowFrame, shadowPaint);
 
+    await waitForIdleCallback();
     // The mask crosses half opacity on a smooth curve. The tolerance antialiases about a pixel.
     const alphaTolerance = 0.6 / borderWidth;
     const borderPaint = createSilhouettePaint(skia, trackResource, {
       minAlpha: 0.5 - alphaTolerance,
       maxAlpha: 0.5 + alphaTolerance,
     });
-    drawScaledImage(canvas, mask, 1 / maskScale, borderPaint);
-    canvas.drawImage(cutout, margin, margin);
+    drawImageArea(canvas, mask, maskBounds, borderFrame, borderPaint);
+
+    await waitForIdleCallback();
+    drawImageArea(canvas, subject, subjectBounds, subjectFrame);
+    return surface.makeImageSnapshot();
   });
 }

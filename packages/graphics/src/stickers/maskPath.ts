@@ -1,8 +1,9 @@
 import type { SkPath, SkPoint, SkSize } from "@shopify/react-native-skia";
-import { decodeImage, renderImage, runWithResources } from "../bitmap";
+import { decodeImage, renderImage } from "../bitmap";
+import { runWithResources, runWithResourcesAsync } from "../resources";
 import { ClipOp, FillType, PathOp, type SkiaApi } from "../skia";
+import { MIN_SUBJECT_EDGE_PIXELS } from "./findSubjectBounds";
 import { renderSticker, type StickerImages } from "./renderSticker";
-import { MIN_SUBJECT_EDGE_PIXELS } from "./trimSubject";
 
 export type OutlineMode = "add" | "remove";
 
@@ -57,8 +58,8 @@ export function renderMaskedSticker(
   skia: SkiaApi,
   photoBytes: Uint8Array,
   maskPath: string,
-): StickerImages {
-  return runWithResources((trackResource) => {
+): Promise<StickerImages> {
+  return runWithResourcesAsync(async (trackResource) => {
     const photo = trackResource(decodeImage(skia, photoBytes));
     const mask = trackResource(parseMaskPath(skia, maskPath));
     const bounds = mask.getBounds();

@@ -1,8 +1,11 @@
 import type { SkImage } from "@shopify/react-native-skia";
-import { encodePng, runWithResources } from "../bitmap";
+import { encodePng, resizeImage } from "../bitmap";
+import { limitSize } from "../geometry";
+import { runWithResourcesAsync } from "../resources";
 import type { SkiaApi } from "../skia";
+import { waitForIdleCallback } from "../waitForIdleCallback";
 import { addBorder } from "./addBorder";
-import { trimSubject } from "./trimSubject";
+import { findSubjectBounds } from "./findSubjectBounds";
 
 /** Two transparent PNG files without metadata. */
 export interface StickerImages {
@@ -12,11 +15,27 @@ export interface StickerImages {
   cutoutBytes: Uint8Array;
 }
 
-/** `subject` is a photo whose background is transparent. Throws when next to nothing is visible. */
-export function renderSticker(skia: SkiaApi, subject: SkImage): StickerImages {
-  return runWithResources((trackResource) => {
-    const cutout = trackResource(trimSubject(skia, subject));
-    const sticker = trackResource(addBorder(skia, cutout));
-    return { stickerBytes: encodePng(sticker), cutoutBytes: encodePng(cutout) };
+/** Encoding time grows with the pixel count, and cards draw a cutout at under 200 dots across. */
+const MAX_CUTOUT_EDGE_PIXELS = 512;
+
+/**
+ * `subject` is a photo whose background is transparent. Each step blocks the JavaScript thread, so
+ * touches are handled between them. Rejects when next to nothing is visible.
+ */
+export function renderSticker(skia: SkiaApi, subject: SkImage): Promise<StickerImages> {
+  return runWithResourcesAsync(async (trackResource) => {
+    await waitForIdleCallback();
+    const subjectBounds = findSubjectBounds(skia, subject);
+
+    await waitForIdleCallback();
+    const cutoutSize = limitSize(subjectBounds, MAX_CUTOUT_EDGE_PIXELS);
+    const cutout = trackResource(resizeImage(skia, subject, cutoutSize, subjectBounds));
+    const cutoutBytes = encodePng(cutout);
+
+    await waitForIdleCallback();
+    const sticker = trackResource(await addBorder(skia, { subject, subjectBounds, cutout }));
+
+    await waitForIdleCallback();
+    return { stickerBytes: encodePng(sticker), cutoutBytes };
   });
 }

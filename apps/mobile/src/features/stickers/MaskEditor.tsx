@@ -51,7 +51,7 @@ export function MaskEditor({ photo, history, onSaved }: MaskEditorProps): ReactN
   async function saveSticker(): Promise<void> {
     const { data: photoBytes } = await readMediaFile(photo.fileUri);
     if (!photoBytes) return;
-    const images = renderMaskedSticker(Skia, photoBytes, maskPath);
+    const images = await renderMaskedSticker(Skia, photoBytes, maskPath);
     const { error } = await saveManualCutout({ photoId: photo.id, ...images });
     if (error) return;
     playHaptic("save");

@@ -1,10 +1,9 @@
 import type { SkImage, SkRect } from "@shopify/react-native-skia";
-import { renderImage } from "../bitmap";
+import { getImageBounds } from "../bitmap";
+import { getLongEdge } from "../geometry";
 import type { SkiaApi } from "../skia";
 import { listVisibleSpans } from "./listVisibleSpans";
-import { drawScaledImage } from "./silhouette";
 
-const MAX_SUBJECT_EDGE_PIXELS = 1024;
 export const MIN_SUBJECT_EDGE_PIXELS = 8;
 /** The long edge of the reduced copy in which the bounds are searched. */
 const SAMPLE_EDGE_PIXELS = 256;
@@ -12,8 +11,8 @@ const SAMPLE_EDGE_PIXELS = 256;
 const MIN_VISIBLE_ALPHA = 0.1;
 
 /** The result can exceed the exact bounds by two pixels of the reduced copy on each side. */
-function findSubjectBounds(skia: SkiaApi, subject: SkImage): SkRect | null {
-  const scale = Math.min(1, SAMPLE_EDGE_PIXELS / Math.max(subject.width(), subject.height()));
+function findVisibleBounds(skia: SkiaApi, subject: SkImage): SkRect | null {
+  const scale = Math.min(1, SAMPLE_EDGE_PIXELS / getLongEdge(getImageBounds(subject)));
   const spans = listVisibleSpans(skia, subject, { scale, minAlpha: MIN_VISIBLE_ALPHA });
   if (spans.length === 0) return null;
 
@@ -33,26 +32,14 @@ function findSubjectBounds(skia: SkiaApi, subject: SkImage): SkRect | null {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-/**
- * Crops `subject` to its visible pixels and reduces it to `MAX_SUBJECT_EDGE_PIXELS`.
- * Throws when next to nothing is visible. The caller disposes the image.
- */
-export function trimSubject(skia: SkiaApi, subject: SkImage): SkImage {
-  const bounds = findSubjectBounds(skia, subject);
-  const longEdge = bounds ? Math.max(bounds.width, bounds.height) : 0;
+/** Returns the bounds of the visible pixels. Throws when next to nothing is visible. */
+export function findSubjectBounds(skia: SkiaApi, subject: SkImage): SkRect {
+  const bounds = findVisibleBounds(skia, subject);
+  const longEdge = bounds ? getLongEdge(bounds) : 0;
   if (!bounds || longEdge < MIN_SUBJECT_EDGE_PIXELS) {
     throw new Error(
       `subject has a visible long edge of ${longEdge} pixels, expected at least ${MIN_SUBJECT_EDGE_PIXELS}`,
     );
   }
-
-  const scale = Math.min(1, MAX_SUBJECT_EDGE_PIXELS / longEdge);
-  const size = {
-    width: Math.max(1, Math.round(bounds.width * scale)),
-    height: Math.max(1, Math.round(bounds.height * scale)),
-  };
-  return renderImage(skia, size, (canvas) => {
-    canvas.translate(-bounds.x * scale, -bounds.y * scale);
-    drawScaledImage(canvas, subject, scale);
-  });
+  return bounds;
 }
