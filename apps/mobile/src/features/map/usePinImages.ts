@@ -1,3 +1,4 @@
+import { waitForIdleCallback } from "@oftmet/graphics";
 import { type PinContent, renderPin } from "@oftmet/graphics/pins";
 import { Skia, useTypeface } from "@shopify/react-native-skia";
 import { uniqBy } from "es-toolkit";
@@ -14,7 +15,7 @@ export interface PinAppearance extends Omit<PinContent, "photoBytes"> {
   thumbnailUri: string | null;
 }
 
-/** Rendering blocks the JavaScript thread, so touches are handled between batches. */
+/** The number of pins that one render of the map adds. */
 const BATCH_SIZE = 12;
 const MAX_CACHED_IMAGE_COUNT = 400;
 
@@ -35,7 +36,8 @@ export function usePinImages(
   };
 
   function getCacheKey({ kind, countText, thumbnailUri }: PinAppearance): string {
-    return [kind, countText, thumbnailUri, Boolean(typeface), ...Object.values(colors)].join(" ");
+    const isCountDrawn = Boolean(countText && typeface);
+    return [kind, countText, thumbnailUri, isCountDrawn, ...Object.values(colors)].join(" ");
   }
 
   const batch = uniqBy(appearances, getCacheKey)
@@ -43,20 +45,28 @@ export function usePinImages(
     .slice(0, BATCH_SIZE);
   const batchKey = batch.map(getCacheKey).join();
 
-  const renderBatch = useEffectEvent(async (): Promise<[key: string, uri: string][]> => {
+  const renderBatch = useEffectEvent(async (signal: AbortSignal) => {
     const photos = await readPinPhotos(batch.map(({ thumbnailUri }) => thumbnailUri)).unwrap();
     const style = { colors, typeface, pixelRatio: PixelRatio.get() };
-    return batch.map((appearance, index) => [
-      getCacheKey(appearance),
-      renderPin(Skia, { ...appearance, photoBytes: photos[index] ?? null }, style),
-    ]);
+    const entries: [key: string, uri: string][] = [];
+    for (const [index, appearance] of batch.entries()) {
+      // Rendering blocks the JavaScript thread, so touches are handled between pins.
+      await waitForIdleCallback();
+      if (signal.aborted) return null;
+      const content = { ...appearance, photoBytes: photos[index] ?? null };
+      entries.push([getCacheKey(appearance), renderPin(Skia, content, style)]);
+    }
+    return entries;
   });
 
   useEffect(() => {
-    if (!batchKey) return;
-    renderBatch().then((entries) => {
+    if (!batchKey) return undefined;
+    const controller = new AbortController();
+    renderBatch(controller.signal).then((entries) => {
+      if (!entries) return;
       setUrisByKey((current) => new Map([...current, ...entries].slice(-MAX_CACHED_IMAGE_COUNT)));
     }, reportError);
+    return () => controller.abort();
   }, [batchKey, reportError]);
 
   return (appearance) => {
