@@ -80,7 +80,7 @@ it("captures only after the bitmap is displayed", async () => {
   expect(outputs.sharedFiles).toMatchObject([{ mimeType: "image/png" }]);
 });
 
-it("shares once when the button is pressed twice", async () => {
+it("ignores a second press for as long as the card is being prepared", async () => {
   const { outputs } = await renderShareScreen();
 
   await pressButton("Share card");

@@ -1,24 +1,13 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import type { FakeSettings } from "../../dev/fakes/fakeEnvironment";
-import { createCirclePoints } from "../support/createCirclePoints";
 import type { NodeEnvironment } from "../support/createNodeEnvironment";
-import {
-  advanceTime,
-  flushUpdates,
-  pressButton,
-  pressByRole,
-  renderApp,
-} from "../support/renderApp";
+import { drawCircle, openMaskCanvas } from "../support/maskEditor";
+import { advanceTime, pressButton, pressByRole, renderApp } from "../support/renderApp";
 import { createJpeg } from "../support/testImages";
 import { addSighting, createTestJournal, type TestJournal } from "../support/testJournal";
 import { decodePixels } from "../support/testPixels";
-
-/** Shows the 64×48 test photo at 5 points per pixel, inside a margin of 20 points. */
-const CANVAS_LAYOUT = { x: 0, y: 0, width: 360, height: 500 };
-const CANVAS_CENTER = { x: 180, y: 250 };
 
 async function createJournalWithPhoto(cutout: FakeSettings["cutout"]) {
   const journal = await createTestJournal({ cutout });
@@ -135,23 +124,8 @@ describe("the sticker view", () => {
 describe("mask editor", () => {
   async function openMaskEditor() {
     const { environment } = await openStickerView("reject");
-    await pressButton("Cut by hand");
-    fireEvent(screen.getByLabelText("Photo to draw on"), "layout", {
-      nativeEvent: { layout: CANVAS_LAYOUT },
-    });
-    await flushUpdates();
+    await openMaskCanvas();
     return environment;
-  }
-
-  async function drawCircle(radius: number, endState: State = State.END) {
-    const points = createCirclePoints(CANVAS_CENTER, radius);
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId("mask-stroke"), [
-        ...points,
-        { ...points[0], state: endState },
-      ]),
-    );
-    await flushUpdates();
   }
 
   it("makes a sticker of the added outline without the removed one", async () => {

@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import { cleanup } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { setUpTests } from "react-native-reanimated";
+import { DOUBLE_PRESS_INTERVAL_MS } from "../../apps/mobile/src/ui/doublePress";
 import "./skiaGradientSetup";
 import { disposeTestResources } from "./testJournal";
 
@@ -31,7 +32,8 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
-  await jest.advanceTimersByTimeAsync(0);
+  // The last press must expire, or it could match the first press of the next test.
+  await jest.advanceTimersByTimeAsync(DOUBLE_PRESS_INTERVAL_MS);
   jest.clearAllTimers();
   await disposeTestResources();
 });

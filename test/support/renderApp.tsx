@@ -3,13 +3,17 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import { App } from "../../apps/mobile/src/App";
 import type { DeviceServices } from "../../apps/mobile/src/services/Services";
+import { DOUBLE_PRESS_INTERVAL_MS } from "../../apps/mobile/src/ui/doublePress";
 import { createFakeDevice } from "../../dev/fakes/createFakeDevice";
 import type { NodeEnvironment } from "./createNodeEnvironment";
 import { loadCardFonts } from "./loadCardFonts";
 import { createJpeg } from "./testImages";
 import { createTestJournal, type TestJournal } from "./testJournal";
 
-type Name = string | RegExp;
+export type Name = string | RegExp;
+export type Role = "button" | "checkbox" | "radio" | "tab";
+
+let lastPressedElement: unknown;
 
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 50) {
@@ -48,8 +52,12 @@ export async function restartApp(environment: NodeEnvironment) {
   await mountApp(environment);
 }
 
-export async function pressByRole(role: "button" | "checkbox" | "radio" | "tab", name: Name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Makes a single press: one that follows a press on the same element waits for it to expire. */
+export async function pressByRole(role: Role, name: Name) {
+  const element = await screen.findByRole(role, { name });
+  if (element === lastPressedElement) await advanceTime(DOUBLE_PRESS_INTERVAL_MS);
+  lastPressedElement = element;
+  fireEvent.press(element);
   await flushUpdates();
 }
 
