@@ -1,17 +1,17 @@
 import { useEffect } from "react";
-import type { PermissionStatus } from "../../services/permissions";
+import { needsAccessRequest, type PermissionStatus } from "../../services/permissions";
 import {
   useGetPermissionStatusQuery,
   useRequestPermissionMutation,
 } from "../../store/permissionEndpoints";
 
-/** Asks once for the camera and then for the location, and returns the camera's status. */
+/** Asks once per mount for the camera and then the location, and returns the camera's status. */
 export function useCapturePermissions(): PermissionStatus | undefined {
   const { data: cameraStatus } = useGetPermissionStatusQuery("camera");
   const { data: locationStatus } = useGetPermissionStatusQuery("location");
   const [requestPermission] = useRequestPermissionMutation();
-  const needsCameraPrompt = cameraStatus === "undetermined";
-  const needsLocationPrompt = cameraStatus === "granted" && locationStatus === "undetermined";
+  const needsCameraPrompt = needsAccessRequest(cameraStatus);
+  const needsLocationPrompt = cameraStatus === "granted" && needsAccessRequest(locationStatus);
 
   useEffect(() => {
     if (needsCameraPrompt) void requestPermission("camera");

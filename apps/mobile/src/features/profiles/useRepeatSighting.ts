@@ -1,5 +1,6 @@
 import type { RepeatSightingRequest } from "@oftmet/use-cases";
 import { useTranslation } from "react-i18next";
+import { needsAccessRequest } from "../../services/permissions";
 import {
   useGetPermissionStatusQuery,
   useRequestPermissionMutation,
@@ -28,7 +29,7 @@ export function useRepeatSighting(): (request: RepeatSightingRequest) => Promise
   }
 
   return async (request) => {
-    if (locationStatus === "undetermined") await requestPermission("location");
+    if (needsAccessRequest(locationStatus)) await requestPermission("location");
     const { data } = await createRepeatSighting(request);
     if (!data) return false;
 
