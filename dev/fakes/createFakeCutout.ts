@@ -31,6 +31,7 @@ export function createFakeCutout(environment: FakeEnvironment): Cutout {
     createId: () => crypto.randomUUID(),
     fileStore,
     skia,
+    waitUntilIdle: () => Promise.resolve(),
     async extractSubject(photoUri) {
       if (settings.cutout === "hang") return waitForever();
       if (settings.cutout === "reject") throw new Error('settings.cutout is "reject"');

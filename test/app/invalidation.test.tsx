@@ -19,6 +19,7 @@ it("reloads only the queries that show a photo when its cutout finishes", async 
   environment.ports = {
     ...interceptSteps(environment.ports, (stepName) => statements.push(stepName)),
     cutout: {
+      ...cutout,
       run: (photoUri) =>
         new Promise((resolve) => (finishCutout = () => resolve(cutout.run(photoUri)))),
     },

@@ -1,5 +1,7 @@
 import type { CutoutResult } from "@oftmet/use-cases";
+import { delay } from "es-toolkit";
 import { beforeEach, describe, expect, it, vi } from "vitest";
+import { waitForever } from "../../../dev/fakes/fakeEnvironment";
 import { collectFaultOutcomes, FAULT_MODES } from "../../../test/support/faultInjection";
 import { takeJournalSnapshot } from "../../../test/support/journalSnapshot";
 import {
@@ -107,6 +109,27 @@ describe("the cutout job", () => {
     await vi.advanceTimersByTimeAsync(19_999);
 
     expect(await listSortedStates(sightingIds)).toEqual(["pending", "timedOut"]);
+  });
+
+  it("starts the next photo only when a timed-out cutout has ended", async () => {
+    const completions = deferCutouts();
+    journal.environment.ports.cutout.waitUntilIdle = () => delay(25_000);
+    await addBatch(2);
+
+    await vi.advanceTimersByTimeAsync(34_999);
+    expect(completions).toHaveLength(1);
+    await vi.advanceTimersByTimeAsync(1);
+    expect(completions).toHaveLength(2);
+  });
+
+  it("starts the next photo 60 s after the timeout of a cutout that never ends", async () => {
+    const completions = deferCutouts();
+    journal.environment.ports.cutout.waitUntilIdle = waitForever;
+    await addBatch(2);
+
+    await vi.advanceTimersByTimeAsync(70_000);
+
+    expect(completions).toHaveLength(2);
   });
 
   it("runs one cutout at a time", async () => {

@@ -14,6 +14,7 @@ it("deletes its first file when the second cannot be written", async () => {
     extractSubject: async () => createJpeg(skia),
     fileStore: { ...fileStore, writeBytes },
     skia,
+    waitUntilIdle: vi.fn(),
   });
 
   await expect(cutout.run("photo.jpg")).rejects.toThrow("ENOSPC");

@@ -1,11 +1,10 @@
 import { decodeImage, runWithResourcesAsync, type SkiaApi } from "@oftmet/graphics";
 import { renderSticker } from "@oftmet/graphics/stickers";
 import type { Cutout, Ports } from "@oftmet/use-cases";
+import type { SubjectExtractor } from "./createSubjectExtractor";
 
-interface CutoutDependencies extends Pick<Ports, "createId" | "fileStore"> {
+interface CutoutDependencies extends Pick<Ports, "createId" | "fileStore">, SubjectExtractor {
   skia: SkiaApi;
-  /** Resolves to a PNG of the photo with a transparent background. */
-  extractSubject: (photoUri: string) => Promise<Uint8Array>;
 }
 
 /** Returns a `Cutout` that draws the border around the result of `extractSubject`. */
@@ -14,8 +13,11 @@ export function createCutout({
   extractSubject,
   fileStore,
   skia,
+  waitUntilIdle,
 }: CutoutDependencies): Cutout {
   return {
+    waitUntilIdle,
+
     async run(photoUri) {
       const subjectBytes = await extractSubject(photoUri);
       const { stickerBytes, cutoutBytes } = await runWithResourcesAsync((trackResource) =>

@@ -8,7 +8,7 @@ const SUBJECT_BYTES = Uint8Array.of(1, 2, 3);
 it("returns the bytes of the library's output file and deletes it", async () => {
   const { fileStore, writeCacheFile } = await createTestEnvironment();
   const subjectUri = await writeCacheFile(SUBJECT_BYTES);
-  const extractSubject = createSubjectExtractor(fileStore, async () => subjectUri);
+  const { extractSubject } = createSubjectExtractor(fileStore, async () => subjectUri);
 
   expect(await extractSubject("photo.jpg")).toEqual(SUBJECT_BYTES);
   expect(await fileStore.getFileSize(subjectUri)).toBeNull();
@@ -17,7 +17,7 @@ it("returns the bytes of the library's output file and deletes it", async () => 
 it("rejects an unchanged URI without deleting the photo", async () => {
   const { fileStore, writeJpeg } = await createTestEnvironment();
   const photoUri = await writeJpeg();
-  const extractSubject = createSubjectExtractor(fileStore, async (uri) => uri);
+  const { extractSubject } = createSubjectExtractor(fileStore, async (uri) => uri);
 
   await expect(extractSubject(photoUri)).rejects.toThrow("unchanged");
   expect(await fileStore.getFileSize(photoUri)).toBeGreaterThan(0);
@@ -26,7 +26,7 @@ it("rejects an unchanged URI without deleting the photo", async () => {
 it("never calls the library while another call runs", async () => {
   const { fileStore, writeCacheFile } = await createTestEnvironment();
   const events: string[] = [];
-  const extractSubject = createSubjectExtractor(fileStore, async (photoUri) => {
+  const { extractSubject } = createSubjectExtractor(fileStore, async (photoUri) => {
     events.push(`start ${photoUri}`);
     await delay(0);
     events.push(`end ${photoUri}`);
@@ -43,8 +43,22 @@ it("continues with the next photo after a rejection", async () => {
   const removeBackground = vi
     .fn(() => writeCacheFile(SUBJECT_BYTES))
     .mockRejectedValueOnce(new Error("Failed to create mask"));
-  const extractSubject = createSubjectExtractor(fileStore, removeBackground);
+  const { extractSubject } = createSubjectExtractor(fileStore, removeBackground);
 
   await expect(extractSubject("a")).rejects.toThrow("Failed to create mask");
   expect(await extractSubject("b")).toEqual(SUBJECT_BYTES);
+});
+
+it("is idle only after the running call has ended", async () => {
+  const { fileStore, writeCacheFile } = await createTestEnvironment();
+  const events: string[] = [];
+  const { extractSubject, waitUntilIdle } = createSubjectExtractor(fileStore, async () => {
+    await delay(0);
+    events.push("end");
+    return writeCacheFile(SUBJECT_BYTES);
+  });
+
+  await Promise.all([extractSubject("a"), waitUntilIdle().then(() => events.push("idle"))]);
+
+  expect(events).toEqual(["end", "idle"]);
 });

@@ -1,11 +1,16 @@
-import type { FileStore } from "@oftmet/use-cases";
+import type { Cutout, FileStore } from "@oftmet/use-cases";
 import { Mutex } from "async-mutex";
 
-/** Returns a function that resolves to the bytes of the file that `removeBackground` writes. */
+export interface SubjectExtractor extends Pick<Cutout, "waitUntilIdle"> {
+  /** Resolves to a PNG of the photo with a transparent background. */
+  extractSubject: (photoUri: string) => Promise<Uint8Array>;
+}
+
+/** Reads and deletes the file that `removeBackground` writes. */
 export function createSubjectExtractor(
   fileStore: FileStore,
   removeBackground: (photoUri: string) => Promise<string>,
-): (photoUri: string) => Promise<Uint8Array> {
+): SubjectExtractor {
   // Android rejects a call while another runs, so one timeout would fail every photo behind it.
   const mutex = new Mutex();
 
@@ -21,5 +26,8 @@ export function createSubjectExtractor(
     }
   }
 
-  return (photoUri) => mutex.runExclusive(() => extractSubject(photoUri));
+  return {
+    extractSubject: (photoUri) => mutex.runExclusive(() => extractSubject(photoUri)),
+    waitUntilIdle: () => mutex.waitForUnlock(),
+  };
 }

@@ -7,8 +7,8 @@ import { fileStore } from "./fileStore";
 
 /** Segments on the device, with Vision on iOS 17 or later and ML Kit on Android. */
 export const cutout = createCutout({
+  ...createSubjectExtractor(fileStore, removeBackground),
   createId: randomUUID,
-  extractSubject: createSubjectExtractor(fileStore, removeBackground),
   fileStore,
   skia: Skia,
 });

@@ -12,6 +12,7 @@ import type { CutoutResult } from "../ports";
 import { waitForOutcome } from "../waitForOutcome";
 
 const CUTOUT_TIMEOUT_MS = 10_000;
+const MAX_IDLE_WAIT_MS = 60_000;
 
 async function deleteResultFiles(context: UseCaseContext, result: CutoutResult): Promise<void> {
   await deleteCacheFile(context, result.stickerUri);
@@ -67,8 +68,10 @@ async function cutOutPhoto(
 
   // The request cannot be cancelled, so it can still write its files.
   request.then((lateResult) => deleteResultFiles(context, lateResult), noop);
-  if (outcome.status !== "aborted")
-    await updatePhotoIfStickerUnchanged(context, photo, { cutoutState: outcome.status });
+  if (outcome.status === "aborted") return;
+  await updatePhotoIfStickerUnchanged(context, photo, { cutoutState: outcome.status });
+  // The next photo's timeout must not elapse while it queues behind this request.
+  await waitForOutcome(context.cutout.waitUntilIdle(), { timeoutMs: MAX_IDLE_WAIT_MS, signal });
 }
 
 /** Cuts out the pending photos one at a time. An abort leaves the current photo pending. */

@@ -9,4 +9,6 @@ export interface CutoutResult {
 export interface Cutout {
   /** Rejects when the photo at the absolute `photoUri` has no detectable subject. */
   run(photoUri: string): Promise<CutoutResult>;
+  /** Resolves when a new `run` would start at once, without queueing behind an earlier one. */
+  waitUntilIdle: () => Promise<void>;
 }
