@@ -16,11 +16,15 @@ const FONT_ASSETS = {
   VT323_400Regular,
 };
 
-let cardFonts: CardFonts | undefined;
+let cardFonts: Promise<CardFonts> | undefined;
 
-export async function loadCardFonts(): Promise<CardFonts> {
-  cardFonts ??= await createCardFonts(Skia, (fontName) =>
+/** Concurrent calls share one load, and a call after a failure starts another. */
+export function loadCardFonts(): Promise<CardFonts> {
+  cardFonts ??= createCardFonts(Skia, (fontName) =>
     loadData(FONT_ASSETS[fontName], (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
-  );
+  ).catch((error: unknown) => {
+    cardFonts = undefined;
+    throw error;
+  });
   return cardFonts;
 }
