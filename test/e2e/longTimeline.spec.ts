@@ -30,3 +30,18 @@ test("shows every sighting while scrolling to the end of the timeline and back",
   expect(await collectIndexesUntil(page, 400, SIGHTING_COUNT - 1)).toEqual(range(SIGHTING_COUNT));
   expect(await collectIndexesUntil(page, -400, 0)).toEqual(range(SIGHTING_COUNT));
 });
+
+test("returns to the newest sighting when its tab is pressed on the last page", async ({
+  openPreview,
+}) => {
+  const { page, getByRole, pressByRole } = await openPreview({
+    journal: { shape: "scattered", sightingCount: SIGHTING_COUNT },
+  });
+  await pressByRole("tab", "Timeline");
+  await getByRole("button", /Willow Lane/).waitFor();
+  await collectIndexesUntil(page, 800, SIGHTING_COUNT - 1);
+
+  await pressByRole("tab", "Timeline");
+
+  await expect(getByRole("button", /\b0 Willow Lane/)).toBeInViewport();
+});

@@ -85,19 +85,25 @@ export function TimelineScreen({ navigation }: TabScreenProps<"Timeline">): Reac
   const listRef = useRef<FlashListRef<TimelineSighting>>(null);
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
   const [endDate, setEndDate] = useState<LocalDate>();
+  const [resetCount, setResetCount] = useState(0);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   // The lookup drops the filter when its category is deleted.
   const categoryId = useListCategoriesQuery().data?.find(({ id }) => id === selectedCategoryId)?.id;
   const filter = { categoryId, endDate };
-  const query = useListTimelineSightingsInfiniteQuery(filter);
+  const query = useListTimelineSightingsInfiniteQuery({ filter, resetCount });
   const sightings = getPagedItems(query.data);
 
-  useScrollToTop(listRef);
+  function scrollToTop(): void {
+    setResetCount((count) => count + 1);
+    listRef.current?.scrollToTop();
+  }
+
+  useScrollToTop(useRef({ scrollToTop }));
 
   function jumpToDate(date: LocalDate): void {
     setEndDate(date === today ? undefined : date);
     setIsCalendarOpen(false);
-    listRef.current?.scrollToTop();
+    scrollToTop();
   }
 
   return (

@@ -12,16 +12,22 @@ import { getPagedItems, type PageParam, PAGING_OPTIONS } from "../../store/pagin
 import { getTableTags } from "../../store/tags";
 import { getSightingTags } from "../sightings/sightingEndpoints";
 
+interface TimelineRequest {
+  filter: TimelineFilter;
+  /** A new value restarts the query at its first page, which scrolling can have evicted. */
+  resetCount: number;
+}
+
 export const {
   useListAnniversarySightingsQuery,
   useListCalendarDaysQuery,
   useListTimelineSightingsInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    listTimelineSightings: build.infiniteQuery<Page<TimelineSighting>, TimelineFilter, PageParam>({
+    listTimelineSightings: build.infiniteQuery<Page<TimelineSighting>, TimelineRequest, PageParam>({
       infiniteQueryOptions: PAGING_OPTIONS,
       queryFn: createQueryFn(({ useCases }, { queryArg, pageParam }) =>
-        useCases.listTimelineSightings(queryArg, pageParam.cursor),
+        useCases.listTimelineSightings(queryArg.filter, pageParam.cursor),
       ),
       providesTags: (data) => getSightingTags(getPagedItems(data)),
     }),
