@@ -104,6 +104,24 @@ it("keeps the finished photos when the import is cancelled", async () => {
   expect(queryNegatives()).toHaveLength(1);
 });
 
+it("still counts the cancelled photos after Import anyway", async () => {
+  const environment = await renderApp();
+  const sourceUris = await Promise.all([1, 1, 2].map((seed) => environment.writeJpeg({ seed })));
+  const suspendedUri = sourceUris[2];
+  const { readBytes } = environment.fileStore;
+  environment.fileStore.readBytes = (uri) =>
+    uri === suspendedUri ? waitForever() : readBytes(uri);
+  await openNegativeList();
+  await importFromNegativeList(environment, sourceUris);
+  await pressButton("Cancel");
+  await waitForImportSummary();
+
+  await pressButton("Import anyway");
+  await waitForImportSummary();
+
+  expect(screen.getByText("1 photo left out")).toBeOnTheScreen();
+});
+
 it("explains missing places before picking without media location access", async () => {
   const environment = await renderWithPicker(await createTestJournal(), {
     requestMediaLocationAccess: async () => false,

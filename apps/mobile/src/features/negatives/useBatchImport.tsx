@@ -49,6 +49,7 @@ export function useBatchImport(onSelectImported?: (negativeIds: string[]) => voi
       ...result,
       negativeIds: [...previous.negativeIds, ...result.negativeIds],
       failures: [...previous.failures, ...result.failures],
+      cancelledCount: previous.cancelledCount + result.cancelledCount,
     });
   }
 
