@@ -42,31 +42,70 @@ describe("export", () => {
     expect(screen.getByText(/left out of iCloud and Android cloud backup/)).toBeOnTheScreen();
   });
 
-  it("shares a zip, and reports it as created on today's date", async () => {
+  it("shares a zip", async () => {
     const { outputs } = await openSettingsRow(/^Backup/);
 
     await pressAndAwaitOverlay("Create backup");
 
     expect(outputs.sharedFiles).toMatchObject([{ mimeType: "application/zip" }]);
+  });
+
+  it("reports the backup as created, never as saved", async () => {
+    await openSettingsRow(/^Backup/);
+
+    await pressAndAwaitOverlay("Create backup");
+
     expect(screen.getByText("Backup created")).toBeOnTheScreen();
-    expect(screen.getByText("9 January 2027")).toBeOnTheScreen();
     expect(screen.queryByText(/saved/i)).toBeNull();
   });
 
-  it("shows progress with the screen awake until Cancel stops it", async () => {
-    const environment = await openSettingsRow(/^Backup/, await createFilledJournal());
-    const resumeRead = pauseNextRead(environment);
-    await pressButton("Create backup");
-    await advanceTime(200);
-    expect(screen.getByText(/^Copying photos · \d+%$/)).toBeOnTheScreen();
-    expect(environment.outputs.isKeptAwake).toBe(true);
+  it("shows the date of the last backup", async () => {
+    await openSettingsRow(/^Backup/);
 
-    await pressButton("Cancel");
-    resumeRead();
-    await advanceTime(1000);
+    await pressAndAwaitOverlay("Create backup");
 
-    expect(environment.outputs).toMatchObject({ isKeptAwake: false, sharedFiles: [] });
-    expect(screen.getByText("None yet")).toBeOnTheScreen();
+    expect(screen.getByText("9 January 2027")).toBeOnTheScreen();
+  });
+
+  describe("in progress", () => {
+    async function startPausedExport() {
+      const environment = await openSettingsRow(/^Backup/, await createFilledJournal());
+      const resumeRead = pauseNextRead(environment);
+      await pressButton("Create backup");
+      await advanceTime(200);
+      return { outputs: environment.outputs, resumeRead };
+    }
+
+    async function cancelExport(resumeRead: () => void) {
+      await pressButton("Cancel");
+      resumeRead();
+      await advanceTime(1000);
+    }
+
+    it("shows its phase and percentage", async () => {
+      const { resumeRead } = await startPausedExport();
+
+      expect(screen.getByText(/^Copying photos · \d+%$/)).toBeOnTheScreen();
+      await cancelExport(resumeRead);
+    });
+
+    it("keeps the screen awake until it ends", async () => {
+      const { outputs, resumeRead } = await startPausedExport();
+      expect(outputs.isKeptAwake).toBe(true);
+
+      await cancelExport(resumeRead);
+
+      expect(outputs.isKeptAwake).toBe(false);
+    });
+
+    it("creates no backup after Cancel", async () => {
+      const { outputs, resumeRead } = await startPausedExport();
+
+      await cancelExport(resumeRead);
+
+      expect(outputs.sharedFiles).toEqual([]);
+      expect(screen.getByText("None yet")).toBeOnTheScreen();
+    });
   });
 
   it("shares the stored archive again", async () => {
@@ -81,12 +120,19 @@ describe("export", () => {
 });
 
 describe("restore", () => {
-  it("previews the date and counts, and changes nothing on Cancel", async () => {
+  it("previews the date and counts", async () => {
+    const archive = await exportArchive(await createFilledJournal());
+
+    await pickArchive(await openSettingsRow(/^Backup/), archive);
+
+    expect(screen.getByText("Created on 9 January 2027 at 17:40")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Encounters: 0 now, 2 in the backup")).toBeOnTheScreen();
+  });
+
+  it("changes nothing on Cancel", async () => {
     const archive = await exportArchive(await createFilledJournal());
     const journal = await createTestJournal();
     await pickArchive(await openSettingsRow(/^Backup/, journal), archive);
-    expect(screen.getByText("Created on 9 January 2027 at 17:40")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Encounters: 0 now, 2 in the backup")).toBeOnTheScreen();
 
     await pressButton("Cancel");
 
@@ -94,10 +140,19 @@ describe("restore", () => {
     expect(await listDocumentFiles(journal, "staging/")).toEqual([]);
   });
 
-  it("inflates a rezipped archive on Expo's streams, and reports in the restored language", async () => {
+  it("inflates a rezipped archive on Expo's streams", async () => {
+    const archive = await rezipLikeMacOs(await exportArchive(await createFilledJournal()));
+    await pickArchive(await openSettingsRow(/^Backup/), archive);
+
+    await pressAndAwaitOverlay("Replace my journal");
+
+    expect(screen.getByText("2 encounters are back.")).toBeOnTheScreen();
+  });
+
+  it("reports the result in the restored language", async () => {
     const sourceJournal = await createFilledJournal();
     await sourceJournal.useCases.updateThemeSettings({ language: "zh" });
-    const archive = await rezipLikeMacOs(await exportArchive(sourceJournal));
+    const archive = await exportArchive(sourceJournal);
     await pickArchive(await openSettingsRow(/^Backup/), archive);
 
     await pressAndAwaitOverlay("Replace my journal");
@@ -113,7 +168,7 @@ describe("restore", () => {
 });
 
 describe("erasure", () => {
-  it("asks for the word instead of erasing", async () => {
+  it("requires the confirmation word", async () => {
     await openSettingsRow("Erase all data", await createFilledJournal());
     await typeText("Type ERASE to confirm", "ERAS");
 

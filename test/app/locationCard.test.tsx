@@ -96,7 +96,7 @@ describe("in the editor", () => {
     expect(await saveAndListPinLabels()).toEqual(expectedLabels);
   });
 
-  it("takes the place and its name along with its only sighting, without asking", async () => {
+  it("moves the place and its name with its only sighting, without a confirmation", async () => {
     const journal = await createTestJournal({ cutout: "reject" });
     await addSightingAt(journal, DEVICE_POSITION, { profileName: "Ginger", placeName: "Porch" });
     await openGingerEditor(journal);

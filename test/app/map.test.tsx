@@ -48,7 +48,7 @@ describe("pins and the pager", () => {
     expect(screen.getByRole("button", { name: /^Bakery/ })).toHaveStyle({ zIndex: 1 });
   });
 
-  it("turns the page on a swipe", async () => {
+  it("shows the next sighting on a swipe", async () => {
     await openMap();
     await pressButton("Porch, 2 encounters");
     await dragGesture("pager-swipe", -300);

@@ -147,7 +147,7 @@ describe("list reloads", () => {
     const { environment } = journal;
     const onListQuery = jest.fn();
     environment.ports = interceptSteps(environment.ports, (stepName) => {
-      if (isPageQuery(stepName) && stepName.includes("effectiveTakenAt")) onListQuery();
+      if (isPageQuery(stepName)) onListQuery();
     });
     await renderApp(journal);
     await openNegativeList();
