@@ -3,7 +3,7 @@ import type { View } from "react-native";
 
 /** Both calls resolve the same way whether the user shares or cancels. */
 export interface ShareSheet {
-  shareFile(uri: string, mimeType: "application/zip" | "image/jpeg" | "image/png"): Promise<void>;
+  shareFile(uri: string, mimeType: "application/zip" | "image/png"): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

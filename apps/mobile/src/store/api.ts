@@ -21,13 +21,13 @@ type QueryFn<Result, Argument> = (
   thunkApi: { extra: unknown },
 ) => Promise<{ data: Result } | { error: ApiError }>;
 
-/** Features inject their endpoints. Commits invalidate the table tags, so mutations declare none. */
+/** Features inject their endpoints. Commits invalidate the table tags, so no mutation declares those. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<ApiError>(),
   tagTypes: [...TABLE_NAMES, "permissions"],
-  // A query that is pending during a commit waits on the mutex, so it already reads the new rows.
+  // A query that is running when its tag is invalidated runs again once it settles.
   invalidationBehavior: "immediately",
-  // A cached list could reopen on a later page, and a query takes milliseconds.
+  // A cached list could reopen on a later page, and a form could start from a stale draft.
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

@@ -31,8 +31,6 @@ export const {
     getNegative: build.query<Negative, string>({
       queryFn: createQueryFn(({ useCases }, negativeId) => useCases.getNegative(negativeId)),
       providesTags: (_negative, _error, id) => [{ type: "negatives", id }],
-      // The form reads the draft once, so it must never start from a cached one.
-      keepUnusedDataFor: 0,
     }),
     listNegatives: build.infiniteQuery<NegativePage, void, PageParam>({
       infiniteQueryOptions: PAGING_OPTIONS,

@@ -73,12 +73,10 @@ export const {
     suggestCategory: build.query<string | null, SuggestionLocation>({
       queryFn: createQueryFn(({ useCases }, location) => useCases.suggestCategory(location)),
       providesTags: getTableTags("categories"),
-      keepUnusedDataFor: 0,
     }),
     suggestProfiles: build.query<ProfileSuggestions, ProfileSuggestionRequest>({
       queryFn: createQueryFn(({ useCases }, request) => useCases.suggestProfiles(request)),
       providesTags: getTableTags("profiles"),
-      keepUnusedDataFor: 0,
     }),
     previewProfileMerge: build.query<ProfileMergePreview, ProfileMerge>({
       queryFn: createQueryFn(({ useCases }, merge) => useCases.previewProfileMerge(merge)),

@@ -26,7 +26,6 @@ export const {
     }),
     readPhotoFiles: build.query<PhotoFiles, PhotoPaths | null>({
       queryFn: createQueryFn(({ useCases }, paths) => useCases.readPhotoFiles(paths)),
-      keepUnusedDataFor: 0,
     }),
     readMediaFile: build.mutation<Uint8Array, string>({
       queryFn: createQueryFn(({ useCases }, path) => useCases.readMediaFile(path)),
