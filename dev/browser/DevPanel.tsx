@@ -6,12 +6,15 @@ const SETTING_CHOICES = {
   cameraPermission: ["granted", "undetermined", "denied"],
   locationPermission: ["granted", "approximate", "undetermined", "denied"],
   photoLibraryPermission: ["granted", "denied"],
+  mediaLocationPermission: ["granted", "denied"],
   promptResponse: ["granted", "denied"],
+  camera: ["ready", "error", "throw"],
   locationService: ["on", "off", "hang"],
   geocoder: ["resolve", "null", "reject", "hang"],
   cutout: ["resolve", "reject", "hang"],
   map: ["available", "unavailable"],
   database: ["available", "unavailable"],
+  query: ["resolve", "reject", "hang"],
 } satisfies { [Key in keyof FakeSettings]?: FakeSettings[Key][] };
 
 const PANEL_STYLE: CSSProperties = { display: "grid", gap: 10, width: 280, font: "13px system-ui" };

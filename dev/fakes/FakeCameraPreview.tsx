@@ -10,12 +10,14 @@ export function FakeCameraPreview({
   facing,
   zoom,
   onReady,
+  onError,
 }: CameraPreviewProps & { environment: FakeEnvironment }): ReactNode {
-  const { fileStore, getCameraPictureUri } = environment;
+  const { fileStore, getCameraPictureUri, settings } = environment;
   const [pictureUri, setPictureUri] = useState("");
   const showPicture = useEffectEvent((uri: string) => {
     setPictureUri(uri);
-    onReady();
+    if (settings.camera === "error") onError();
+    else onReady();
   });
 
   useEffect(() => {
@@ -30,6 +32,7 @@ export function FakeCameraPreview({
     },
   }));
 
+  if (settings.camera === "throw") throw new Error('settings.camera is "throw"');
   if (!pictureUri) return null;
   const transform = [{ scale: 1 + 4 * zoom }, { scaleX: facing === "front" ? -1 : 1 }];
   return <Image source={{ uri: pictureUri }} style={[StyleSheet.absoluteFill, { transform }]} />;

@@ -3,7 +3,8 @@ import type { FakeEnvironment } from "./fakeEnvironment";
 
 export function createFakePhotoPicker(environment: FakeEnvironment): PhotoPicker {
   return {
-    requestMediaLocationAccess: async () => true,
+    requestMediaLocationAccess: async () =>
+      environment.settings.mediaLocationPermission === "granted",
     recoverPendingUris: async () => [],
 
     async pickPhotos({ allowsMultiple }) {

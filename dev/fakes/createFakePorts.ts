@@ -23,7 +23,15 @@ export function createFakePorts(environment: FakeEnvironment, realPorts: RealPor
     async openSqlConnection() {
       if (settings.database === "unavailable")
         throw new Error('settings.database is "unavailable"');
-      return realPorts.openSqlConnection();
+      const connection = await realPorts.openSqlConnection();
+      return {
+        ...connection,
+        selectRows(sql, parameters) {
+          if (settings.query === "reject")
+            return Promise.reject(new Error('settings.query is "reject"'));
+          return settings.query === "hang" ? waitForever() : connection.selectRows(sql, parameters);
+        },
+      };
     },
 
     locationProvider: {

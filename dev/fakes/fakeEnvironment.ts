@@ -7,6 +7,10 @@ export interface FakeSettings extends Record<`${PermissionKind}Permission`, Perm
   /** What the user answers to a permission prompt. */
   promptResponse: "granted" | "denied";
   photoLibraryPermission: "granted" | "denied";
+  /** Android's access to the GPS tags of picked photos. */
+  mediaLocationPermission: "granted" | "denied";
+  /** `error` calls `onError`, and `throw` fails the preview's render. Read when it mounts. */
+  camera: "ready" | "error" | "throw";
   locationService: "on" | "off" | "hang";
   position: PositionFix;
   geocoder: "resolve" | "null" | "reject" | "hang";
@@ -15,7 +19,11 @@ export interface FakeSettings extends Record<`${PermissionKind}Permission`, Perm
   map: "available" | "unavailable";
   /** Read at launch. */
   database: "available" | "unavailable";
+  /** The outcome of every SQL select. */
+  query: "resolve" | "reject" | "hang";
   localeTag: string;
+  /** The system text size that the browser preview emulates, if any. Read at launch. */
+  fontScale?: number;
 }
 
 /** What the app has handed to the system. */
@@ -48,12 +56,15 @@ export function createFakeSettings(): FakeSettings {
     locationPermission: "granted",
     promptResponse: "granted",
     photoLibraryPermission: "granted",
+    mediaLocationPermission: "granted",
+    camera: "ready",
     locationService: "on",
     position: { lat: 31.2076, lng: 121.4381, accuracyMeters: 8 },
     geocoder: "resolve",
     cutout: "resolve",
     map: "available",
     database: "available",
+    query: "resolve",
     localeTag: "en-GB",
   };
 }
