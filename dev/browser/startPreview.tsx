@@ -18,6 +18,7 @@ import { loadSampleJournal } from "../sample/loadSampleJournal";
 import { browserViewCapture } from "./browserViewCapture";
 import { createBrowserEnvironment } from "./createBrowserEnvironment";
 import { DevPanel } from "./DevPanel";
+import { emulateFontScale } from "./emulateFontScale";
 import { consumeLaunchRequest, createPreviewControls, readStoredSettings } from "./previewControls";
 
 /** A narrower window shows the app alone. */
@@ -72,6 +73,7 @@ export async function startPreview(): Promise<void> {
     ports,
     device: createFakeDevice(environment, { loadCardFonts, viewCapture: browserViewCapture }),
   };
+  if (environment.settings.fontScale) emulateFontScale(environment.settings.fontScale);
   window.previewControls = createPreviewControls(environment);
   registerRootComponent(() => <PreviewFrame services={services} />);
 }
