@@ -16,12 +16,15 @@ import { en } from "../../apps/mobile/src/i18n/en";
 import { zh } from "../../apps/mobile/src/i18n/zh";
 import type { LaunchRequest } from "../../dev/browser/previewControls";
 import type { FakeSettings } from "../../dev/fakes/fakeEnvironment";
+import { listInaccessibleTargets } from "./listInaccessibleTargets";
 import { PREVIEW_URL } from "./previewAddress";
 
 export interface Variant extends NonNullable<LaunchRequest["appearance"]> {
   name: string;
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
+  /** When set, text scales and shrinks to fit as on a phone. */
+  fontScale?: number;
 }
 
 interface PreviewOptions {
@@ -43,7 +46,16 @@ export const VARIANTS = {
     track: "A",
     viewport: { width: 320, height: 568 },
     insets: { top: 20, bottom: 0 },
+    fontScale: 1,
   },
+  wide: {
+    name: "zh-430",
+    language: "zh",
+    track: "A",
+    viewport: { width: 430, height: 932 },
+    insets: { top: 59, bottom: 34 },
+  },
+  largeText: { name: "en-large-text", language: "en", track: "B", ...PHONE, fontScale: 2 },
 } satisfies Record<string, Variant>;
 
 /** The sample journal is built once per preview build, and each test copies this browser profile. */
@@ -123,6 +135,7 @@ function createPreview(page: Page, variant: Variant) {
       await (await fileChooser).setFiles(files);
     },
 
+    /** Also fails the test when the screen has a control that is too small or has no label. */
     async saveScreenshot(name: string) {
       await page.waitForTimeout(400);
       await page.evaluate(() => {
@@ -133,6 +146,7 @@ function createPreview(page: Page, variant: Variant) {
         path: `screenshots/${name}.${variant.name}.png`,
         style: "* { outline: none }",
       });
+      expect.soft(await listInaccessibleTargets(page), name).toEqual([]);
     },
   };
 }
@@ -144,7 +158,9 @@ export const test = base.extend<{ openPreview: (options?: PreviewOptions) => Pro
   async openPreview({ actionTimeout }, provideFixture) {
     const sessions: { context: BrowserContext; profileDirectory: string; preview: Preview }[] = [];
 
-    await provideFixture(async ({ journal, variant = VARIANTS.day, settings = {} } = {}) => {
+    await provideFixture(async (options = {}) => {
+      const { journal, settings = {} } = options;
+      const variant: Variant = options.variant ?? VARIANTS.day;
       const profileDirectory = createProfileDirectory();
       if (journal === "sample") {
         if (!fs.existsSync(SAMPLE_PROFILE_DIRECTORY)) await buildSampleProfile();
@@ -168,7 +184,7 @@ export const test = base.extend<{ openPreview: (options?: PreviewOptions) => Pro
             localStorage.setItem(key, JSON.stringify(value));
         },
         {
-          fakeSettings: { localeTag: variant.language, ...settings },
+          fakeSettings: { localeTag: variant.language, fontScale: variant.fontScale, ...settings },
           launchRequest: {
             journal: journal === "sample" ? undefined : journal,
             appearance: { language: variant.language, track: variant.track },

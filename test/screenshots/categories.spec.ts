@@ -39,9 +39,36 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("category-milestones");
     await pressButton(selectText("Regulars", "熟面孔"));
     await saveScreenshot("category-milestone-editor");
+    await pressButton(t("categories.milestones.delete"));
+    await saveScreenshot("category-milestone-delete");
+    await pressButton(t("common.cancel"));
     await pressButton(t("common.close"));
+    await pressButton(t("categories.milestones.add"));
+    await pressByRole("radio", t("categories.milestones.triggerTypes.fieldTrue"));
+    await saveScreenshot("category-milestone-new");
+    await pressButton(t("common.close"));
+    await saveScreenshot("discard-changes");
+    await pressButton(t("common.discard"));
     await pressButton(t("categories.delete"));
     await saveScreenshot("category-delete");
+  });
+
+  test(`field editor, ${variant.name}`, async ({ openPreview }) => {
+    const preview = await openPreview({ variant });
+    const { t, pressButton, pressByRole, saveScreenshot, selectText } = preview;
+    await openCategoryList(preview);
+    await pressButton(selectText("Cat", "猫"));
+    await pressButton(selectText("Fed", "喂过了"));
+    await saveScreenshot("field-editor");
+    await pressButton(t("categories.fields.name"));
+    await saveScreenshot("field-rename");
+    await pressButton(t("common.close"));
+    await pressButton(t("categories.fields.type"));
+    await pressByRole("radio", t("categories.fields.types.number.name"));
+    await saveScreenshot("field-type");
+    await pressButton(t("common.close"));
+    await pressButton(t("categories.fields.delete"));
+    await saveScreenshot("field-delete");
   });
 
   test(`new category and field, ${variant.name}`, async ({ openPreview }) => {
@@ -64,6 +91,17 @@ for (const variant of Object.values(VARIANTS)) {
     await pressButton(t("common.close"));
     await pressButton(selectText("Kind", "种类"));
     await saveScreenshot("field-no-options");
+    await pressButton(t("categories.options.add"));
+    await saveScreenshot("field-option-new");
+    await pressButton(t("common.close"));
+    await pressButton(t("common.back"));
+    await pressButton(t("common.back"));
+    await getByRole("button", selectText("Wild", "野花")).evaluate((tile) =>
+      tile.scrollIntoView({ block: "center" }),
+    );
+    await saveScreenshot("collection-long-name");
+    await pressButton(selectText("Wild", "野花"));
+    await saveScreenshot("box-no-options");
   });
 
   test(`options, ${variant.name}`, async ({ openPreview }) => {
@@ -76,7 +114,11 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("field-options");
     await pressButton(selectText("Kingfisher", "翠鸟"));
     await saveScreenshot("field-option-editor");
+    await pressButton(t("categories.options.remove"));
+    await saveScreenshot("field-option-remove");
+    await pressButton(t("common.cancel"));
     await pressButton(t("common.close"));
+
     await pressButton(t("categories.paste.open"));
     await typeText(t("categories.paste.inputLabel"), `Hoopoe\n${"Very long ".repeat(9)}`);
     await pressButton(t("categories.paste.preview"));
@@ -91,6 +133,9 @@ for (const variant of Object.values(VARIANTS)) {
     await typeText(t("common.search"), "Finch 2");
     await saveScreenshot("field-options-reorder");
     await pressButton(t("common.close"));
+    await pressButton(t("categories.options.removeAll"));
+    await saveScreenshot("field-options-remove-all");
+    await pressButton(t("common.cancel"));
 
     for (const _screenIndex of range(3)) await pressButton(t("common.back"));
     await pressByRole("tab", t("common.tabs.Capture"));

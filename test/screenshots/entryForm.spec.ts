@@ -9,11 +9,17 @@ for (const variant of Object.values(VARIANTS)) {
     await pressByRole("tab", t("common.tabs.Capture"));
     await pressButton(t("capture.shutter"));
     await pressByRole("radio", selectText("Cat", "猫"));
+    await pressButton(t("common.save"));
+    await saveScreenshot("entry-form-blocked");
+    await page.getByRole("alert").waitFor({ state: "hidden" });
     await pressByRole("radio", "Pepper");
     await pressByRole("checkbox", selectText("Fed", "喂过了"));
     await saveScreenshot("entry-form");
     await pressButton(selectText("Coat", "花色"));
     await saveScreenshot("entry-form-option");
+    await pressButton(t("common.done"));
+    await pressButton(t("sightingForm.when"));
+    await saveScreenshot("entry-form-date");
     await pressButton(t("common.done"));
     await pressButton(t("common.close"));
     await saveScreenshot("entry-form-close");

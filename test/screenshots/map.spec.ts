@@ -27,6 +27,7 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("map-category-sheet");
     await pressByRole("radio", selectText("Cat", "猫"));
     await pressButton(t("map.allProfiles"));
+    await saveScreenshot("map-profile-sheet");
     await pressByRole("radio", "Ginger");
     await saveScreenshot("map-trail");
     await pressButton("Corner bakery");
@@ -38,6 +39,20 @@ for (const variant of Object.values(VARIANTS)) {
     await updateSettings({ locationPermission: "denied" });
     await pressButton(t("map.locateMe"));
     await saveScreenshot("map-denied");
+    await updateSettings({ locationPermission: "granted", locationService: "off" });
+    await pressButton(t("map.locateMe"));
+    await saveScreenshot("map-service-off");
+  });
+
+  test(`map without matches, ${variant.name}`, async ({ openPreview }) => {
+    const { t, pressButton, pressByRole, saveScreenshot } = await openPreview({ variant });
+    await pressByRole("tab", t("common.tabs.Map"));
+    await pressButton(t("map.periods.all"));
+    await saveScreenshot("map-period-sheet");
+    await pressByRole("radio", t("map.periods.week"));
+    await saveScreenshot("map-no-match");
+    await pressButton(t("map.showList"));
+    await saveScreenshot("map-list-no-match");
   });
 
   test(`map without places, ${variant.name}`, async ({ openPreview }) => {
@@ -91,6 +106,10 @@ for (const variant of Object.values(VARIANTS)) {
     await typeText(t("places.nameLabel"), LONG_NAME);
     await pressButton(t("common.save"));
     await saveScreenshot("location-long-name");
+
+    await pressButton(t("places.adjust"));
+    await pressButton(t("places.remove"));
+    await saveScreenshot("location-removed");
 
     await retakePhoto({
       geocoder: "reject",

@@ -50,4 +50,23 @@ for (const variant of Object.values(VARIANTS)) {
     await page.getByText(t("capture.duplicateTitle")).waitFor();
     await saveScreenshot("capture-duplicate");
   });
+
+  test(`quick develop over a draft, ${variant.name}`, async ({ openPreview }) => {
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
+      variant,
+    });
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("capture.shutter"));
+    await pressByRole("radio", selectText("Cat", "猫"));
+    await saveScreenshot("entry-form-first");
+    await pressButton(t("negatives.keep"));
+    await pressButton(t("negatives.title"));
+    await saveScreenshot("darkroom-draft");
+    await page.getByRole("alert").waitFor({ state: "hidden" });
+    await pressButton(t("negatives.selectDay"));
+    await pressButton(t("negatives.batchSave"));
+    await pressByRole("radio", selectText("Bird", "鸟"));
+    await page.getByText(t("negatives.batchOverride", { count: 1 })).waitFor();
+    await saveScreenshot("quick-develop-warning");
+  });
 }

@@ -14,6 +14,7 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("profiles-sort");
     await pressByRole("radio", t("profiles.sortOrders.lastMet"));
     await pressButton("Ginger");
+    await getByRole("heading", t("profiles.statistics.title")).waitFor();
     await saveScreenshot("profile-detail");
     await getByRole("heading", t("profiles.statistics.title")).evaluate((heading) =>
       heading.scrollIntoView({ block: "center" }),
@@ -38,6 +39,12 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("profiles-long-name");
     await pressButton(longName);
     await saveScreenshot("profile-detail-long-name");
+    await pressButton(t("common.back"));
+    await pressButton(t("common.back"));
+    await pressByRole("tab", t("common.tabs.Timeline"));
+    await saveScreenshot("timeline-long-name");
+    await pressButton(longName);
+    await saveScreenshot("sighting-long-name");
   });
 
   test(`repeat sightings, ${variant.name}`, async ({ openPreview }) => {
@@ -58,6 +65,34 @@ for (const variant of Object.values(VARIANTS)) {
     await pressButton(t("profiles.repeat.withoutPhoto"));
     await page.getByText(t("profiles.nextLevel", { remainingCount: 2, level: 6 })).waitFor();
     await saveScreenshot("profile-repeat-saved");
+    await page.getByRole("alert").waitFor({ state: "hidden" });
+    await pressButton(t("profiles.repeat.withPhoto"));
+    await saveScreenshot("profile-repeat-camera");
+  });
+
+  test(`unassigned sightings, ${variant.name}`, async ({ openPreview }) => {
+    const { t, pressButton, saveScreenshot, selectText } = await openPreview({
+      variant,
+      journal: "sample",
+    });
+    await pressButton(selectText("Dog", "狗"));
+    for (const name of ["Mochi", "Maple"]) {
+      await pressButton(name);
+      await pressButton(t("profiles.settingsTitle"));
+      await pressButton(t("profiles.delete"));
+      await pressButton(t("profiles.deleteKeepingSightings"));
+    }
+    await saveScreenshot("profiles-unassigned");
+    await pressButton(t("common.notAssigned"));
+    await saveScreenshot("unassigned-sightings");
+    await pressButton(/Willow Park/);
+    await saveScreenshot("sighting-unassigned");
+    await pressButton(t("common.back"));
+    await pressButton(t("common.back"));
+    await pressButton("Scout");
+    await pressButton(t("profiles.settingsTitle"));
+    await pressButton(t("profiles.merge.open"));
+    await saveScreenshot("profile-merge-empty");
   });
 
   test(`profile merge, ${variant.name}`, async ({ openPreview }) => {

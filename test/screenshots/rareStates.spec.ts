@@ -1,16 +1,40 @@
+import { expect } from "@playwright/test";
+import { deleteMediaFiles } from "../browser/deleteMediaFiles";
 import { test, VARIANTS } from "../browser/preview";
 
 for (const variant of [VARIANTS.day, VARIANTS.night]) {
   test(`missing files, ${variant.name}`, async ({ openPreview }) => {
-    const { t, page, pressButton, pressByRole, saveScreenshot } = await openPreview({
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
       variant,
       journal: "sample",
     });
-    await page.evaluate(() => caches.delete("files"));
+    await deleteMediaFiles(page);
     await pressByRole("tab", t("common.tabs.Timeline"));
     await saveScreenshot("missing-photo-timeline");
     await pressButton("Ginger");
     await saveScreenshot("missing-photo-sighting");
+    await pressButton(t("common.share"));
+    await page.getByText(t("sharing.photoMissing")).waitFor();
+    await expect(page.locator('[role="img"][aria-busy="true"]')).toHaveCount(0);
+    await saveScreenshot("missing-photo-share");
+    await pressButton(t("common.back"));
+    await pressButton(t("sightings.openSticker"));
+    await saveScreenshot("missing-photo-sticker");
+    await pressButton(t("stickers.editor.title"));
+    await saveScreenshot("missing-photo-mask-editor");
+    await pressButton(t("common.close"));
+    await pressButton(t("common.back"));
+    await pressButton(t("common.back"));
+    await pressByRole("tab", t("common.tabs.Map"));
+    await page.getByTestId("map-pin").first().waitFor();
+    await saveScreenshot("missing-photo-map");
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("negatives.title"));
+    await saveScreenshot("missing-photo-darkroom");
+    await pressButton(t("common.back"));
+    await pressByRole("tab", t("common.tabs.Collection"));
+    await pressButton(selectText("Cat", "猫"));
+    await saveScreenshot("missing-photo-profiles");
   });
 
   test(`sighting without a photo, ${variant.name}`, async ({ openPreview }) => {
@@ -28,7 +52,7 @@ for (const variant of [VARIANTS.day, VARIANTS.night]) {
   });
 
   test(`grouped pins, ${variant.name}`, async ({ openPreview }) => {
-    const { t, page, pressByRole, saveScreenshot } = await openPreview({
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
       variant,
       journal: { shape: "scattered", sightingCount: 1500 },
     });
@@ -36,12 +60,18 @@ for (const variant of [VARIANTS.day, VARIANTS.night]) {
     await pressByRole("tab", t("common.tabs.Map"));
     await page.getByTestId("map-pin").nth(3).waitFor();
     await saveScreenshot("map-groups");
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("capture.shutter"));
+    await pressByRole("radio", selectText("Cat", "猫"));
+    await pressButton(t("sightingForm.allProfiles"));
+    await saveScreenshot("entry-form-all-profiles");
   });
 
   test(`no categories, ${variant.name}`, async ({ openPreview }) => {
-    const { t, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
-      variant,
-    });
+    const { t, getByRole, pressButton, pressByRole, saveScreenshot, selectText } =
+      await openPreview({
+        variant,
+      });
     await pressByRole("tab", t("common.tabs.Settings"));
     await pressButton(t("categories.title"));
     for (const name of selectText("Cat Dog Bird Insect Person Cloud", "猫 狗 鸟 昆虫 人 云").split(
@@ -55,5 +85,12 @@ for (const variant of [VARIANTS.day, VARIANTS.night]) {
     await pressButton(t("common.back"));
     await pressByRole("tab", t("common.tabs.Collection"));
     await saveScreenshot("no-categories-collection");
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("capture.shutter"));
+    await getByRole("button", t("places.adjust")).waitFor();
+    await saveScreenshot("no-categories-entry-form");
+    await pressButton(t("places.adjust"));
+    await pressByRole("radio", t("places.savedPlaces"));
+    await saveScreenshot("location-no-saved-places");
   });
 }

@@ -52,6 +52,9 @@ for (const variant of Object.values(VARIANTS)) {
     );
     await liftFingers();
     await saveScreenshot("mask-editor-zoomed");
+    await pressButton(t("common.close"));
+    await saveScreenshot("mask-editor-discard");
+    await pressButton(t("common.cancel"));
     await pressButton(t("stickers.editor.save"));
     await getByRole("button", t("stickers.export")).waitFor();
     await saveScreenshot("sticker-manual");

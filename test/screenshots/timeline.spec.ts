@@ -16,5 +16,9 @@ for (const variant of Object.values(VARIANTS)) {
     await pressByRole("button", t("timeline.backToToday"));
     await pressByRole("radio", selectText("Person", "人"));
     await saveScreenshot("timeline-empty");
+    await pressByRole("button", t("timeline.calendar"));
+    await pressByRole("button", t("timeline.previousMonth"));
+    await pressByRole("button", /^28 |月28日/);
+    await saveScreenshot("timeline-before-first");
   });
 }
