@@ -30,6 +30,11 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 /** A `value` is a `LocalDate` or a `LocalDateTime`, and is shown as it is in every time zone. */
+interface CodedError {
+  code?: string;
+  details?: ErrorDetails;
+}
+
 export interface Formatter {
   language: Language;
   localeTag: string;
@@ -48,7 +53,9 @@ export interface Formatter {
   formatRelativeDateTime: (value: LocalDateTime) => string;
   /** "Today", "Yesterday" or "Thursday, 7 January". */
   formatDayHeading: (value: string) => string;
-  formatError: (error: { code?: string; details?: ErrorDetails }) => string;
+  formatError: (error: CodedError) => string;
+  /** As `formatError`, with a fallback that suits a failed read. */
+  formatLoadError: (error: CodedError) => string;
 }
 
 export function createFormatter(t: TFunction, language: Language, today: LocalDate): Formatter {
@@ -74,6 +81,11 @@ export function createFormatter(t: TFunction, language: Language, today: LocalDa
     return findDayName(value) ?? formatDate(value, isCurrentYear(value) ? "dayMonth" : "medium");
   }
 
+  function formatKnownError({ code = "", details }: CodedError): string | null {
+    if (code === "unexpected" || !(code in errors)) return null;
+    return t(`errors.${code as keyof typeof errors}`, { replace: details });
+  }
+
   return {
     language,
     localeTag,
@@ -96,9 +108,7 @@ export function createFormatter(t: TFunction, language: Language, today: LocalDa
         weekday: formatDate(value, "weekday"),
         date: formatDate(value, isCurrentYear(value) ? "longDayMonth" : "long"),
       }),
-    formatError({ code = "", details }) {
-      const key = code in errors ? (code as keyof typeof errors) : "unexpected";
-      return t(`errors.${key}`, { replace: details });
-    },
+    formatError: (error) => formatKnownError(error) ?? t("errors.unexpected"),
+    formatLoadError: (error) => formatKnownError(error) ?? t("common.loadErrorMessage"),
   };
 }

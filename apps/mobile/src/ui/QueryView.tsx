@@ -1,11 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { WindIcon } from "phosphor-react-native/src/icons/Wind";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "../i18n/useFormatter";
-import { ActionButton } from "./ActionButton";
 import { EmptyListView } from "./EmptyListView";
+import { LoadErrorView } from "./LoadErrorView";
 import { LoadingSkeleton } from "./LoadingSkeleton";
 import { ScreenScrollView } from "./ScreenScrollView";
 
@@ -38,15 +37,7 @@ export function QueryView<Data>({
           message={formatError(error)}
         />
       )}
-      {error && error.code !== "notFound" && (
-        <EmptyListView
-          icon={WarningCircleIcon}
-          title={t("common.loadErrorTitle")}
-          message={formatError(error)}
-        >
-          <ActionButton label={t("common.retry")} onPress={refetch} />
-        </EmptyListView>
-      )}
+      {error && error.code !== "notFound" && <LoadErrorView error={error} onRetry={refetch} />}
     </ScreenScrollView>
   );
 }

@@ -61,7 +61,7 @@ export function PlaceMap({
 }: PlaceMapProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatError } = useFormatter();
+  const { formatLoadError } = useFormatter();
   const { palette, scheme } = useTheme();
   const { topInset } = useScreenLayout();
   const { openSystemSettings } = useDevice();
@@ -129,7 +129,7 @@ export function PlaceMap({
           <MapBanner
             icon={WarningCircleIcon}
             title={t("common.loadErrorTitle")}
-            message={formatError(contentQuery.error)}
+            message={formatLoadError(contentQuery.error)}
             action={{ label: t("common.retry"), onPress: contentQuery.refetch }}
           />
         )}

@@ -12,7 +12,8 @@ import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
 import { BottomSheet } from "../../ui/BottomSheet";
 import { IconButton } from "../../ui/IconButton";
-import { InputError } from "../../ui/InputError";
+import { LoadErrorView } from "../../ui/LoadErrorView";
+import { MIN_TARGET_SIZE } from "../../ui/tokens";
 import { CalendarDayCell, COLUMN_WIDTH, DAYS_PER_WEEK } from "./CalendarDayCell";
 import { useListCalendarDaysQuery } from "./timelineEndpoints";
 
@@ -55,9 +56,9 @@ export function CalendarSheet({
   onClose,
 }: CalendarSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatError } = useFormatter();
+  const { formatDate } = useFormatter();
   const [month, setMonth] = useState(getLocalMonth(initialDate));
-  const { data: days = [], error } = useListCalendarDaysQuery({ month, categoryId });
+  const { data: days = [], error, refetch } = useListCalendarDaysQuery({ month, categoryId });
 
   return (
     <BottomSheet title={t("timeline.calendar")} onClose={onClose}>
@@ -75,7 +76,13 @@ export function CalendarSheet({
             label={t("timeline.previousMonth")}
             onPress={() => setMonth(addMonths(month, -1))}
           />
-          <AppText aria-live="polite" variant="name" isCentered style={styles.month}>
+          <AppText
+            aria-live="polite"
+            variant="name"
+            isCentered
+            maxFontSizeMultiplier={1.4}
+            style={styles.month}
+          >
             {formatDate(`${month}-01`, "monthYear")}
           </AppText>
           <IconButton
@@ -98,6 +105,7 @@ export function CalendarSheet({
               variant="footnote"
               color="secondaryText"
               isCentered
+              maxFontSizeMultiplier={1.4}
               style={styles.column}
             >
               {formatDate(addDays(REFERENCE_MONDAY, index), "narrowWeekday")}
@@ -105,7 +113,7 @@ export function CalendarSheet({
           ))}
         </View>
         {error ? (
-          <InputError message={formatError(error)} />
+          <LoadErrorView error={error} onRetry={refetch} />
         ) : (
           <MonthGrid days={days} onSelect={onSelect} />
         )}
@@ -115,8 +123,13 @@ export function CalendarSheet({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps the cells 44 points wide in a 320-point window.
-  calendar: { gap: 4, marginHorizontal: -10 },
+  // In a 320-point window it extends into the sheet's padding.
+  calendar: {
+    width: "100%",
+    minWidth: DAYS_PER_WEEK * MIN_TARGET_SIZE,
+    alignSelf: "center",
+    gap: 4,
+  },
   row: { flexDirection: "row", alignItems: "center" },
   month: { flex: 1 },
   grid: {

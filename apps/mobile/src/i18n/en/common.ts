@@ -34,6 +34,7 @@ export const common = {
   sightingCount_one: "{{count, number}} encounter",
   sightingCount_other: "{{count, number}} encounters",
   loadErrorTitle: "This didn’t load",
+  loadErrorMessage: "Your journal is safe. Try again in a moment.",
   notFoundTitle: "No longer here",
   tabs: {
     Collection: "Collection",

@@ -36,6 +36,7 @@ export const common: Translation<typeof en.common> = {
   photoMissing: "照片缺失",
   sightingCount_other: "{{count, number}} 次相遇",
   loadErrorTitle: "没能加载出来",
+  loadErrorMessage: "你的记录都还在，请稍后再试。",
   notFoundTitle: "已经不在这里了",
   tabs: {
     Collection: "图鉴",
