@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   icon: { paddingTop: 12, paddingLeft: 14, paddingRight: 12 },
   body: { flex: 1, paddingTop: 12 },
   text: { gap: 2 },
-  action: { alignSelf: "flex-start" },
+  action: { alignSelf: "flex-start", alignItems: "flex-start" },
 });

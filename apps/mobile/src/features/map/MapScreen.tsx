@@ -2,13 +2,15 @@ import { type Coordinates, getRegionAround, type MapRegion } from "@oftmet/domai
 import { skipToken } from "@reduxjs/toolkit/query";
 import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets";
 import { MapTrifoldIcon } from "phosphor-react-native/src/icons/MapTrifold";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { TabParamList, TabScreenProps } from "../../navigation/routes";
 import { useDevice } from "../../services/DeviceContext";
 import { IconButton } from "../../ui/IconButton";
+import { LoadingSkeleton } from "../../ui/LoadingSkeleton";
 import { Screen } from "../../ui/Screen";
+import { addTopMargin } from "./addTopMargin";
 import { useGetPlacesRegionQuery } from "./mapEndpoints";
 import { MapFilterBar } from "./MapFilterBar";
 import { PlaceList } from "./PlaceList";
@@ -51,6 +53,12 @@ export function MapScreen({ route: { params } }: TabScreenProps<"Map">): ReactNo
   const regionQuery = useGetPlacesRegionQuery(
     MapView ? { ...filter, placeId: camera.placeId } : skipToken,
   );
+  const placesRegion = regionQuery.currentData ?? null;
+  const framedRegion = useMemo(
+    () => (placesRegion && !camera.placeId ? addTopMargin(placesRegion) : placesRegion),
+    [placesRegion, camera.placeId],
+  );
+
   const isListShown = isListSelected || !MapView;
   const isFiltered = Object.values(filter).some(Boolean);
   const clearFilters = isFiltered
@@ -104,13 +112,14 @@ export function MapScreen({ route: { params } }: TabScreenProps<"Map">): ReactNo
         )
       }
     >
+      {regionQuery.isLoading && !isListShown && <LoadingSkeleton isSurface />}
       {/* The map stays mounted under the list, so it keeps its camera and its pin bitmaps. */}
       {MapView && !regionQuery.isLoading && (
         <View aria-hidden={isListShown} style={StyleSheet.absoluteFill}>
           <PlaceMap
             MapView={MapView}
             filter={filter}
-            targetRegion={camera.region ?? regionQuery.currentData ?? null}
+            targetRegion={camera.region ?? framedRegion}
             isEmpty={!camera.placeId && regionQuery.currentData === null}
             selectedPlaceId={pagerContent?.place.id}
             trailProfileId={filter.profileId ?? pagerContent?.sighting.profile?.id}

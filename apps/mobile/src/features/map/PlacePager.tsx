@@ -43,7 +43,12 @@ export function PlacePager({ content, onIndexChange, onClose }: PlacePagerProps)
               {formatPlaceName(place)}
             </AppText>
             {place.district ? (
-              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
                 {place.district}
               </AppText>
             ) : null}
