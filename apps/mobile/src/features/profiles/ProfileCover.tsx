@@ -1,11 +1,8 @@
 import type { ProfileSummary } from "@oftmet/use-cases";
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { DottedTile } from "../../ui/DottedTile";
+import type { StyleProp, ViewStyle } from "react-native";
 import { getStableHue } from "../../ui/stableVariation";
-import { StickerImage } from "../../ui/StickerImage";
-import { useTheme } from "../../ui/theme";
-import { getCategoryAppearance } from "../categories/categoryAppearance";
+import { CoverTile } from "../categories/CoverTile";
 
 interface ProfileCoverProps {
   profile: Pick<ProfileSummary, "id" | "cover">;
@@ -14,21 +11,12 @@ interface ProfileCoverProps {
 }
 
 export function ProfileCover({ profile, category, style }: ProfileCoverProps): ReactNode {
-  const hue = getStableHue(profile.id);
-  const { foreground } = useTheme().getTileColors(hue);
-  const { CategoryIcon } = getCategoryAppearance(category);
   return (
-    <DottedTile hue={hue} style={[styles.tile, style]}>
-      {profile.cover ? (
-        <StickerImage photo={profile.cover} style={styles.sticker} />
-      ) : (
-        <CategoryIcon size={64} weight="duotone" color={foreground} />
-      )}
-    </DottedTile>
+    <CoverTile
+      photo={profile.cover}
+      category={category}
+      hue={getStableHue(profile.id)}
+      style={style}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { alignItems: "center", justifyContent: "center" },
-  sticker: { height: "94%", maxWidth: "90%", aspectRatio: 1.2 },
-});

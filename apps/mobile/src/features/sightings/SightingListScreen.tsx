@@ -7,7 +7,7 @@ import { EmptyListView } from "../../ui/EmptyListView";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
-import { BoxSlotSummary } from "../collection/BoxSlotSummary";
+import { BoxSlotHeroCard } from "../collection/BoxSlotHeroCard";
 import { useListSightingsInfiniteQuery } from "./sightingEndpoints";
 import { SightingRow } from "./SightingRow";
 
@@ -23,8 +23,10 @@ export function SightingListScreen({ route }: StackScreenProps<"SightingList">):
             {...getPagingProps(query)}
             data={getPagedItems(data)}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <SightingRow sighting={item} />}
-            ListHeaderComponent={slot && <BoxSlotSummary {...slot} />}
+            renderItem={({ item }) => (
+              <SightingRow sighting={item} omittedDetail={slot && "subject"} />
+            )}
+            ListHeaderComponent={slot && <BoxSlotHeroCard {...slot} />}
             ListEmptyComponent={
               <EmptyListView
                 icon={WindIcon}
