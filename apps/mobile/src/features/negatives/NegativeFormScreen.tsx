@@ -105,22 +105,25 @@ function NegativeForm({
             />
           </SightingForm>
         </ScreenScrollView>
-        <IconButton
-          icon={FilmStripIcon}
-          weight="fill"
-          size={28}
-          color={FIXED_COLORS.accentOnDark}
-          label={t("negatives.keep")}
-          onPress={keepNegative}
-          style={styles.keepButton}
-        />
       </View>
       <ScreenFooter>
-        <ActionButton
-          label={t("common.save")}
-          blockedReason={blockedReason}
-          onPress={saveSighting}
-        />
+        <View style={styles.actions}>
+          <ActionButton
+            label={t("common.save")}
+            blockedReason={blockedReason}
+            onPress={saveSighting}
+            style={styles.saveButton}
+          />{" "}
+          <IconButton
+            icon={FilmStripIcon}
+            weight="fill"
+            size={28}
+            color={FIXED_COLORS.accentOnDark}
+            label={t("negatives.keep")}
+            onPress={keepNegative}
+            style={styles.keepButton}
+          />
+        </View>
       </ScreenFooter>
       {isConfirming && (
         <ConfirmSheet
@@ -153,12 +156,13 @@ export function NegativeFormScreen({ route }: StackScreenProps<"NegativeForm">):
 const styles = StyleSheet.create({
   body: { flex: 1 },
   photo: { aspectRatio: 2.6, borderRadius: RADIUS.card },
+  actions: { flexDirection: "row", gap: 12 },
+  saveButton: { flex: 1 },
+  // It floats over the footer's edge, where it hides no row and stays above the keyboard.
   keepButton: {
-    position: "absolute",
-    right: 20,
-    bottom: 12,
-    width: 54,
-    height: 54,
+    width: 58,
+    height: 58,
+    marginTop: -24,
     borderWidth: 1,
     borderColor: FIXED_COLORS.darkOutline,
     backgroundColor: FIXED_COLORS.darkSurface,
