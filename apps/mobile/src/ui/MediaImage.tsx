@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useDevice } from "../services/DeviceContext";
+import { AppText } from "./AppText";
 import { createThemedStyles, useTheme } from "./theme";
 
 interface MediaImageProps {
@@ -12,6 +13,8 @@ interface MediaImageProps {
   contentFit?: "cover" | "contain";
   /** False decodes the picture at full size, for zooming. */
   allowDownscaling?: boolean;
+  /** True where the placeholder has room to say that the photo is missing. */
+  hasCaption?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +26,7 @@ export function MediaImage({
   path,
   contentFit = "cover",
   allowDownscaling = true,
+  hasCaption = false,
   style,
 }: MediaImageProps): ReactNode {
   const styles = useStyles();
@@ -41,6 +45,11 @@ export function MediaImage({
         style={[styles.placeholder, style]}
       >
         <ImageBrokenIcon size={28} weight="duotone" color={palette.secondaryText} />
+        {hasCaption && (
+          <AppText variant="caption" color="secondaryText">
+            {t("common.photoMissing")}
+          </AppText>
+        )}
       </View>
     );
   }
@@ -65,6 +74,7 @@ const useStyles = createThemedStyles((palette) => ({
   placeholder: {
     alignItems: "center",
     justifyContent: "center",
+    gap: 6,
     backgroundColor: palette.highlight,
   },
 }));

@@ -29,6 +29,8 @@ export function ScreenList<Item>({ cellPadding = 0, ...props }: ScreenListProps<
       onStartReached={isFocused ? props.onStartReached : undefined}
       onEndReached={isFocused ? props.onEndReached : undefined}
       contentContainerStyle={{
+        // An empty list centers its empty state.
+        flexGrow: props.data?.length ? 0 : 1,
         paddingTop: topInset + padding,
         paddingBottom: bottomInset + padding,
         paddingHorizontal: padding,

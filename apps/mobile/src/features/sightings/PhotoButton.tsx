@@ -24,7 +24,7 @@ export function PhotoButton({
   return (
     <>
       <PressTarget label={t("sightings.viewPhoto")} onPress={openViewer}>
-        <MediaImage path={path} style={style} />
+        <MediaImage path={path} hasCaption style={style} />
       </PressTarget>
       {isViewerOpen && <PhotoViewer path={path} onClose={() => setIsViewerOpen(false)} />}
     </>

@@ -32,6 +32,7 @@ export function PhotoViewer({ path, onClose }: { path: string; onClose: () => vo
             path={path}
             contentFit="contain"
             allowDownscaling={false}
+            hasCaption
             style={styles.fill}
           />
         </ZoomableView>
