@@ -32,14 +32,19 @@ function FieldTypeSheet({
     <BottomSheet
       title={t("categories.fields.type")}
       onClose={onClose}
-      footer={<ActionButton label={t("common.save")} onPress={submitType} />}
+      footer={
+        <>
+          {" "}
+          {type !== field.type && milestones.length > 0 && (
+            <InputError
+              message={t("categories.fields.milestoneWarning", { count: milestones.length })}
+            />
+          )}
+          <ActionButton label={t("common.save")} onPress={submitType} />
+        </>
+      }
     >
       <FieldTypeChoices selectedType={type} onSelect={setType} />
-      {type !== field.type && milestones.length > 0 && (
-        <InputError
-          message={t("categories.fields.milestoneWarning", { count: milestones.length })}
-        />
-      )}
     </BottomSheet>
   );
 }
@@ -65,6 +70,7 @@ export function FieldTypeRow({ definition }: { definition: FieldDefinition }): R
       <ListRow
         label={t("categories.fields.type")}
         value={t(`categories.fields.types.${field.type}.name`)}
+        description={t(`categories.fields.types.${field.type}.description`)}
         onPress={openSheet}
       />
       {isSheetOpen && (
