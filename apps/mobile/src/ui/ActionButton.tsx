@@ -6,6 +6,7 @@ import { AppText } from "./AppText";
 import { type PressHandler, PressTarget } from "./PressTarget";
 import { createThemedStyles, useTheme } from "./theme";
 import { RADIUS } from "./tokens";
+import { useIsLargeText } from "./useIsLargeText";
 import { useToast } from "./useToast";
 
 export interface ActionButtonProps {
@@ -37,6 +38,7 @@ export function ActionButton({
   const styles = useStyles();
   const { palette } = useTheme();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
 
   return (
@@ -46,7 +48,9 @@ export function ActionButton({
       onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
       style={[styles.button, styles[variant], Boolean(blockedReason) && styles.blocked, style]}
     >
-      {ButtonIcon && <ButtonIcon size={20} color={palette[color]} weight={iconWeight} />}
+      {ButtonIcon && !isLargeText && (
+        <ButtonIcon size={20} color={palette[color]} weight={iconWeight} />
+      )}
       <AppText variant="button" color={color} isCentered style={styles.label}>
         {label}
       </AppText>

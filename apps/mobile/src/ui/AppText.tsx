@@ -10,6 +10,9 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** Display text grows less than body text, as in the type scales of iOS and Android. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 export function AppText({
   variant = "body",
   color = "text",
@@ -27,6 +30,7 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={variant === "display" ? MAX_DISPLAY_FONT_SCALE : undefined}
       {...props}
       style={[
         variantStyle,

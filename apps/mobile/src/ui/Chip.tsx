@@ -5,6 +5,7 @@ import { AppText } from "./AppText";
 import { type PressHandler, PressTarget } from "./PressTarget";
 import { createThemedStyles, useTheme } from "./theme";
 import { MIN_TARGET_SIZE, RADIUS } from "./tokens";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface ChipProps {
   label: string;
@@ -26,6 +27,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const { palette } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? "textOnAccent" : "text";
   return (
     <PressTarget
@@ -39,7 +41,12 @@ export function Chip({
         {LeadingIcon && (
           <LeadingIcon size={18} color={palette[color]} weight={isSelected ? "fill" : "regular"} />
         )}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          style={isLargeText ? styles.largeLabel : styles.label}
+        >
           {label}
         </AppText>
         {TrailingIcon && <TrailingIcon size={14} weight="bold" color={palette[color]} />}
@@ -56,6 +63,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: "center",
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: RADIUS.round,
@@ -63,4 +71,5 @@ const useStyles = createThemedStyles((palette) => ({
   },
   selectedChip: { borderColor: palette.accent, backgroundColor: palette.accent },
   label: { maxWidth: 180 },
+  largeLabel: { maxWidth: 260 },
 }));

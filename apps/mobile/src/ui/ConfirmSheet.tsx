@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
@@ -12,25 +13,22 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-/** Asks a question, with one button per action and Cancel. */
+/** Asks a question, with one button per action and Cancel. They scroll with `message`. */
 export function ConfirmSheet({ title, message, actions, onClose }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <BottomSheet
-      title={title}
-      onClose={onClose}
-      footer={
-        <>
-          {actions.map((action) => (
-            <ActionButton key={action.label} {...action} />
-          ))}
-          <TextButton label={t("common.cancel")} onPress={onClose} />
-        </>
-      }
-    >
+    <BottomSheet title={title} onClose={onClose}>
       <AppText variant="detail" color="secondaryText">
         {message}
       </AppText>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <ActionButton key={action.label} {...action} />
+        ))}
+        <TextButton label={t("common.cancel")} onPress={onClose} />
+      </View>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: 8, marginTop: 4 } });

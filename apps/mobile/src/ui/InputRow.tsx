@@ -4,19 +4,25 @@ import { AppText } from "./AppText";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { InputError } from "./InputError";
 import { rowStyles } from "./rowStyles";
+import { useIsLargeText } from "./useIsLargeText";
 
 /** A row of a `RowGroup` with its input at the trailing edge and its error below. */
 export function InputRow({
   errorMessage,
   ...props
 }: AppTextInputProps & { errorMessage?: string | null }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <View style={[rowStyles.row, styles.row]}>
-        <AppText aria-hidden style={styles.label}>
+      <View style={isLargeText ? styles.stack : [rowStyles.row, styles.row]}>
+        <AppText
+          aria-hidden
+          variant={isLargeText ? "caption" : "body"}
+          style={!isLargeText && styles.label}
+        >
           {props.label}
         </AppText>
-        <AppTextInput enterKeyHint="done" {...props} style={styles.input} />
+        <AppTextInput enterKeyHint="done" {...props} style={!isLargeText && styles.input} />
       </View>
       {errorMessage ? (
         <View style={styles.error}>
@@ -29,6 +35,7 @@ export function InputRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 3 },
+  stack: { paddingHorizontal: 14, paddingVertical: 8 },
   label: { maxWidth: "55%" },
   input: { flex: 1, textAlign: "right" },
   error: { paddingHorizontal: 14, paddingBottom: 10 },

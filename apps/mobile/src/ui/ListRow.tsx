@@ -7,6 +7,7 @@ import { AppText } from "./AppText";
 import { type PressHandler, PressTarget } from "./PressTarget";
 import { rowStyles } from "./rowStyles";
 import { useTheme } from "./theme";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface ListRowProps {
   label: string;
@@ -19,7 +20,7 @@ interface ListRowProps {
   isDestructive?: boolean;
 }
 
-/** A row that opens a screen or a sheet. */
+/** A row that opens a screen or a sheet. With large text its value goes below the label. */
 export function ListRow({
   label,
   onPress,
@@ -31,6 +32,18 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useTheme();
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <AppText
+      variant="detail"
+      color="secondaryText"
+      numberOfLines={2}
+      style={!isLargeText && rowStyles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
+
   return (
     <PressTarget
       label={value ? t("common.labelAndValue", { label, value }) : label}
@@ -38,7 +51,7 @@ export function ListRow({
       onPress={onPress}
       style={rowStyles.row}
     >
-      {RowIcon && (
+      {RowIcon && !isLargeText && (
         <RowIcon
           size={22}
           weight="duotone"
@@ -48,17 +61,14 @@ export function ListRow({
       {leading}
       <View style={rowStyles.label}>
         <AppText color={isDestructive ? "dangerText" : "text"}>{label}</AppText>
+        {isLargeText && valueText}
         {description ? (
           <AppText variant="caption" color="secondaryText">
             {description}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText variant="detail" color="secondaryText" numberOfLines={2} style={rowStyles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isLargeText && valueText}
       <CaretRightIcon size={16} color={palette.secondaryText} />
     </PressTarget>
   );

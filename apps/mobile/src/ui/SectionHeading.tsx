@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "./AppText";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface SectionHeadingProps {
   title: string;
@@ -10,9 +11,15 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, children, style }: SectionHeadingProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.row, style]}>
-      <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow, style]}>
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={isLargeText ? 3 : 2}
+        style={isLargeText ? styles.wrappingTitle : styles.title}
+      >
         {title}
       </AppText>
       {children}
@@ -21,6 +28,8 @@ export function SectionHeading({ title, children, style }: SectionHeadingProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  row: { flexDirection: "row", alignItems: "center", columnGap: 12 },
+  wrappingRow: { flexWrap: "wrap" },
   title: { flex: 1 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Card } from "./Card";
 import { PressTarget } from "./PressTarget";
 import { createThemedStyles, useTheme } from "./theme";
 import { MIN_TARGET_SIZE, RADIUS } from "./tokens";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface SegmentedControlProps<Value> {
   segments: { value: Value; label: string; icon?: Icon }[];
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { palette } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Card role="radiogroup" style={styles.control}>
       {segments.map(({ value, label, icon: SegmentIcon }) => {
@@ -33,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            {SegmentIcon && (
+            {SegmentIcon && !isLargeText && (
               <SegmentIcon
                 size={18}
                 weight={isSelected ? "fill" : "regular"}

@@ -84,5 +84,5 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: 6,
     paddingBottom: 4,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
 }));

@@ -28,5 +28,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     alignItems: "center",
     justifyContent: "center",
+    paddingVertical: 6,
   },
 });

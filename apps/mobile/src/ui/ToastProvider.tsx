@@ -4,6 +4,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastView } from "./ToastView";
 import { SCREEN_PADDING } from "./tokens";
+import { useIsLargeText } from "./useIsLargeText";
 import { type Toast, ToastContext } from "./useToast";
 import { BottomBarCountContext } from "./useToastClearance";
 
@@ -11,11 +12,15 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6000;
 /** Clears the tab bar's raised button and a `ScreenFooter`. */
 const BOTTOM_BAR_CLEARANCE = 88;
+/** Clears a `ScreenFooter` whose button has two lines. */
+const LARGE_TEXT_BOTTOM_BAR_CLEARANCE = 128;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [toast, setToast] = useState<Toast | null>(null);
   const [bottomBarCount, setBottomBarCount] = useState(0);
+  const barClearance = isLargeText ? LARGE_TEXT_BOTTOM_BAR_CLEARANCE : BOTTOM_BAR_CLEARANCE;
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -36,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         offset={{ opened: insets.bottom }}
         style={[
           styles.container,
-          { bottom: insets.bottom + (bottomBarCount > 0 ? BOTTOM_BAR_CLEARANCE : 12) },
+          { bottom: insets.bottom + (bottomBarCount > 0 ? barClearance : 12) },
         ]}
       >
         {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}

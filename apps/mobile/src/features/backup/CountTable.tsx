@@ -18,6 +18,12 @@ interface CountRowProps {
   restored?: number;
 }
 
+const CELL_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.4,
+};
+
 function CountRow({ label, current, restored }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -28,14 +34,20 @@ function CountRow({ label, current, restored }: CountRowProps): ReactNode {
 
   return (
     <View accessible aria-label={accessibleName} style={styles.row}>
-      <AppText variant="detail" style={styles.label}>
+      <AppText variant="detail" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="name" color={isComparison ? "secondaryText" : "text"} style={styles.cell}>
+      <AppText
+        {...CELL_TEXT_PROPS}
+        variant="name"
+        color={isComparison ? "secondaryText" : "text"}
+        style={styles.cell}
+      >
         {formatNumber(current)}
       </AppText>
       {isComparison && (
         <AppText
+          {...CELL_TEXT_PROPS}
           variant="name"
           color={restored < current ? "dangerText" : "text"}
           style={styles.cell}
@@ -55,10 +67,15 @@ export function CountTable({ currentCounts, backupCounts }: CountTableProps): Re
       {backupCounts && (
         <View aria-hidden style={styles.row}>
           <View style={styles.label} />
-          <AppText variant="strongCaption" color="secondaryText" style={styles.cell}>
+          <AppText
+            {...CELL_TEXT_PROPS}
+            variant="strongCaption"
+            color="secondaryText"
+            style={styles.cell}
+          >
             {t("backup.currentColumn")}
           </AppText>
-          <AppText variant="strongCaption" style={styles.cell}>
+          <AppText {...CELL_TEXT_PROPS} variant="strongCaption" style={styles.cell}>
             {t("backup.backupColumn")}
           </AppText>
         </View>
@@ -77,6 +94,6 @@ export function CountTable({ currentCounts, backupCounts }: CountTableProps): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingHorizontal: 14, paddingVertical: 8 },
-  label: { flex: 3 },
+  label: { flex: 4 },
   cell: { flex: 2, textAlign: "right" },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../i18n/useFormatter";
 import { AppText } from "../../ui/AppText";
 import { DottedTile } from "../../ui/DottedTile";
+import { getNameVariant } from "../../ui/getNameVariant";
 import { IconSticker } from "../../ui/IconSticker";
 import { getCategoryAppearance } from "./categoryAppearance";
 
@@ -24,7 +25,11 @@ export function CategoryPreviewTile({ category }: { category: PreviewedCategory 
   return (
     <DottedTile hue={hue} style={styles.tile}>
       <View style={styles.text}>
-        <AppText variant="display" color={name ? "text" : "secondaryText"} numberOfLines={2}>
+        <AppText
+          variant={getNameVariant(name)}
+          color={name ? "text" : "secondaryText"}
+          numberOfLines={3}
+        >
           {name || t("categories.unnamed")}
         </AppText>
         <AppText variant="detail" color="secondaryText" numberOfLines={2}>

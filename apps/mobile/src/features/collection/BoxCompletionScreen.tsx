@@ -13,13 +13,12 @@ import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { GRID_CELL_PADDING } from "../../ui/tokens";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { useListSightingsInfiniteQuery } from "../sightings/sightingEndpoints";
 import { SightingRow } from "../sightings/SightingRow";
 import { BoxProgressCard } from "./BoxProgressCard";
 import { BoxSlotCell } from "./BoxSlotCell";
 import { useGetBoxCompletionQuery, useListCategoryOverviewsQuery } from "./collectionEndpoints";
-
-const COLUMN_COUNT = 3;
 
 function isSlot(item: BoxSlot | SightingSummary): item is BoxSlot {
   return "optionId" in item;
@@ -30,6 +29,7 @@ function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
   const { t } = useTranslation();
   const { formatOption } = useFormatter();
   const navigation = useStackNavigation();
+  const columnCount = useIsLargeText() ? 2 : 3;
   const { category, slots } = completion;
   const fieldId = completion.setFieldId ?? "";
   const sightingsWithoutOptionQuery = useListSightingsInfiniteQuery({
@@ -76,14 +76,15 @@ function BoxGrid({ completion }: { completion: BoxCompletion }): ReactNode {
     <ScreenList
       {...getPagingProps(sightingsWithoutOptionQuery)}
       data={[...slots, ...getPagedItems(sightingsWithoutOptionQuery.data)]}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       cellPadding={GRID_CELL_PADDING}
       keyExtractor={(item) => (isSlot(item) ? item.optionId : item.id)}
       getItemType={(item) => (isSlot(item) ? "slot" : "sighting")}
       overrideItemLayout={(layout, item) => {
-        layout.span = isSlot(item) ? 1 : COLUMN_COUNT;
+        layout.span = isSlot(item) ? 1 : columnCount;
       }}
       ListHeaderComponent={<BoxProgressCard completion={completion} />}
+      ListHeaderComponentStyle={slots.length === 0 && styles.emptyHeader}
       renderItem={renderItem}
     />
   );
@@ -119,6 +120,7 @@ export function BoxCompletionScreen({
 }
 
 const styles = StyleSheet.create({
+  emptyHeader: { flexGrow: 1 },
   sightingCell: { paddingHorizontal: GRID_CELL_PADDING },
   heading: { marginTop: 16, marginBottom: 4 },
 });

@@ -37,7 +37,7 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
       variant="footnote"
       color="secondaryText"
       maxFontSizeMultiplier={1.3}
-      style={styles.ordinal}
+      style={[styles.ordinal, isFilled && { backgroundColor: getTileColors(hue).background }]}
     >
       {String(index + 1).padStart(2, "0")}
     </AppText>
@@ -61,11 +61,11 @@ export function BoxSlotCell({ category, slot, index, onPress }: BoxSlotCellProps
     >
       {isFilled ? (
         <DottedTile hue={hue} style={styles.slot}>
-          {ordinal}
           {cover && <StickerImage photo={cover} style={styles.sticker} />}
           {cover === null && (
             <CategoryIcon size={52} weight="duotone" color={getTileColors(hue).foreground} />
           )}
+          {ordinal}
           <View style={styles.countBadge}>
             <AppText variant="badge" maxFontSizeMultiplier={1.3}>
               {t("collection.slotCount", { sightingCount: slot.sightingCount })}
@@ -106,7 +106,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.border,
     borderRadius: RADIUS.card,
   },
-  ordinal: { position: "absolute", top: 4, left: 8 },
+  ordinal: { position: "absolute", top: 4, left: 5, paddingHorizontal: 3, borderRadius: 8 },
   countBadge: {
     position: "absolute",
     right: 5,

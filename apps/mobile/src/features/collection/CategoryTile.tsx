@@ -10,6 +10,7 @@ import { PressTarget } from "../../ui/PressTarget";
 import { StickerImage } from "../../ui/StickerImage";
 import { useTheme } from "../../ui/theme";
 import { GRID_CELL_PADDING } from "../../ui/tokens";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { getCategoryAppearance } from "../categories/categoryAppearance";
 
 /** With `isCompact` the tile is shorter and has no progress line. */
@@ -23,6 +24,7 @@ export function CategoryTile({
   const { t } = useTranslation();
   const { formatName, formatNumber } = useFormatter();
   const navigation = useStackNavigation();
+  const isLargeText = useIsLargeText();
   const { CategoryIcon, hue } = getCategoryAppearance(overview);
   const { foreground } = useTheme().getTileColors(hue);
   const {
@@ -52,7 +54,7 @@ export function CategoryTile({
       onPress={() =>
         navigation.navigate(mode === "bond" ? "ProfileList" : "BoxCompletion", { categoryId })
       }
-      style={styles.cell}
+      style={[styles.cell, isLargeText && styles.fullWidthCell]}
     >
       <DottedTile hue={hue} style={[styles.tile, isCompact && styles.compactTile]}>
         {cover ? (
@@ -82,6 +84,7 @@ export function CategoryTile({
 
 const styles = StyleSheet.create({
   cell: { width: "50%", padding: GRID_CELL_PADDING },
+  fullWidthCell: { width: "100%" },
   tile: {
     minHeight: 160,
     justifyContent: "space-between",
@@ -94,8 +97,8 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: 4,
     bottom: 2,
-    width: "66%",
-    maxWidth: 104,
+    width: "62%",
+    maxWidth: 118,
     aspectRatio: 1,
   },
   icon: { position: "absolute", right: 12, bottom: 10 },

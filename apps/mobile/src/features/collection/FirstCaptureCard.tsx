@@ -32,7 +32,7 @@ export function FirstCaptureCard(): ReactNode {
           );
         })}
       </View>
-      <AppText variant="title" isCentered style={styles.title}>
+      <AppText variant="title" isCentered maxFontSizeMultiplier={1.7} style={styles.title}>
         {t("collection.emptyTitle")}
       </AppText>
       <AppText variant="detail" color="secondaryText" isCentered style={styles.message}>

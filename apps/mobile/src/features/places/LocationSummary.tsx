@@ -55,7 +55,7 @@ export function LocationSummary({
         </DottedTile>
       )}
       <View style={styles.body}>
-        <AppText variant="name" numberOfLines={2}>
+        <AppText variant="name" numberOfLines={3}>
           {title}
         </AppText>
         {detail ? (

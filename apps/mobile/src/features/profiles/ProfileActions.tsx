@@ -67,6 +67,7 @@ const useStyles = createThemedStyles((palette) => ({
     flexGrow: 1,
     minWidth: 50,
     minHeight: 50,
+    paddingHorizontal: 12,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.control,

@@ -18,6 +18,7 @@ import { PressTarget } from "../../ui/PressTarget";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { createThemedStyles } from "../../ui/theme";
 import { GRID_CELL_PADDING, RADIUS } from "../../ui/tokens";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { LevelBadge } from "./LevelBadge";
 import { ProfileCover } from "./ProfileCover";
 
@@ -54,6 +55,7 @@ export function ProfileCard({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { level, ratio } = getLevelProgress(profile.meetCount);
   const meetCountText = t("profiles.meetCount", { count: profile.meetCount });
   const isSelectable = isChecked !== undefined;
@@ -69,7 +71,11 @@ export function ProfileCard({
     >
       <Card style={[styles.card, isChecked && styles.checkedCard]}>
         <View>
-          <ProfileCover profile={profile} category={category} style={styles.cover} />
+          <ProfileCover
+            profile={profile}
+            category={category}
+            style={[styles.cover, isLargeText && styles.wideCover]}
+          />
           {isSelectable && (
             <View style={styles.check}>
               <CheckIndicator isChecked={isChecked} isRound />
@@ -122,6 +128,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   cover: { aspectRatio: 1.15, borderRadius: RADIUS.control },
+  wideCover: { aspectRatio: 1.9 },
   body: { flexGrow: 1, padding: 6 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flex: 1 },

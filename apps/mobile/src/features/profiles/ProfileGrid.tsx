@@ -2,7 +2,7 @@ import type { Category, Preferences } from "@oftmet/domain";
 import { QuestionIcon } from "phosphor-react-native/src/icons/Question";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { Card } from "../../ui/Card";
@@ -11,6 +11,7 @@ import { ListRow } from "../../ui/ListRow";
 import { QueryView } from "../../ui/QueryView";
 import { ScreenList } from "../../ui/ScreenList";
 import { GRID_CELL_PADDING } from "../../ui/tokens";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { CaptureButton } from "../capture/CaptureButton";
 import { getCategoryAppearance } from "../categories/categoryAppearance";
 import { useListSightingsInfiniteQuery } from "../sightings/sightingEndpoints";
@@ -54,7 +55,7 @@ export function ProfileGrid({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useListProfilesInfiniteQuery({ categoryId: category.id, sortOrder });
-  const columnCount = useWindowDimensions().fontScale > 1.5 ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const { CategoryIcon, hue } = getCategoryAppearance(category);
   return (
     <QueryView query={query}>

@@ -147,7 +147,7 @@ export function ProfilePicker({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  container: { gap: 6 },
+  container: { gap: 8 },
   button: { width: AVATAR_SIZE + 10, alignItems: "center", gap: 2 },
   label: { maxWidth: "100%" },
   ring: {

@@ -28,7 +28,13 @@ export function JournalTotalsTile({ totals }: { totals: JournalTotals | undefine
             <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </AppText>
-            <AppText variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={1.4}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {label}
             </AppText>
           </View>

@@ -1,7 +1,7 @@
 export const profiles = {
   detailTitle: "Bond card",
   settingsTitle: "Profile settings",
-  level: "Level {{level}}",
+  level: "Level\u00a0{{level}}",
   shortLevel: "Lv {{level}}",
   meetCount_one: "{{count, number}} meeting",
   meetCount_other: "{{count, number}} meetings",

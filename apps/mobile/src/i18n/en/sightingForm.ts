@@ -4,7 +4,7 @@ export const sightingForm = {
   newProfile: "New profile",
   newProfileShort: "New",
   allProfiles: "Everyone",
-  profileNamePlaceholder: "You can name them later",
+  profileNamePlaceholder: "Name them later",
   profileRequired: "Choose who it is, or tap New.",
   when: "When",
   date: "Date",

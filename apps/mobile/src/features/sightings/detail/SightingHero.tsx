@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../../i18n/useFormatter";
 import { AppText } from "../../../ui/AppText";
 import { DottedTile } from "../../../ui/DottedTile";
+import { getNameVariant } from "../../../ui/getNameVariant";
 import { IconSticker } from "../../../ui/IconSticker";
 import { Seal } from "../../../ui/Seal";
 import { FIXED_COLORS, RADIUS } from "../../../ui/tokens";
@@ -22,6 +23,7 @@ export function SightingHero({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { CategoryIcon, hue } = getCategoryAppearance(summary.category);
+  const title = formatSightingTitle(summary, formatter);
   return (
     <>
       {photo ? (
@@ -33,8 +35,8 @@ export function SightingHero({
         </DottedTile>
       )}
       <View>
-        <AppText role="heading" variant="display">
-          {formatSightingTitle(summary, formatter)}
+        <AppText role="heading" variant={getNameVariant(title)}>
+          {title}
         </AppText>
         <AppText variant="detail" color="secondaryText">
           {t("common.detailPair", {
