@@ -16,6 +16,9 @@ interface Fiber {
 
 const TEXT_SELECTOR = "[dir=auto], [dir=auto] span, input, textarea";
 const SHRINK_FACTOR = 0.95;
+const WIDTH_TOLERANCE = 0.05;
+/** Glyph boxes can be taller than their line. */
+const MAX_GLYPH_HEIGHT_RATIO = 1.2;
 
 function findTextProps(element: HTMLElement): TextProps | undefined {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber$"));
@@ -29,8 +32,16 @@ function setTextSize(element: HTMLElement, style: TextStyle, scale: number): voi
   if (style.lineHeight) element.style.lineHeight = `${style.lineHeight * scale}px`;
 }
 
-function isOverflowing({ scrollWidth, clientWidth, scrollHeight, clientHeight }: Element): boolean {
-  return scrollWidth > clientWidth || scrollHeight > clientHeight * 1.2;
+/** Measures a range, because `scrollWidth` rounds off an overflow that still draws an ellipsis. */
+function isOverflowing(element: Element): boolean {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  const textBounds = range.getBoundingClientRect();
+  const { width, height } = element.getBoundingClientRect();
+  return (
+    textBounds.width > width + WIDTH_TOLERANCE ||
+    textBounds.height > height * MAX_GLYPH_HEIGHT_RATIO
+  );
 }
 
 function scaleText(element: HTMLElement, fontScale: number): void {

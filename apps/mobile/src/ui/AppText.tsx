@@ -1,6 +1,7 @@
 import { containsChinese } from "@oftmet/domain";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { Text, type TextProps } from "react-native";
+import { MaxFontScaleContext } from "./MaxFontScaleContext";
 import { useTheme } from "./theme";
 import { CHINESE_SERIF_FAMILY, TEXT_VARIANTS } from "./tokens";
 
@@ -22,6 +23,8 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const { palette } = useTheme();
+  const maxFontScale =
+    use(MaxFontScaleContext) ?? (variant === "display" ? MAX_DISPLAY_FONT_SCALE : undefined);
   const variantStyle = TEXT_VARIANTS[variant];
   const usesChineseSerif =
     variantStyle.fontFamily === TEXT_VARIANTS.title.fontFamily &&
@@ -30,7 +33,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={variant === "display" ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         variantStyle,

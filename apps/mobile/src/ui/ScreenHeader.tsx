@@ -5,8 +5,10 @@ import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
+import { MaxFontScaleContext } from "./MaxFontScaleContext";
 import { createThemedStyles, useTheme } from "./theme";
 import { MIN_TARGET_SIZE, SCREEN_PADDING } from "./tokens";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface ScreenHeaderProps {
   title: string;
@@ -18,6 +20,7 @@ interface ScreenHeaderProps {
 }
 
 export const HEADER_ROW_HEIGHT = 56;
+const MAX_FONT_SCALE = 1.3;
 
 export function ScreenHeader({
   title,
@@ -29,6 +32,7 @@ export function ScreenHeader({
   const styles = useStyles();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   // BlurView reads `blurTarget` only when it mounts, and that later sibling is not yet attached.
   const [hasLayout, setHasLayout] = useState(false);
   const largeTitleStyle = useAnimatedStyle(() => ({
@@ -40,7 +44,8 @@ export function ScreenHeader({
       role="heading"
       variant={leadingButton ? "title" : "display"}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      adjustsFontSizeToFit={isLargeText}
+      minimumFontScale={1 / MAX_FONT_SCALE}
     >
       {title}
     </AppText>
@@ -58,18 +63,20 @@ export function ScreenHeader({
         />
       )}
       <View style={[StyleSheet.absoluteFill, styles.tint]} />
-      {leadingButton ? (
-        <View style={styles.row}>
-          <View style={[styles.side, sideWidth]}>{leadingButton}</View>
-          <View style={styles.centeredTitle}>{titleText}</View>
-          <View style={[styles.side, styles.trailingSide, sideWidth]}>{actions}</View>
-        </View>
-      ) : (
-        <View style={styles.row}>
-          <Animated.View style={[styles.largeTitle, largeTitleStyle]}>{titleText}</Animated.View>
-          {actions}
-        </View>
-      )}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {leadingButton ? (
+          <View style={styles.row}>
+            <View style={[styles.side, sideWidth]}>{leadingButton}</View>
+            <View style={styles.centeredTitle}>{titleText}</View>
+            <View style={[styles.side, styles.trailingSide, sideWidth]}>{actions}</View>
+          </View>
+        ) : (
+          <View style={styles.row}>
+            <Animated.View style={[styles.largeTitle, largeTitleStyle]}>{titleText}</Animated.View>
+            {actions}
+          </View>
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -74,7 +74,7 @@ export function BackupScreen(): ReactNode {
         )}
       </QueryView>
       <ScreenFooter>
-        <AppText variant="footnote" color="secondaryText" isCentered>
+        <AppText variant="footnote" color="secondaryText" isCentered maxFontSizeMultiplier={1.4}>
           {t("backup.locationNote")}
         </AppText>
         <ActionButton icon={ArchiveIcon} label={t("backup.create")} onPress={exportAndShare} />

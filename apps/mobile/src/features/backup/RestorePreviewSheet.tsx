@@ -31,7 +31,7 @@ export function RestorePreviewSheet({
       onClose={onClose}
       footer={
         <>
-          <AppText variant="caption" isCentered>
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={1.4}>
             {t("backup.previewWarning")}
           </AppText>
           <ActionButton variant="danger" label={t("backup.confirmRestore")} onPress={onConfirm} />

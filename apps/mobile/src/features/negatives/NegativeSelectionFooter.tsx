@@ -52,7 +52,13 @@ export function NegativeSelectionFooter({
   return (
     <ScreenFooter>
       <View style={[styles.row, styles.statusRow]}>
-        <AppText aria-live="polite" variant="caption" color="secondaryText" style={styles.flexible}>
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.4}
+          style={styles.flexible}
+        >
           {t("negatives.selectedCount", { selectedCount, totalCount: negativeIds.length })}
         </AppText>
         <TextButton

@@ -7,6 +7,7 @@ import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
 import { DottedTile } from "../../ui/DottedTile";
 import { useTheme } from "../../ui/theme";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { MiniMap } from "./MiniMap";
 import type { DraftPlace } from "./useDraftPlace";
 
@@ -30,6 +31,21 @@ function describePlace(draftPlace: DraftPlace, t: TFunction): { title: string; d
   }
 }
 
+function LocationPicture({ draftPlace }: { draftPlace: DraftPlace }): ReactNode {
+  const { palette } = useTheme();
+  return draftPlace.status === "located" ? (
+    <MiniMap coordinates={draftPlace.place} style={styles.picture} />
+  ) : (
+    <DottedTile aria-hidden style={[styles.picture, styles.placeholder]}>
+      {draftPlace.status === "locating" ? (
+        <ActivityIndicator color={palette.accentText} />
+      ) : (
+        <MapPinIcon size={30} weight="duotone" color={palette.secondaryText} />
+      )}
+    </DottedTile>
+  );
+}
+
 /** The visible part of the location card. `children` are its actions. */
 export function LocationSummary({
   draftPlace,
@@ -39,21 +55,11 @@ export function LocationSummary({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const { palette } = useTheme();
+  const isLargeText = useIsLargeText();
   const { title, detail } = describePlace(draftPlace, t);
   return (
     <Card style={styles.card}>
-      {draftPlace.status === "located" ? (
-        <MiniMap coordinates={draftPlace.place} style={styles.picture} />
-      ) : (
-        <DottedTile aria-hidden style={[styles.picture, styles.placeholder]}>
-          {draftPlace.status === "locating" ? (
-            <ActivityIndicator color={palette.accentText} />
-          ) : (
-            <MapPinIcon size={30} weight="duotone" color={palette.secondaryText} />
-          )}
-        </DottedTile>
-      )}
+      {!isLargeText && <LocationPicture draftPlace={draftPlace} />}
       <View style={styles.body}>
         <AppText variant="name" numberOfLines={3}>
           {title}

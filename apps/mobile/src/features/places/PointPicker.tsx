@@ -87,7 +87,7 @@ export function PointPicker({
         )}
         <CenterPin size={44} />
         <View style={styles.hint}>
-          <AppText variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={1.2}>
             {preview?.id
               ? t("places.joinHint", { name: formatPlaceName(preview) })
               : t("places.dragHint")}

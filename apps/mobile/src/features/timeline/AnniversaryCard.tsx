@@ -44,7 +44,7 @@ export function AnniversaryCard(): ReactNode {
           <AppText variant="strongCaption" color="accentText">
             {label}
           </AppText>
-          <AppText variant="name" numberOfLines={2}>
+          <AppText variant="name" numberOfLines={3}>
             {value}
           </AppText>
           <AppText variant="caption" color="secondaryText" numberOfLines={1}>
