@@ -42,6 +42,10 @@ for (const variant of Object.values(VARIANTS)) {
     await updateSettings({ locationPermission: "granted", locationService: "off" });
     await pressButton(t("map.locateMe"));
     await saveScreenshot("map-service-off");
+    await updateSettings({ locationService: "hang" });
+    await pressButton(t("map.locateMe"));
+    await page.getByText(t("map.locationErrors.noFix.title")).waitFor();
+    await saveScreenshot("map-no-fix");
   });
 
   test(`map without matches, ${variant.name}`, async ({ openPreview }) => {

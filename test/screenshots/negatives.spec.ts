@@ -43,6 +43,10 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("import-progress");
     await getByRole("button", t("negatives.importDuplicates")).waitFor();
     await saveScreenshot("import-summary");
+    await pressButton(t("negatives.importDuplicates"));
+    await pressButton(t("common.cancel"));
+    await getByRole("dialog", t("negatives.summary.cancelledTitle")).waitFor();
+    await saveScreenshot("import-stopped");
     await pressButton(t("common.done"));
     await pressButton(t("common.back"));
 

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { deleteMediaFiles } from "../browser/deleteMediaFiles";
 import { test, VARIANTS } from "../browser/preview";
+import { scrollList } from "../browser/scrolling";
 
 for (const variant of [VARIANTS.day, VARIANTS.night]) {
   test(`missing files, ${variant.name}`, async ({ openPreview }) => {
@@ -52,11 +53,15 @@ for (const variant of [VARIANTS.day, VARIANTS.night]) {
   });
 
   test(`grouped pins, ${variant.name}`, async ({ openPreview }) => {
-    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
-      variant,
-      journal: { shape: "scattered", sightingCount: 1500 },
-    });
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText, typeText } =
+      await openPreview({ variant, journal: { shape: "scattered", sightingCount: 1500 } });
     await saveScreenshot("collection-large");
+    await pressButton(t("common.search"));
+    await typeText(t("common.search"), "Profile");
+    await pressButton(t("search.showAll"));
+    await page.getByText(t("search.truncated", { matchCount: 30 })).scrollIntoViewIfNeeded();
+    await saveScreenshot("search-truncated");
+    await pressButton(t("common.back"));
     await pressByRole("tab", t("common.tabs.Map"));
     await page.getByTestId("map-pin").nth(3).waitFor();
     await saveScreenshot("map-groups");
@@ -92,5 +97,61 @@ for (const variant of [VARIANTS.day, VARIANTS.night]) {
     await pressButton(t("places.adjust"));
     await pressByRole("radio", t("places.savedPlaces"));
     await saveScreenshot("location-no-saved-places");
+  });
+
+  test(`deleted sighting, ${variant.name}`, async ({ openPreview }) => {
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
+      variant,
+      journal: "sample",
+    });
+    const optionLabel = selectText("Kingfisher", "翠鸟");
+    await pressByRole("tab", t("common.tabs.Timeline"));
+    await pressButton(optionLabel);
+    await pressButton(t("sightings.openBox", { name: selectText("Bird", "鸟") }));
+    await pressButton(optionLabel);
+    await pressButton(/Willow Park/);
+    await pressButton(t("common.edit"));
+    await pressButton(t("sightings.delete"));
+    await pressButton(new RegExp(`^${t("common.delete")}$`));
+    await page.getByText(t("sightings.emptyTitle")).waitFor();
+    await saveScreenshot("box-slot-empty");
+    await pressButton(t("common.back"));
+    await pressButton(t("common.back"));
+    await page.getByText(t("common.notFoundTitle")).waitFor();
+    await saveScreenshot("sighting-deleted");
+  });
+
+  test(`sighting without a slot, ${variant.name}`, async ({ openPreview }) => {
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
+      variant,
+      settings: { geocoder: "hang" },
+    });
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("capture.shutter"));
+    await pressByRole("radio", selectText("Bird", "鸟"));
+    await page.getByText(t("places.lookingUp")).waitFor();
+    await saveScreenshot("location-looking-up");
+    await pressButton(t("common.save"));
+    await page.getByText(t("collection.unfilledHeading")).waitFor();
+    await page.getByRole("alert").waitFor({ state: "hidden" });
+    await scrollList(page, variant.viewport.height);
+    await saveScreenshot("box-unfilled");
+  });
+
+  test(`profile without sightings, ${variant.name}`, async ({ openPreview }) => {
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
+      variant,
+    });
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("capture.shutter"));
+    await pressByRole("radio", selectText("Cat", "猫"));
+    await pressByRole("radio", t("sightingForm.newProfileShort"));
+    await pressButton(t("common.save"));
+    await pressButton(t("common.today"));
+    await pressButton(t("common.edit"));
+    await pressButton(t("sightings.delete"));
+    await pressButton(new RegExp(`^${t("common.delete")}$`));
+    await page.getByText(t("profiles.noSightings")).waitFor();
+    await saveScreenshot("profile-no-sightings");
   });
 }

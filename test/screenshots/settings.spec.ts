@@ -17,7 +17,9 @@ for (const variant of Object.values(VARIANTS)) {
 
     await pressButton(t("settings.privacy.title"));
     await saveScreenshot("settings-privacy");
-    await updateSettings({ locationPermission: "denied" });
+    await updateSettings({ locationPermission: "approximate", locationService: "off" });
+    await saveScreenshot("settings-privacy-approximate");
+    await updateSettings({ locationPermission: "denied", locationService: "on" });
     await saveScreenshot("settings-privacy-denied");
     await page.getByText(t("settings.privacy.topics.backups.text")).scrollIntoViewIfNeeded();
     await saveScreenshot("settings-privacy-end");
