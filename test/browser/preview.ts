@@ -9,11 +9,12 @@ import {
   type FileChooser,
   type Page,
 } from "@playwright/test";
-import { escapeRegExp } from "es-toolkit";
+import { escapeRegExp, noop } from "es-toolkit";
 import { createInstance, type TFunction } from "i18next";
 import which from "which";
 import { en } from "../../apps/mobile/src/i18n/en";
 import { zh } from "../../apps/mobile/src/i18n/zh";
+import { DOUBLE_PRESS_INTERVAL_MS } from "../../apps/mobile/src/ui/doublePress";
 import type { LaunchRequest } from "../../dev/browser/previewControls";
 import type { FakeSettings } from "../../dev/fakes/fakeEnvironment";
 import { listInaccessibleTargets } from "./listInaccessibleTargets";
@@ -113,6 +114,17 @@ function createPreview(page: Page, variant: Variant) {
     return page.getByRole(role, { name: pattern }).first();
   }
 
+  let pressExpiry: Promise<unknown> = Promise.resolve();
+
+  /** Makes a single press: it waits until the app no longer pairs it with the previous one. */
+  async function pressByRole(role: Role, name: string | RegExp) {
+    await pressExpiry;
+    await getByRole(role, name).click();
+    pressExpiry = page
+      .evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), DOUBLE_PRESS_INTERVAL_MS)
+      .catch(noop);
+  }
+
   return {
     page,
     variant,
@@ -122,8 +134,8 @@ function createPreview(page: Page, variant: Variant) {
     /** Returns the text of the variant's language, for names that are data rather than catalog text. */
     selectText: (english: string, chinese: string) =>
       variant.language === "zh" ? chinese : english,
-    pressByRole: (role: Role, name: string | RegExp) => getByRole(role, name).click(),
-    pressButton: (name: string | RegExp) => getByRole("button", name).click(),
+    pressByRole,
+    pressButton: (name: string | RegExp) => pressByRole("button", name),
     typeText: (name: string | RegExp, text: string) => getByRole("textbox", name).fill(text),
     updateSettings: (changes: Partial<FakeSettings>) =>
       page.evaluate((settings) => window.previewControls.updateSettings(settings), changes),
@@ -131,7 +143,7 @@ function createPreview(page: Page, variant: Variant) {
     /** Presses `buttonName` and answers the file dialog that it opens. */
     async pickFiles(buttonName: string, files: Parameters<FileChooser["setFiles"]>[0]) {
       const fileChooser = page.waitForEvent("filechooser");
-      await getByRole("button", buttonName).click();
+      await pressByRole("button", buttonName);
       await (await fileChooser).setFiles(files);
     },
 

@@ -13,7 +13,7 @@ for (const variant of Object.values(VARIANTS)) {
     await saveScreenshot("darkroom-selection");
     await pressButton(t("common.delete"));
     await saveScreenshot("darkroom-delete");
-    await page.getByRole("button", { name: t("common.cancel"), exact: true }).click();
+    await pressButton(new RegExp(`^${t("common.cancel")}$`));
     await pressButton(t("negatives.selectAll"));
     await pressButton(t("negatives.batchSave"));
     await pressByRole("radio", selectText("Cat", "猫"));

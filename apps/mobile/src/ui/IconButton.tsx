@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: PressHandler;
   /** When set, the button fades and a press shows this text instead of calling `onPress`. */
   blockedReason?: string | null;
+  isRepeatable?: boolean;
   color?: string;
   weight?: IconWeight;
   size?: number;
@@ -23,6 +24,7 @@ export function IconButton({
   label,
   onPress,
   blockedReason,
+  isRepeatable,
   color,
   weight,
   size = 24,
@@ -33,6 +35,7 @@ export function IconButton({
   return (
     <PressTarget
       label={label}
+      isRepeatable={isRepeatable}
       accessibilityHint={blockedReason ?? undefined}
       onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
       style={[styles.button, Boolean(blockedReason) && styles.blocked, style]}

@@ -97,6 +97,7 @@ export function Viewfinder({
               />
             )}
             <IconButton
+              isRepeatable
               icon={FLASH_MODES[flash].icon}
               weight="fill"
               size={20}

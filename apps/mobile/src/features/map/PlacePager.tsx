@@ -56,6 +56,7 @@ export function PlacePager({ content, onIndexChange, onClose }: PlacePagerProps)
           {lastIndex > 0 && (
             <>
               <IconButton
+                isRepeatable
                 icon={CaretLeftIcon}
                 size={18}
                 weight={index > 0 ? "bold" : "regular"}
@@ -73,6 +74,7 @@ export function PlacePager({ content, onIndexChange, onClose }: PlacePagerProps)
                 {t("map.pagePosition", { position: index + 1, total: place.sightingCount })}
               </AppText>
               <IconButton
+                isRepeatable
                 icon={CaretRightIcon}
                 size={18}
                 weight={index < lastIndex ? "bold" : "regular"}

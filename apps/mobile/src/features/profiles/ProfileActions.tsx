@@ -1,5 +1,4 @@
 import type { ProfileSummary } from "@oftmet/use-cases";
-import { delay } from "es-toolkit";
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import { PathIcon } from "phosphor-react-native/src/icons/Path";
 import type { ReactNode } from "react";
@@ -13,20 +12,12 @@ import { createThemedStyles } from "../../ui/theme";
 import { RADIUS } from "../../ui/tokens";
 import { useRepeatSighting } from "./useRepeatSighting";
 
-const DOUBLE_TAP_INTERVAL_MS = 600;
-
 export function ProfileActions({ profile }: { profile: ProfileSummary }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const saveRepeatSighting = useRepeatSighting();
   const { id: profileId, categoryId } = profile;
-
-  async function saveWithoutPhoto(): Promise<void> {
-    await saveRepeatSighting({ categoryId, profileIds: [profileId] });
-    // The save is faster than a double tap, so the button stays pending to ignore the second tap.
-    await delay(DOUBLE_TAP_INTERVAL_MS);
-  }
 
   return (
     <View style={styles.row}>
@@ -42,7 +33,7 @@ export function ProfileActions({ profile }: { profile: ProfileSummary }): ReactN
       />
       <PressTarget
         label={t("profiles.repeat.withoutPhoto")}
-        onPress={saveWithoutPhoto}
+        onPress={() => saveRepeatSighting({ categoryId, profileIds: [profileId] })}
         style={styles.repeatButton}
       >
         <AppText variant="button" color="accentText">

@@ -24,6 +24,7 @@ export function MaskEditorScreen({ route }: StackScreenProps<"MaskEditor">): Rea
       dismissIcon="close"
       actions={
         <IconButton
+          isRepeatable
           icon={ArrowUUpLeftIcon}
           label={t("common.undo")}
           blockedReason={history.canUndo ? null : t("stickers.editor.undoBlocked")}

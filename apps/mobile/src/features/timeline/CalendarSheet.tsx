@@ -65,12 +65,14 @@ export function CalendarSheet({
       <View style={styles.calendar}>
         <View style={styles.row}>
           <IconButton
+            isRepeatable
             icon={CaretDoubleLeftIcon}
             size={18}
             label={t("timeline.previousYear")}
             onPress={() => setMonth(addMonths(month, -12))}
           />
           <IconButton
+            isRepeatable
             icon={CaretLeftIcon}
             size={18}
             label={t("timeline.previousMonth")}
@@ -86,12 +88,14 @@ export function CalendarSheet({
             {formatDate(`${month}-01`, "monthYear")}
           </AppText>
           <IconButton
+            isRepeatable
             icon={CaretRightIcon}
             size={18}
             label={t("timeline.nextMonth")}
             onPress={() => setMonth(addMonths(month, 1))}
           />
           <IconButton
+            isRepeatable
             icon={CaretDoubleRightIcon}
             size={18}
             label={t("timeline.nextYear")}

@@ -38,6 +38,7 @@ export function MoveButtons({ canMoveUp, canMoveDown, onMove }: MoveButtonsProps
         return (
           <PressTarget
             key={direction}
+            isRepeatable
             label={label}
             onPress={() => onMove(direction)}
             style={[styles.button, !canMove && styles.blockedButton]}
