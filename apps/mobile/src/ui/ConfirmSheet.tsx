@@ -22,8 +22,9 @@ export function ConfirmSheet({ title, message, actions, onClose }: ConfirmSheetP
         {message}
       </AppText>
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <ActionButton key={action.label} {...action} />
+        {/* A label can change while its action is pending, and a remount would allow a second press. */}
+        {actions.map((action, index) => (
+          <ActionButton key={index} {...action} />
         ))}
         <TextButton label={t("common.cancel")} onPress={onClose} />
       </View>
