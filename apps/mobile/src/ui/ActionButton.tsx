@@ -7,7 +7,6 @@ import { type PressHandler, PressTarget } from "./PressTarget";
 import { createThemedStyles, useTheme } from "./theme";
 import { RADIUS } from "./tokens";
 import { useIsLargeText } from "./useIsLargeText";
-import { useToast } from "./useToast";
 
 export interface ActionButtonProps {
   label: string;
@@ -15,7 +14,6 @@ export interface ActionButtonProps {
   variant?: "primary" | "secondary" | "danger";
   icon?: Icon;
   iconWeight?: IconWeight;
-  /** What is missing. When set, the button fades and a press shows this text instead of acting. */
   blockedReason?: string | null;
   style?: StyleProp<ViewStyle>;
 }
@@ -37,16 +35,15 @@ export function ActionButton({
 }: ActionButtonProps): ReactNode {
   const styles = useStyles();
   const { palette } = useTheme();
-  const showToast = useToast();
   const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
 
   return (
     <PressTarget
       label={label}
-      accessibilityHint={blockedReason ?? undefined}
-      onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
-      style={[styles.button, styles[variant], Boolean(blockedReason) && styles.blocked, style]}
+      blockedReason={blockedReason}
+      onPress={onPress}
+      style={[styles.button, styles[variant], style]}
     >
       {ButtonIcon && !isLargeText && (
         <ButtonIcon size={20} color={palette[color]} weight={iconWeight} />
@@ -76,6 +73,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 1,
     borderColor: applyOpacity(palette.dangerText, 0.4),
   },
-  blocked: { opacity: 0.5 },
   label: { flexShrink: 1 },
 }));

@@ -33,7 +33,9 @@ export function FilterInput({ onChangeText, placeholder, autoFocus }: FilterInpu
 
   return (
     <View style={styles.container}>
-      <MagnifyingGlassIcon size={18} color={palette.secondaryText} />
+      <View style={styles.icon}>
+        <MagnifyingGlassIcon size={18} color={palette.secondaryText} />
+      </View>
       <AppTextInput
         ref={inputRef}
         label={t("common.search")}
@@ -62,11 +64,12 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
-    paddingLeft: 12,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: RADIUS.control,
     backgroundColor: palette.card,
   },
-  input: { flex: 1 },
+  // The icon lies over the input, so that a press on it focuses the input.
+  icon: { position: "absolute", left: 12, pointerEvents: "none" },
+  input: { flex: 1, paddingLeft: 38 },
 }));

@@ -4,13 +4,11 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { type PressHandler, PressTarget } from "./PressTarget";
 import { useTheme } from "./theme";
 import { MIN_TARGET_SIZE, RADIUS } from "./tokens";
-import { useToast } from "./useToast";
 
 interface IconButtonProps {
   icon: Icon;
   label: string;
   onPress: PressHandler;
-  /** When set, the button fades and a press shows this text instead of calling `onPress`. */
   blockedReason?: string | null;
   isRepeatable?: boolean;
   color?: string;
@@ -31,14 +29,13 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactNode {
   const { palette } = useTheme();
-  const showToast = useToast();
   return (
     <PressTarget
       label={label}
       isRepeatable={isRepeatable}
-      accessibilityHint={blockedReason ?? undefined}
-      onPress={blockedReason ? () => showToast({ kind: "error", message: blockedReason }) : onPress}
-      style={[styles.button, Boolean(blockedReason) && styles.blocked, style]}
+      blockedReason={blockedReason}
+      onPress={onPress}
+      style={[styles.button, style]}
     >
       <ButtonIcon size={size} color={color ?? palette.accentText} weight={weight} />
     </PressTarget>
@@ -53,5 +50,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.round,
   },
-  blocked: { opacity: 0.4 },
 });

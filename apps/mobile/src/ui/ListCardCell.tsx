@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { RowDivider } from "./RowDivider";
 import { createThemedStyles } from "./theme";
 import { RADIUS } from "./tokens";
 
@@ -20,7 +21,7 @@ export function ListCardCell({ index, itemCount, children }: ListCardCellProps):
         index === itemCount - 1 && styles.lastCell,
       ]}
     >
-      {index > 0 && <View style={styles.divider} />}
+      {index > 0 && <RowDivider />}
       {children}
     </View>
   );
@@ -43,5 +44,4 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  divider: { height: 1, marginLeft: 14, backgroundColor: palette.divider },
 }));

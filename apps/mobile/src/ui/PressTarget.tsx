@@ -9,6 +9,7 @@ import {
 import { useDevice } from "../services/DeviceContext";
 import { isDoublePress, type Press, recordPress } from "./doublePress";
 import { useErrorToast } from "./useErrorToast";
+import { useToast } from "./useToast";
 
 /** While a returned promise is pending, further presses are ignored. Its rejection shows in a toast. */
 export type PressHandler = () => unknown;
@@ -18,13 +19,16 @@ interface PressTargetProps extends Omit<PressableProps, "style" | "onPress" | "a
   label: string;
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
+  /** What is missing. When set, the target fades and a press shows this text instead of acting. */
+  blockedReason?: string | null;
   /** False for a backdrop, which must not flash. */
   dimsOnPress?: boolean;
   /** True when both presses of a double press must act, as on a stepper. A checkbox's default. */
   isRepeatable?: boolean;
 }
 
-const DIMMED_STYLE = { opacity: 0.6 };
+const BLOCKED_OPACITY = 0.5;
+const PRESSED_OPACITY = 0.6;
 
 function getPressPoint(event?: GestureResponderEvent): Press["point"] {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
@@ -37,12 +41,14 @@ export function PressTarget({
   onPress,
   role = "button",
   style,
+  blockedReason,
   dimsOnPress = true,
   isRepeatable = role === "checkbox",
   ...props
 }: PressTargetProps): ReactNode {
   const { playHaptic } = useDevice();
   const showError = useErrorToast();
+  const showToast = useToast();
   const targetId = useId();
   // The ref blocks a second press that arrives before the state has rendered.
   const isPendingRef = useRef(false);
@@ -58,20 +64,26 @@ export function PressTarget({
     if (isPendingRef.current || isDoublePress(press)) return;
     if (!isRepeatable) recordPress(press);
     if (role === "checkbox") playHaptic("selection");
-    const result = onPress();
+    const result = blockedReason ? showToast({ kind: "error", message: blockedReason }) : onPress();
     if (!(result instanceof Promise)) return;
     updatePending(true);
     void result.catch(showError).finally(() => updatePending(false));
   }
 
+  function getOpacity(isPressed: boolean): number {
+    const isDimmed = dimsOnPress && (isPressed || isPending);
+    return (blockedReason ? BLOCKED_OPACITY : 1) * (isDimmed ? PRESSED_OPACITY : 1);
+  }
+
   return (
     <Pressable
+      accessibilityHint={blockedReason ?? undefined}
       {...props}
       role={role}
       aria-label={label}
       aria-busy={isPending}
       onPress={handlePress}
-      style={({ pressed }) => [style, dimsOnPress && (pressed || isPending) && DIMMED_STYLE]}
+      style={({ pressed }) => [style, { opacity: getOpacity(pressed) }]}
     />
   );
 }

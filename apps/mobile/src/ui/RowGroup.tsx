@@ -1,25 +1,20 @@
 import { Children, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "./Card";
-import { createThemedStyles } from "./theme";
+import { RowDivider } from "./RowDivider";
 
 /** A card with a divider between its children. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
   return (
     <Card>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
           <View key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <RowDivider />}
             {row}
           </View>
         ))}
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((palette) => ({
-  divider: { height: 1, marginLeft: 14, backgroundColor: palette.divider },
-}));

@@ -2,7 +2,7 @@ import { addDays, type Category } from "@oftmet/domain";
 import type { MapFilter, ProfileDetail } from "@oftmet/use-cases";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useFormatter } from "../../i18n/useFormatter";
-import { useListCategoriesQuery } from "../categories/categoryEndpoints";
+import { useCategory } from "../categories/useCategory";
 import { useGetProfileDetailQuery } from "../profiles/profileEndpoints";
 
 export const PERIODS = ["all", "today", "week", "month", "year"] as const;
@@ -28,7 +28,7 @@ const PERIOD_DAY_COUNTS = { today: 1, week: 7, month: 30, year: 365 };
 /** Resolves `selection`, without a deleted category and without a deleted or hidden profile. */
 export function useMapFilter({ categoryId, profileId, period }: FilterSelection): ActiveFilter {
   const { today } = useFormatter();
-  const category = useListCategoriesQuery().data?.find(({ id }) => id === categoryId);
+  const category = useCategory(categoryId);
   const { currentData: profile, error } = useGetProfileDetailQuery(profileId ?? skipToken);
   const isProfileAvailable = !error && profile?.category.mode !== "box";
   const takenFrom = period === "all" ? undefined : addDays(today, 1 - PERIOD_DAY_COUNTS[period]);

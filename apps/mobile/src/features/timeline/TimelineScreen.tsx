@@ -21,7 +21,7 @@ import { ScreenList } from "../../ui/ScreenList";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { CaptureButton } from "../capture/CaptureButton";
 import { CategoryChips } from "../categories/CategoryChips";
-import { useListCategoriesQuery } from "../categories/categoryEndpoints";
+import { useCategory } from "../categories/useCategory";
 import { SightingRow } from "../sightings/SightingRow";
 import { CalendarSheet } from "./CalendarSheet";
 import { useListTimelineSightingsInfiniteQuery } from "./timelineEndpoints";
@@ -54,7 +54,7 @@ function TimelineRow({
 function EmptyTimeline({ filter: { categoryId, endDate } }: { filter: TimelineFilter }): ReactNode {
   const { t } = useTranslation();
   const { formatName } = useFormatter();
-  const category = useListCategoriesQuery().data?.find(({ id }) => id === categoryId);
+  const category = useCategory(categoryId);
 
   if (endDate)
     return (
@@ -88,7 +88,7 @@ export function TimelineScreen({ navigation }: TabScreenProps<"Timeline">): Reac
   const [resetCount, setResetCount] = useState(0);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   // The lookup drops the filter when its category is deleted.
-  const categoryId = useListCategoriesQuery().data?.find(({ id }) => id === selectedCategoryId)?.id;
+  const categoryId = useCategory(selectedCategoryId)?.id;
   const filter = { categoryId, endDate };
   const query = useListTimelineSightingsInfiniteQuery({ filter, resetCount });
   const sightings = getPagedItems(query.data);

@@ -6,7 +6,7 @@ import { useFormatter } from "../../../i18n/useFormatter";
 import { useStackNavigation } from "../../../navigation/useStackNavigation";
 import { ListRow } from "../../../ui/ListRow";
 import { getCategoryAppearance } from "../../categories/categoryAppearance";
-import { useListCategoriesQuery } from "../../categories/categoryEndpoints";
+import { useCategory } from "../../categories/useCategory";
 import { useGetProfileDetailQuery } from "../../profiles/profileEndpoints";
 import { ProfileAssignmentSheet } from "../ProfileAssignmentSheet";
 import { useReassignSightingMutation } from "../sightingEndpoints";
@@ -86,7 +86,7 @@ function UnassignedRow({ sighting }: { sighting: SightingSummary }): ReactNode {
 /** Opens the sighting's profile or box, or assigns a profile when it has none. */
 export function SubjectRow({ sighting }: { sighting: SightingSummary }): ReactNode {
   const { category, profile } = sighting;
-  const mode = useListCategoriesQuery().data?.find(({ id }) => id === category.id)?.mode;
+  const mode = useCategory(category.id)?.mode;
   if (profile) return <ProfileRow profile={profile} category={category} />;
   if (!mode) return null;
   return mode === "box" ? <BoxRow category={category} /> : <UnassignedRow sighting={sighting} />;
