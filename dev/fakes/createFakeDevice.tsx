@@ -27,7 +27,7 @@ export function createFakeDevice(
     hideSplashScreen: noop,
     openSystemSettings: async () => void outputs.openedUrls.push("app-settings:"),
     openUrl: async (url) => void outputs.openedUrls.push(url),
-    playHaptic: (cue) => void outputs.hapticCues.push(cue),
+    playHaptic: (kind) => void outputs.hapticKinds.push(kind),
 
     backupDevice: {
       pickArchive: async () => (await environment.pickFiles(false))[0] ?? null,

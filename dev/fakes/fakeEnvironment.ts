@@ -33,7 +33,7 @@ export interface FakeOutputs {
   savedImages: Uint8Array[];
   /** System settings appear as `app-settings:`. */
   openedUrls: string[];
-  hapticCues: string[];
+  hapticKinds: string[];
   isKeptAwake: boolean;
 }
 
@@ -75,7 +75,7 @@ export function createFakeOutputs(): FakeOutputs {
     sharedTexts: [],
     savedImages: [],
     openedUrls: [],
-    hapticCues: [],
+    hapticKinds: [],
     isKeptAwake: false,
   };
 }

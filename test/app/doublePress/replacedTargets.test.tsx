@@ -77,7 +77,7 @@ describe("the second press of a double press", () => {
   it("does not take a photo after the form has closed", async () => {
     const { outputs } = await launchAndPerform(TO_ENTRY_FORM);
     await doublePressOnto("Keep in Darkroom", () => getButton("Take photo"));
-    expect(outputs.hapticCues).toEqual(["shutter"]);
+    expect(outputs.hapticKinds).toEqual(["shutter"]);
   });
 
   it("does not reach the Undo button of the toast that confirms the first press", async () => {

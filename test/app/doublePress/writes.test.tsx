@@ -80,7 +80,7 @@ describe("a double press", () => {
   it("takes one photo", async () => {
     const { outputs } = await launchAndPerform([["tab", "Capture"]]);
     await doublePress("Take photo");
-    expect(outputs.hapticCues).toEqual(["shutter"]);
+    expect(outputs.hapticKinds).toEqual(["shutter"]);
   });
 
   it("saves the entry form without an error", async () => {
@@ -139,7 +139,7 @@ describe("a double press", () => {
 
     await doublePress("Make sticker");
 
-    expect(outputs.hapticCues).toEqual(["save"]);
+    expect(outputs.hapticKinds).toEqual(["save"]);
   });
 
   it("imports a skipped photo once", async () => {

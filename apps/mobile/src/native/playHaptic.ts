@@ -6,15 +6,15 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from "expo-haptics";
-import type { HapticCue } from "../services/Services";
+import type { HapticKind } from "../services/Services";
 
-const HAPTIC_PLAYERS: Record<HapticCue, () => Promise<void>> = {
+const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   shutter: () => impactAsync(ImpactFeedbackStyle.Medium),
   save: () => impactAsync(ImpactFeedbackStyle.Light),
   unlock: () => notificationAsync(NotificationFeedbackType.Success),
   selection: selectionAsync,
 };
 
-export function playHaptic(cue: HapticCue): void {
-  HAPTIC_PLAYERS[cue]().catch(noop);
+export function playHaptic(kind: HapticKind): void {
+  HAPTIC_PLAYERS[kind]().catch(noop);
 }

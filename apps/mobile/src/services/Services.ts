@@ -16,7 +16,7 @@ export interface DateTimePickerProps {
   onChange: (value: LocalDateTime) => void;
 }
 
-export type HapticCue = "shutter" | "save" | "unlock" | "selection";
+export type HapticKind = "shutter" | "save" | "unlock" | "selection";
 
 /** The views and device actions that screens use directly. */
 export interface DeviceServices {
@@ -37,7 +37,7 @@ export interface DeviceServices {
   loadCardFonts: () => Promise<CardFonts>;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
-  playHaptic: (cue: HapticCue) => void;
+  playHaptic: (kind: HapticKind) => void;
 }
 
 /** Everything that an entry point hands to `<App>`. */

@@ -23,7 +23,7 @@ export interface MapViewProps {
   trail?: { points: Coordinates[]; color: string };
   /** When set, the map marks the phone's position. */
   userPosition?: Coordinates | null;
-  /** Receives the visible region when the camera comes to rest. */
+  /** Receives the visible region when the camera stops moving. */
   onRegionChange?: (region: MapRegion) => void;
   /** A press outside every pin. */
   onPress?: () => void;

@@ -14,7 +14,7 @@ const OUTLINE_POINTS = Array.from({ length: VERTEX_COUNT }, (_, index) => {
   return `${(radius * Math.cos(angle)).toFixed(2)},${(radius * Math.sin(angle)).toFixed(2)}`;
 }).join(" ");
 
-/** The gold milestone seal. With `isAnimated` it stamps down when it mounts. */
+/** The gold milestone seal. With `isAnimated` it scales in when it mounts. */
 export function Seal({
   icon: SealIcon,
   size,

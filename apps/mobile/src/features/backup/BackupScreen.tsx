@@ -26,7 +26,7 @@ export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useGetBackupStatusQuery();
   const { overlay, runTask } = useArchiveTask();
-  const { completedExport, clearCompletedExport, exportAndShare } = useBackupExport(runTask);
+  const { completedExport, clearCompletedExport, shareNewBackup } = useBackupExport(runTask);
   const [completedRestore, setCompletedRestore] = useState<RestoreResult | null>(null);
 
   // A new outcome remounts the scroll view, which brings its notice into view.
@@ -77,7 +77,7 @@ export function BackupScreen(): ReactNode {
         <AppText variant="footnote" color="secondaryText" isCentered maxFontSizeMultiplier={1.4}>
           {t("backup.locationNote")}
         </AppText>
-        <ActionButton icon={ArchiveIcon} label={t("backup.create")} onPress={exportAndShare} />
+        <ActionButton icon={ArchiveIcon} label={t("backup.create")} onPress={shareNewBackup} />
       </ScreenFooter>
       {overlay}
     </Screen>

@@ -14,8 +14,8 @@ interface CountTableProps {
 
 interface CountRowProps {
   label: string;
-  current: number;
-  restored?: number;
+  currentCount: number;
+  backupCount?: number;
 }
 
 const CELL_TEXT_PROPS = {
@@ -24,13 +24,13 @@ const CELL_TEXT_PROPS = {
   maxFontSizeMultiplier: 1.4,
 };
 
-function CountRow({ label, current, restored }: CountRowProps): ReactNode {
+function CountRow({ label, currentCount, backupCount }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const isComparison = restored !== undefined;
+  const isComparison = backupCount !== undefined;
   const accessibleName = isComparison
-    ? t("backup.countComparison", { label, current, restored })
-    : t("common.labelAndValue", { label, value: formatNumber(current) });
+    ? t("backup.countComparison", { label, currentCount, backupCount })
+    : t("common.labelAndValue", { label, value: formatNumber(currentCount) });
 
   return (
     <View accessible aria-label={accessibleName} style={styles.row}>
@@ -43,16 +43,16 @@ function CountRow({ label, current, restored }: CountRowProps): ReactNode {
         color={isComparison ? "secondaryText" : "text"}
         style={styles.cell}
       >
-        {formatNumber(current)}
+        {formatNumber(currentCount)}
       </AppText>
       {isComparison && (
         <AppText
           {...CELL_TEXT_PROPS}
           variant="name"
-          color={restored < current ? "dangerText" : "text"}
+          color={backupCount < currentCount ? "dangerText" : "text"}
           style={styles.cell}
         >
-          {formatNumber(restored)}
+          {formatNumber(backupCount)}
         </AppText>
       )}
     </View>
@@ -84,8 +84,8 @@ export function CountTable({ currentCounts, backupCounts }: CountTableProps): Re
         <CountRow
           key={name}
           label={t(`backup.counts.${name}`)}
-          current={currentCounts[name]}
-          restored={backupCounts?.[name]}
+          currentCount={currentCounts[name]}
+          backupCount={backupCounts?.[name]}
         />
       ))}
     </RowGroup>

@@ -29,7 +29,7 @@ export function DataDeletionScreen({ navigation }: StackScreenProps<"DataDeletio
   const query = useGetBackupStatusQuery();
   const [deleteAllData] = useDeleteAllDataMutation();
   const { overlay, runTask } = useArchiveTask();
-  const { completedExport, exportAndShare } = useBackupExport(runTask);
+  const { completedExport, shareNewBackup } = useBackupExport(runTask);
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
@@ -66,7 +66,7 @@ export function DataDeletionScreen({ navigation }: StackScreenProps<"DataDeletio
                   icon={ArchiveIcon}
                   label={t("backup.deletion.exportFirst")}
                   description={t("backup.locationNote")}
-                  onPress={exportAndShare}
+                  onPress={shareNewBackup}
                 />
               )}
             </RowGroup>

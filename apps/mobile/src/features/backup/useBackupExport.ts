@@ -9,7 +9,7 @@ interface BackupExportFlow {
   completedExport: BackupExport | null;
   clearCompletedExport: () => void;
   /** Writes the archive, then opens the share sheet. */
-  exportAndShare: () => Promise<void>;
+  shareNewBackup: () => Promise<void>;
 }
 
 export function useBackupExport(runTask: ArchiveTask["runTask"]): BackupExportFlow {
@@ -17,10 +17,10 @@ export function useBackupExport(runTask: ArchiveTask["runTask"]): BackupExportFl
   const { shareSheet } = useDevice();
   const [exportBackup, { data: completedExport = null, reset }] = useExportBackupMutation();
 
-  async function exportAndShare(): Promise<void> {
+  async function shareNewBackup(): Promise<void> {
     const { data } = await runTask(t("backup.exportTitle"), exportBackup);
     if (data) await shareSheet.shareFile(data.archiveUri, "application/zip");
   }
 
-  return { completedExport, clearCompletedExport: reset, exportAndShare };
+  return { completedExport, clearCompletedExport: reset, shareNewBackup };
 }

@@ -18,8 +18,8 @@ interface SightingPagesProps {
 
 const TRANSITION = { duration: 220 };
 /** A flick counts as the distance that it would cover in this time. */
-const FLICK_SECONDS = 0.2;
-const PAGE_TURN_RATIO = 0.25;
+const VELOCITY_PROJECTION_SECONDS = 0.2;
+const SWIPE_THRESHOLD_RATIO = 0.25;
 const OVERSCROLL_RATIO = 0.1;
 
 /** The swipeable strip of the pager. Only the loaded sightings around `content.index` are mounted. */
@@ -28,7 +28,7 @@ export function SightingPages({
   onIndexChange,
 }: SightingPagesProps): ReactNode {
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
-  // Stays true until the pages come to rest, so that the release of a swipe is not a press.
+  // Stays true until the page animation ends, so that the release of a swipe is not a press.
   const [isSwiping, setIsSwiping] = useState(false);
   const fractionalIndex = useSharedValue(index);
   const lastIndex = place.sightingCount - 1;
@@ -50,8 +50,9 @@ export function SightingPages({
       fractionalIndex.set(clamp(draggedIndex, -OVERSCROLL_RATIO, lastIndex + OVERSCROLL_RATIO));
     })
     .onEnd(({ translationX, velocityX }) => {
-      const distance = translationX + velocityX * FLICK_SECONDS;
-      const step = Math.abs(distance) > pageWidth * PAGE_TURN_RATIO ? -Math.sign(distance) : 0;
+      const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
+      const step =
+        Math.abs(distance) > pageWidth * SWIPE_THRESHOLD_RATIO ? -Math.sign(distance) : 0;
       const nextIndex = clamp(index + step, 0, lastIndex);
       fractionalIndex.set(withTiming(nextIndex, TRANSITION));
       scheduleOnRN(finishSwipe, nextIndex);

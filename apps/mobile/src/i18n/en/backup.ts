@@ -53,7 +53,7 @@ export const backup = {
     "{{count, number}} pictures aren’t in this backup. Their records come back with placeholders.",
   currentColumn: "Now",
   backupColumn: "Backup",
-  countComparison: "{{label}}: {{current, number}} now, {{restored, number}} in the backup",
+  countComparison: "{{label}}: {{currentCount, number}} now, {{backupCount, number}} in the backup",
   counts: {
     sightings: "Encounters",
     profiles: "Friends",

@@ -48,7 +48,7 @@ export const backup: Translation<typeof en.backup> = {
   previewMissingFiles_other: "备份里少了 {{count, number}} 张图片，相应的记录会以占位图恢复。",
   currentColumn: "现在",
   backupColumn: "备份",
-  countComparison: "{{label}}：现在 {{current, number}}，备份里 {{restored, number}}",
+  countComparison: "{{label}}：现在 {{currentCount, number}}，备份里 {{backupCount, number}}",
   counts: {
     sightings: "相遇",
     profiles: "朋友",

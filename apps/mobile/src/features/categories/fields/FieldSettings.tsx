@@ -41,7 +41,7 @@ function FieldNameRow({ field }: { field: FieldDef }): ReactNode {
   );
 }
 
-/** Ticking it unticks the previous set field. It cannot be unticked directly. */
+/** Checking it unchecks the previous set field. It cannot be unchecked directly. */
 function SetFieldRow({ field }: { field: FieldDef }): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
