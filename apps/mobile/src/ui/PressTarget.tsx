@@ -21,13 +21,15 @@ interface PressTargetProps extends Omit<PressableProps, "style" | "onPress" | "a
   style?: StyleProp<ViewStyle>;
   /** What is missing. When set, the target fades and a press shows this text instead of acting. */
   blockedReason?: string | null;
+  /** Fades the target without blocking `onPress`. */
+  isFaded?: boolean;
   /** False for a backdrop, which must not flash. */
   dimsOnPress?: boolean;
   /** True when both presses of a double press must act, as on a stepper. A checkbox's default. */
   isRepeatable?: boolean;
 }
 
-const BLOCKED_OPACITY = 0.5;
+const FADED_OPACITY = 0.5;
 const PRESSED_OPACITY = 0.6;
 
 function getPressPoint(event?: GestureResponderEvent): Press["point"] {
@@ -42,6 +44,7 @@ export function PressTarget({
   role = "button",
   style,
   blockedReason,
+  isFaded = Boolean(blockedReason),
   dimsOnPress = true,
   isRepeatable = role === "checkbox",
   ...props
@@ -72,7 +75,7 @@ export function PressTarget({
 
   function getOpacity(isPressed: boolean): number {
     const isDimmed = dimsOnPress && (isPressed || isPending);
-    return (blockedReason ? BLOCKED_OPACITY : 1) * (isDimmed ? PRESSED_OPACITY : 1);
+    return (isFaded ? FADED_OPACITY : 1) * (isDimmed ? PRESSED_OPACITY : 1);
   }
 
   return (

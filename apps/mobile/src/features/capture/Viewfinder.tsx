@@ -129,7 +129,8 @@ export function Viewfinder({
           label={t("capture.shutter")}
           disabled={!isReady || isBusy}
           onPress={takeShot}
-          style={[styles.shutterRing, !isReady && styles.disabledShutter]}
+          isFaded={!isReady}
+          style={styles.shutterRing}
         >
           <View style={styles.shutter} />
         </PressTarget>
@@ -168,7 +169,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.accentText,
     borderRadius: RADIUS.round,
   },
-  disabledShutter: { opacity: 0.4 },
   shutter: {
     width: 64,
     height: 64,

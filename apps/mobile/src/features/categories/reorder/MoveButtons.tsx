@@ -41,7 +41,8 @@ export function MoveButtons({ canMoveUp, canMoveDown, onMove }: MoveButtonsProps
             isRepeatable
             label={label}
             onPress={() => onMove(direction)}
-            style={[styles.button, !canMove && styles.blockedButton]}
+            isFaded={!canMove}
+            style={styles.button}
           >
             <ButtonIcon size={20} color={palette.accentText} />
             <AppText
@@ -69,5 +70,4 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.highlight,
   },
-  blockedButton: { opacity: 0.5 },
 }));
