@@ -1,5 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import {
+  launchAndPerform,
+  performSteps,
+  type Step,
+  TO_NEGATIVES,
+  TO_SIGHTING,
+} from "../support/doublePress";
 import { interceptSteps } from "../support/faultInjection";
 import {
   advanceTime,
@@ -59,4 +66,19 @@ it("opens the journal on a retry after the database failed to open", async () =>
 
   expect(screen.getByText("No encounters yet")).toBeOnTheScreen();
   expect(reportedErrors.splice(0)).toEqual([error]);
+});
+
+it.each<[string, Step[], Step, string | RegExp]>([
+  ["profile sheet", [...TO_SIGHTING, "Edit"], /^Belongs to/, /Smoke/],
+  ["negative selection", TO_NEGATIVES, "Select", "Select all"],
+])("loads the %s on a retry after its query failed", async (_name, steps, failingStep, text) => {
+  const { settings, reportedErrors } = await launchAndPerform(steps);
+  settings.query = "reject";
+  await performSteps([failingStep]);
+  reportedErrors.length = 0;
+  settings.query = "resolve";
+
+  await pressButton("Try again");
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });

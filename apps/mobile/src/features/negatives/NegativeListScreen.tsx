@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { getPagingProps } from "../../store/paging";
 import { ActionButton } from "../../ui/ActionButton";
 import { EmptyListView } from "../../ui/EmptyListView";
+import { LoadErrorView } from "../../ui/LoadErrorView";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
@@ -30,7 +31,7 @@ export function NegativeListScreen(): ReactNode {
   });
   // A skipped query keeps its last data, so the imported photos do not each reload it.
   const query = useListNegativesInfiniteQuery(undefined, { skip: isImporting });
-  const { data: negativeIds } = useListNegativeIdsQuery(undefined, {
+  const idsQuery = useListNegativeIdsQuery(undefined, {
     skip: isImporting || !selection.isActive,
   });
   const items = buildNegativeListItems(query.data?.pages ?? []);
@@ -51,6 +52,7 @@ export function NegativeListScreen(): ReactNode {
   }
 
   function renderList(): ReactNode {
+    if (idsQuery.error) return <LoadErrorView error={idsQuery.error} onRetry={idsQuery.refetch} />;
     return (
       <>
         <ScreenList
@@ -73,8 +75,8 @@ export function NegativeListScreen(): ReactNode {
           }
           {...getPagingProps(query)}
         />
-        {selection.isActive && negativeIds && (
-          <NegativeSelectionFooter negativeIds={negativeIds} selection={selection} />
+        {selection.isActive && idsQuery.data && (
+          <NegativeSelectionFooter negativeIds={idsQuery.data} selection={selection} />
         )}
       </>
     );

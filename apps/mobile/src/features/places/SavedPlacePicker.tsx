@@ -37,6 +37,7 @@ export function SavedPlacePicker({ selectedId, onPick }: SavedPlacePickerProps):
       <FilterInput onChangeText={setSearchText} />
       <SheetList
         {...getPagingProps(query)}
+        query={query}
         data={query.data && places}
         renderItem={({ item }) => (
           <ChoiceRow

@@ -8,6 +8,7 @@ import type { StackScreenProps } from "../../navigation/routes";
 import { getPagedItems, getPagingProps } from "../../store/paging";
 import { AppText } from "../../ui/AppText";
 import { IconButton } from "../../ui/IconButton";
+import { LoadErrorView } from "../../ui/LoadErrorView";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenList } from "../../ui/ScreenList";
@@ -83,6 +84,11 @@ export function ProfileDetailScreen({
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SightingRow sighting={item} omittedDetail="subject" />}
             ListHeaderComponent={<ProfileOverview profile={profile} />}
+            ListEmptyComponent={
+              sightingsQuery.error && (
+                <LoadErrorView error={sightingsQuery.error} onRetry={sightingsQuery.refetch} />
+              )
+            }
           />
         )}
       </QueryView>

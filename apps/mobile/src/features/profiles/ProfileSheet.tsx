@@ -40,6 +40,7 @@ export function ProfileSheet({
       <FilterInput onChangeText={setSearchText} />
       <SheetList
         {...getPagingProps(query)}
+        query={query}
         data={query.data && getPagedItems(query.data).filter(({ id }) => id !== excludedId)}
         renderItem={({ item }) => (
           <ProfileChoiceRow
