@@ -1,4 +1,9 @@
-import { openJournal, type Ports, resolveDocumentUri } from "@oftmet/use-cases";
+import {
+  openJournal,
+  type Ports,
+  resolveDocumentUri,
+  THUMBNAIL_EDGE_PIXELS,
+} from "@oftmet/use-cases";
 import { registerRootComponent } from "expo";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import type { ReactNode } from "react";
@@ -48,7 +53,8 @@ async function applyLaunchRequest(environment: FakeEnvironment, ports: Ports): P
   if (typeof request.journal === "object") {
     const picturePath = "media/generated.jpg";
     const { photoUri } = await getSamplePicture(fileStore, "cat-01");
-    await fileStore.copyFile(photoUri, resolveDocumentUri(fileStore, picturePath));
+    const thumbnailUri = await ports.imageEncoder.encodeJpeg(photoUri, THUMBNAIL_EDGE_PIXELS);
+    await fileStore.moveFile(thumbnailUri, resolveDocumentUri(fileStore, picturePath));
     await loadGeneratedJournal(ports, { ...request.journal, picturePath });
   }
   if (request.appearance) {

@@ -11,5 +11,6 @@ export { exportDocumentFiles } from "./backup/exportDocumentFiles";
 export type { UseCases } from "./bindUseCases";
 export type * from "./definitions";
 export { resolveDocumentUri } from "./files/mediaFiles";
+export { THUMBNAIL_EDGE_PIXELS } from "./negatives/storeNegative";
 export * from "./openJournal";
 export type * from "./ports";

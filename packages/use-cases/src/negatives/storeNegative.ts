@@ -16,7 +16,7 @@ type NegativeAttributes = Omit<
 >;
 
 const PHOTO_EDGE_PIXELS = 2560;
-const THUMBNAIL_EDGE_PIXELS = 480;
+export const THUMBNAIL_EDGE_PIXELS = 480;
 const MAX_SOURCE_MEGABYTES = 100;
 const FILE_TIMEOUT_MS = 30_000;
 
