@@ -138,6 +138,34 @@ for (const variant of [VARIANTS.day, VARIANTS.night]) {
     await saveScreenshot("box-unfilled");
   });
 
+  test(`completed box and timed-out cutout, ${variant.name}`, async ({ openPreview }) => {
+    const { t, page, pressButton, pressByRole, saveScreenshot, selectText, typeText } =
+      await openPreview({ variant, settings: { cutout: "hang" } });
+    await pressButton(t("collection.newCategory"));
+    await typeText(t("categories.form.nameEn"), "Foxes");
+    await pressByRole("radio", t("categories.modes.box.name"));
+    await pressButton(t("categories.create"));
+    await pressButton(t("common.back"));
+
+    await pressByRole("tab", t("common.tabs.Capture"));
+    await pressButton(t("capture.shutter"));
+    await pressByRole("radio", "Foxes");
+    await pressButton(selectText("Kind", "种类"));
+    await pressButton(t("categories.options.add"));
+    await typeText(t("categories.form.nameEn"), "Red fox");
+    await pressButton(t("common.save"));
+    await page.getByRole("dialog").first().waitFor({ state: "hidden" });
+    await pressButton(t("common.save"));
+    await page.getByText(t("sightingForm.achievementTitles.completeSet")).waitFor();
+    await saveScreenshot("box-complete");
+
+    await pressButton("Red fox");
+    await pressButton(/\d:\d\d/);
+    await pressButton(t("sightings.openSticker"));
+    await page.getByText(t("stickers.states.timedOut")).waitFor();
+    await saveScreenshot("sticker-timed-out");
+  });
+
   test(`profile without sightings, ${variant.name}`, async ({ openPreview }) => {
     const { t, page, pressButton, pressByRole, saveScreenshot, selectText } = await openPreview({
       variant,

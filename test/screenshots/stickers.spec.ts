@@ -15,6 +15,8 @@ for (const variant of Object.values(VARIANTS)) {
     await pressButton(t("stickers.replace"));
     await page.getByText(t("stickers.states.pending")).waitFor();
     await saveScreenshot("sticker-pending");
+    await page.getByText(t("stickers.states.unchanged")).waitFor();
+    await saveScreenshot("sticker-unchanged");
     await pressButton(t("common.back"));
     await pressButton(t("common.back"));
 
