@@ -69,6 +69,7 @@ export async function selectNegativeIdsByDate(
   return Object.fromEntries(entries);
 }
 
+/** Groups equal drafts first, so that the JSON of an imported batch is parsed once. */
 export function selectDraftGroups(
   executor: SqlExecutor,
   negativeIds: string[],
@@ -76,9 +77,12 @@ export function selectDraftGroups(
   return selectJsonItems(
     executor,
     `SELECT json_object('categoryId', draft ->> '$.categoryId', 'profile', draft -> '$.profile',
-       'isDated', ${buildBooleanJson("effectiveTakenAt != ''")}, 'negativeCount', count(*)) AS item
-     FROM json_each(?) requested CROSS JOIN negatives ON negatives.id = requested.value
-     GROUP BY draft ->> '$.categoryId', draft -> '$.profile', effectiveTakenAt != ''`,
+       'isDated', ${buildBooleanJson("isDated")}, 'negativeCount', sum(negativeCount)) AS item
+     FROM (
+       SELECT draft, effectiveTakenAt != '' AS isDated, count(*) AS negativeCount
+       FROM json_each(?) requested CROSS JOIN negatives ON negatives.id = requested.value
+       GROUP BY draft, isDated)
+     GROUP BY draft ->> '$.categoryId', draft -> '$.profile', isDated`,
     [JSON.stringify(negativeIds)],
   );
 }

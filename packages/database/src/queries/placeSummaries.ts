@@ -39,7 +39,10 @@ function getSightingIndex({ profileId, categoryId }: MapFilter): string {
 /** Matches the rows of a table aliased `place` that have a sighting which matches `filter`. */
 export function buildPlaceCondition({ placeId, ...filter }: MapFilter): SqlCondition {
   const matching = buildSightingCondition(filter);
-  const conditions: SqlCondition[] = [{ sql: "place.sightingCount > 0", parameters: [] }];
+  const conditions: SqlCondition[] = [];
+  // The condition of each filter already implies a sighting.
+  if (matching.parameters.length === 0)
+    conditions.push({ sql: "place.sightingCount > 0", parameters: [] });
   if (placeId) conditions.push({ sql: "place.id = ?", parameters: [placeId] });
   if (filter.takenFrom)
     conditions.push({ sql: "place.lastTakenAt >= ?", parameters: [filter.takenFrom] });

@@ -8,14 +8,6 @@ export interface SetProgress {
   optionCount: number;
 }
 
-type OptionRow = [
-  id: string,
-  labelEn: string,
-  labelZh: string,
-  sort: number,
-  deletedAt: string | null,
-];
-
 const repository = createRepository<FieldOption>({
   tableName: "field_options",
   schema: fieldOptionSchema,
@@ -29,6 +21,28 @@ const FROM_SET_OPTIONS = `FROM field_defs field JOIN field_options option ON opt
   WHERE field.categoryId = ? AND field.isSetField
     AND field.deletedAt IS NULL AND option.deletedAt IS NULL`;
 
+async function selectOptions(
+  executor: SqlExecutor,
+  fieldId: string,
+  conditionSql: string,
+): Promise<FieldOption[]> {
+  // A field can have 2,000 options. Arrays serialize faster than objects, and destructuring is slow.
+  const rows = await selectJsonItems<[string, string, string, number, string | null]>(
+    executor,
+    `SELECT json_array(id, labelEn, labelZh, sort, deletedAt) AS item
+     FROM field_options WHERE fieldId = ? AND ${conditionSql} ORDER BY sort`,
+    [fieldId],
+  );
+  return rows.map((row) => ({
+    id: row[0],
+    fieldId,
+    labelEn: row[1],
+    labelZh: row[2],
+    sort: row[3],
+    deletedAt: row[4],
+  }));
+}
+
 export const fieldOptionRepository = {
   ...repository,
   ...createSortOperations<{ fieldId: string }>("field_options", ({ fieldId }) => ({
@@ -37,28 +51,13 @@ export const fieldOptionRepository = {
   })),
 
   /** Includes removed options, whose labels still appear on sightings. */
-  async listByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
-    // A field can have 2,000 options, and arrays serialize faster than objects.
-    const rows = await selectJsonItems<OptionRow>(
-      executor,
-      `SELECT json_array(id, labelEn, labelZh, sort, deletedAt) AS item
-       FROM field_options WHERE fieldId = ? ORDER BY sort`,
-      [fieldId],
-    );
-    return rows.map(([id, labelEn, labelZh, sort, deletedAt]) => ({
-      id,
-      fieldId,
-      labelEn,
-      labelZh,
-      sort,
-      deletedAt,
-    }));
+  listByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
+    return selectOptions(executor, fieldId, "TRUE");
   },
 
   /** Excludes removed options. */
-  async listCurrentByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
-    const options = await fieldOptionRepository.listByField(executor, fieldId);
-    return options.filter(({ deletedAt }) => deletedAt === null);
+  listCurrentByField(executor: SqlExecutor, fieldId: string): Promise<FieldOption[]> {
+    return selectOptions(executor, fieldId, "deletedAt IS NULL");
   },
 
   markDeleted(executor: SqlExecutor, optionIds: string[], deletedAt: string): Promise<void> {
