@@ -1,5 +1,6 @@
 export type { ArchiveControls } from "@oftmet/backup";
 export {
+  createSqlConnection,
   type Page,
   type PageCursor,
   type SqlConnection,

@@ -1,16 +1,20 @@
-import type { SqlConnection } from "@oftmet/use-cases";
+import { createSqlConnection, type SqlConnection } from "@oftmet/use-cases";
 import { openDatabaseAsync } from "expo-sqlite";
 
 export const DATABASE_NAME = "oftmet.db";
 
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
-  return {
+  return createSqlConnection({
     runScript: (sql) => database.execAsync(sql),
-    async runStatement(sql, parameters = []) {
-      await database.runAsync(sql, parameters);
-    },
-    selectRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
     close: () => database.closeAsync(),
-  };
+    async prepareStatement(sql) {
+      const statement = await database.prepareAsync(sql);
+      return {
+        run: (parameters) => statement.executeAsync(parameters),
+        selectRows: async (parameters) => (await statement.executeAsync(parameters)).getAllAsync(),
+        finalize: () => statement.finalizeAsync(),
+      };
+    },
+  });
 }
