@@ -2,9 +2,11 @@ import { expect, type Page } from "@playwright/test";
 import { type Preview, test } from "../browser/preview";
 import { scrollList } from "../browser/scrolling";
 
-// More than the six pages that the query cache holds.
+const MAX_CACHED_NEGATIVE_COUNT = 6 * 60;
 const NEGATIVE_COUNT = 500;
 const SCROLL_DISTANCE = 500;
+/** A step can show no new negative while the next page loads. */
+const MAX_IDLE_STEP_COUNT = 8;
 
 async function listVisibleNegatives(page: Page, distance: number) {
   const { visibleLabels } = await scrollList(page, distance);
@@ -14,10 +16,11 @@ async function listVisibleNegatives(page: Page, distance: number) {
 /** Returns the label of every negative that comes into view, which holds its unique time. */
 async function scrollToEnd(page: Page, distance: number) {
   const labels = new Set(await listVisibleNegatives(page, 0));
-  let previousSize = 0;
-  while (labels.size > previousSize) {
-    previousSize = labels.size;
+  let idleStepCount = 0;
+  while (idleStepCount < MAX_IDLE_STEP_COUNT) {
+    const previousSize = labels.size;
     for (const label of await listVisibleNegatives(page, distance)) labels.add(label);
+    idleStepCount = labels.size > previousSize ? 0 : idleStepCount + 1;
   }
   return labels;
 }
@@ -50,6 +53,8 @@ test("keeps the last page loaded when one of its negatives is edited", async ({ 
   await preview.pressButton("Close");
   await preview.getByRole("button", "Negative, ").waitFor();
 
-  // A browser resets the offset of a covered list. One jump reaches only pages that are loaded.
-  expect(await listVisibleNegatives(preview.page, 100_000)).toContain(editedLabel);
+  // A browser resets the offset of a covered list, so scrolling starts at the first loaded page.
+  const labels = await scrollToEnd(preview.page, SCROLL_DISTANCE);
+  expect(labels).toContain(editedLabel);
+  expect(labels.size).toBeLessThanOrEqual(MAX_CACHED_NEGATIVE_COUNT);
 });
